@@ -1,0 +1,12 @@
+"""Production settings for gunicorn. WEB_CONCURRENCY sets the number of workers."""
+
+wsgi_app = "ransel.app:create_app()"
+worker_class = "gevent"
+# Each open socket takes one connection.
+worker_connections = 10_000
+# The sync cursor of a user with hundreds of conversations is in the request line.
+limit_request_line = 8190
+# Preloading imports psycopg before gevent patches it, and queries then block the worker.
+preload_app = False
+# The path without the query string, which can hold a sign-in code or a socket token.
+access_log_format = "%(m)s %(U)s %(s)s %(b)s %(M)sms"

@@ -1,0 +1,78 @@
+"""Which sync scopes a user reads, and which users read a scope."""
+
+from collections import defaultdict
+from collections.abc import Collection, Sequence
+from dataclasses import dataclass
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import ARRAY, Integer, any_, bindparam, func, select, union
+from sqlalchemy.orm import Session
+
+from ransel.access.members import select_active_guardian_ids
+from ransel.access.viewer import Membership, Viewer, get_access_end
+from ransel.classes.models import SchoolClass
+from ransel.conversations.models import Conversation, ConversationMember
+from ransel.schools.models import School
+from ransel.sync.models import Scope
+from ransel.users.models import User
+
+
+@dataclass(frozen=True)
+class ReadableScope:
+    id: int
+    version: int
+    reset_version: int
+    # Entities that entered the scope after this time are not readable.
+    ended_at: datetime | None
+    # The user's own scope, and those of their current classes and schools.
+    is_primary: bool
+
+
+_SCOPE_IDS = bindparam("scope_ids", type_=ARRAY(Integer))
+
+_READABLE_SCOPE_IDS = union(
+    select(func.unnest(_SCOPE_IDS).label("id")),
+    select(Conversation.scope_id)
+    .join(ConversationMember)
+    .where(ConversationMember.user_id == bindparam("user_id"), ConversationMember.left_at.is_(None)),
+).subquery()
+
+_SCOPE_VERSION_QUERY = (
+    select(_READABLE_SCOPE_IDS.c.id, func.coalesce(Scope.version, 0), func.coalesce(Scope.reset_version, 0))
+    .outerjoin_from(_READABLE_SCOPE_IDS, Scope, Scope.id == _READABLE_SCOPE_IDS.c.id)
+    .order_by(_READABLE_SCOPE_IDS.c.id.desc())
+)
+
+_SCOPE_USER_QUERY = union(
+    select(User.id).where(User.scope_id == any_(_SCOPE_IDS)),
+    select_active_guardian_ids().where(SchoolClass.scope_id == any_(_SCOPE_IDS)),
+    select_active_guardian_ids().join(School).where(School.scope_id == any_(_SCOPE_IDS)),
+    select_active_guardian_ids().join(Conversation).where(Conversation.scope_id == any_(_SCOPE_IDS)),
+    select(ConversationMember.user_id)
+    .join(Conversation)
+    .where(Conversation.scope_id == any_(_SCOPE_IDS), ConversationMember.left_at.is_(None)),
+)
+
+
+def list_readable_scopes(session: Session, viewer: Viewer) -> list[ReadableScope]:
+    memberships_by_scope_id: dict[int, list[Membership]] = defaultdict(list)
+    for membership in viewer.memberships:
+        for scope_id in (membership.class_scope_id, membership.school_scope_id, membership.conversation_scope_id):
+            memberships_by_scope_id[scope_id].append(membership)
+    end_times = {scope_id: get_access_end(memberships) for scope_id, memberships in memberships_by_scope_id.items()}
+
+    primary_scope_ids = {viewer.user.scope_id}
+    for membership in viewer.active_memberships:
+        primary_scope_ids |= {membership.class_scope_id, membership.school_scope_id}
+
+    parameters = {"scope_ids": [viewer.user.scope_id, *end_times], "user_id": viewer.user.id}
+    return [
+        ReadableScope(scope_id, version, reset_version, end_times.get(scope_id), scope_id in primary_scope_ids)
+        for scope_id, version, reset_version in session.execute(_SCOPE_VERSION_QUERY, parameters)
+    ]
+
+
+def list_scope_user_ids(session: Session, scope_ids: Collection[int]) -> Sequence[UUID]:
+    """Return the users who currently receive new content in any of `scope_ids`."""
+    return session.scalars(_SCOPE_USER_QUERY, {"scope_ids": list(scope_ids)}).all()

@@ -1,0 +1,32 @@
+from datetime import timedelta
+from uuid import UUID
+
+from sqlalchemy.orm import Session
+
+from ransel.auth.models import AuthSession
+from ransel.core.clock import get_now
+from ransel.core.errors import UnauthorizedError
+from ransel.realtime.publisher import publish_revocation
+from ransel.users.models import User
+
+SESSION_LIFETIME = timedelta(days=180)
+
+
+def create_auth_session(session: Session, user: User, device_name: str = "") -> AuthSession:
+    auth_session = AuthSession(user=user, device_name=device_name, expires_at=get_now() + SESSION_LIFETIME)
+    session.add(auth_session)
+    session.flush()
+    return auth_session
+
+
+def get_valid_auth_session(session: Session, auth_session_id: UUID) -> AuthSession:
+    auth_session = session.get(AuthSession, auth_session_id)
+    if auth_session is None or auth_session.expires_at <= get_now() or auth_session.user.suspended_at:
+        raise UnauthorizedError
+    return auth_session
+
+
+def revoke_auth_session(session: Session, auth_session: AuthSession) -> None:
+    """Invalidate the device's tokens and close its socket."""
+    session.delete(auth_session)
+    publish_revocation(session, auth_session.user_id, auth_session.id)

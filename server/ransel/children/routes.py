@@ -1,0 +1,32 @@
+from uuid import UUID
+
+from apiflask import APIBlueprint
+
+from ransel.auth.guard import get_current_user
+from ransel.children import service
+from ransel.children.schemas import ChildEntity, ChildInput, ChildUpdate, ChildWithPlacement
+from ransel.children.serializers import serialize_children
+from ransel.classes.serializers import serialize_placements
+from ransel.core.request import get_session
+from ransel.sync.responses import serialize_entity
+
+blueprint = APIBlueprint("children", __name__)
+
+
+@blueprint.post("/children")
+@blueprint.input(ChildInput)
+@blueprint.output(ChildWithPlacement, status_code=201)
+def add_child(json_data: ChildInput) -> ChildWithPlacement:
+    placement = service.add_child(get_session(), get_current_user(), json_data)
+    return ChildWithPlacement(
+        child=serialize_entity(serialize_children, placement.child_id),
+        placement=serialize_entity(serialize_placements, placement.id),
+    )
+
+
+@blueprint.patch("/children/<uuid:child_id>")
+@blueprint.input(ChildUpdate)
+@blueprint.output(ChildEntity)
+def update_child(child_id: UUID, json_data: ChildUpdate) -> ChildEntity:
+    service.update_child(get_session(), get_current_user(), child_id, json_data)
+    return serialize_entity(serialize_children, child_id)

@@ -1,0 +1,94 @@
+from collections.abc import Collection
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.orm import Session, joinedload
+
+from ransel.access.viewer import Viewer
+from ransel.classes.models import MEMBER_STATUSES, Placement, PlacementOrigin, PlacementStatus, SchoolClass
+from ransel.classes.schemas import ClassEntity, ClassSummary, PlacementEntity, PlacementRequestEntity
+from ransel.users.schemas import Person
+
+
+def serialize_classes(session: Session, viewer: Viewer, class_ids: Collection[UUID]) -> list[ClassEntity]:
+    query = select(SchoolClass).where(SchoolClass.id.in_(viewer.class_ids.intersection(class_ids)))
+    return [_serialize_class(viewer, school_class) for school_class in session.scalars(query)]
+
+
+def _serialize_class(viewer: Viewer, school_class: SchoolClass) -> ClassEntity:
+    memberships = viewer.list_class_memberships(school_class.id)
+    current_memberships = [membership for membership in memberships if membership.is_active]
+    return ClassEntity(
+        **dict(ClassSummary.from_class(school_class)),
+        type="class",
+        conversation_id=memberships[0].conversation_id,
+        is_read_only=not current_memberships,
+        is_verified=school_class.is_verified,
+        is_restricted=school_class.school_id in viewer.restricted_school_ids,
+        is_family_hidden=all(membership.is_child_hidden for membership in current_memberships or memberships),
+    )
+
+
+def serialize_placements(session: Session, viewer: Viewer, placement_ids: Collection[UUID]) -> list[PlacementEntity]:
+    query = (
+        select(Placement)
+        .where(Placement.id.in_(placement_ids), Placement.child_id.in_(viewer.child_ids))
+        .options(joinedload(Placement.school_class), joinedload(Placement.decider))
+    )
+    return [
+        PlacementEntity(
+            type="placement",
+            id=placement.id,
+            child_id=placement.child_id,
+            class_id=placement.class_id,
+            school_class=ClassSummary.from_class(placement.school_class),
+            status=placement.status,
+            origin=placement.origin,
+            approver=_serialize_approver(placement),
+            created_at=placement.created_at,
+            ended_at=placement.ended_at,
+        )
+        for placement in session.scalars(query)
+    ]
+
+
+def _serialize_approver(placement: Placement) -> Person | None:
+    """A rejected family is outside the class, so it does not learn who decided."""
+    return Person.from_user(placement.decider) if placement.decider and placement.status in MEMBER_STATUSES else None
+
+
+def serialize_placement_requests(
+    session: Session, viewer: Viewer, placement_ids: Collection[UUID]
+) -> list[PlacementRequestEntity]:
+    is_own_visible_approval = (
+        (Placement.status == PlacementStatus.ACTIVE)
+        & (Placement.decider_id == viewer.user.id)
+        & Placement.child.has(is_hidden=False)
+    )
+    query = (
+        select(Placement)
+        .where(
+            Placement.id.in_(placement_ids),
+            Placement.origin == PlacementOrigin.REQUEST,
+            Placement.class_id.in_(viewer.active_class_ids),
+            Placement.child_id.not_in(viewer.child_ids),
+            (Placement.status == PlacementStatus.PENDING) | is_own_visible_approval,
+        )
+        .options(joinedload(Placement.child), joinedload(Placement.requester))
+    )
+    return [
+        PlacementRequestEntity(
+            type="placementRequest",
+            id=placement.id,
+            class_id=placement.class_id,
+            status=placement.status,
+            requester=Person.from_user(placement.requester),
+            requester_verified_name=placement.requester.verified_name,
+            child_name=None
+            if placement.child.is_hidden
+            else f"{placement.child.first_name} {placement.child.last_name}",
+            created_at=placement.created_at,
+            activated_at=placement.activated_at,
+        )
+        for placement in session.scalars(query)
+    ]

@@ -1,0 +1,3 @@
+from ransel.sync.source import SyncSource
+
+SOURCES: list[SyncSource] = []

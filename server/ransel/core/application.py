@@ -1,0 +1,24 @@
+from http import HTTPStatus
+from typing import NoReturn
+
+from apiflask import APIFlask
+from flask import Request
+from flask.typing import ResponseReturnValue
+
+from ransel.core.errors import ApiError
+from ransel.core.request import get_session
+
+
+class JsonRequest(Request):
+    def on_json_loading_failed(self, e: ValueError | None) -> NoReturn:
+        raise ApiError(HTTPStatus.BAD_REQUEST, "malformed_json", f"The request body is not valid JSON: {e}.")
+
+
+class Application(APIFlask):
+    request_class = JsonRequest
+
+    def dispatch_request(self) -> ResponseReturnValue:
+        """Commit after a view that returns. An exception from the view or the commit reaches the error handlers."""
+        response = super().dispatch_request()
+        get_session().commit()
+        return response

@@ -1,0 +1,267 @@
+"""Create the schema."""
+
+import sqlalchemy as sa
+from alembic import op
+from sqlalchemy.dialects import postgresql
+
+revision = "0001"
+down_revision = None
+
+
+def upgrade() -> None:
+    op.execute("CREATE SEQUENCE scope_id_sequence AS integer")
+    op.create_table(
+        "changes",
+        sa.Column("scope_id", sa.Integer(), nullable=False),
+        sa.Column(
+            "entity_type",
+            sa.Enum(
+                "PROFILE",
+                "GUARDIAN",
+                "CHILD",
+                "CLASS",
+                "PLACEMENT",
+                "PLACEMENT_REQUEST",
+                "INVITE",
+                "EVENT",
+                "ANNOUNCEMENT",
+                "COMMENT",
+                "CONVERSATION",
+                "MESSAGE",
+                "NOTIFICATION",
+                "COUNCIL_MATTER",
+                "COUNCIL_ROLE",
+                "BLOCK",
+                name="entitytype",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("entity_id", sa.Uuid(), nullable=False),
+        sa.Column("version", sa.BigInteger(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("scope_id", "entity_type", "entity_id", name=op.f("pk_changes")),
+    )
+    op.create_index(op.f("ix_changes_scope_id_version"), "changes", ["scope_id", "version"], unique=False)
+    op.create_table(
+        "schools",
+        sa.Column("id", sa.Text(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column(
+            "kind", sa.Enum("SCHOOL", "KINDERGARTEN", name="schoolkind", native_enum=False, length=40), nullable=False
+        ),
+        sa.Column("municipality", sa.Text(), nullable=False),
+        sa.Column("min_grade", sa.Integer(), nullable=True),
+        sa.Column("max_grade", sa.Integer(), nullable=True),
+        sa.Column("has_verified_class", sa.Boolean(), nullable=False),
+        sa.Column("scope_id", sa.Integer(), server_default=sa.text("nextval('scope_id_sequence')"), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_schools")),
+        sa.UniqueConstraint("scope_id", name=op.f("uq_schools_scope_id")),
+    )
+    op.create_table(
+        "scopes",
+        sa.Column("id", sa.Integer(), autoincrement=False, nullable=False),
+        sa.Column("version", sa.BigInteger(), nullable=False),
+        sa.Column("reset_version", sa.BigInteger(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_scopes")),
+    )
+    op.create_table(
+        "users",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("first_name", sa.Text(), nullable=False),
+        sa.Column("last_name", sa.Text(), nullable=False),
+        sa.Column("verified_name", sa.Text(), nullable=False),
+        sa.Column("phone", sa.Text(), nullable=True),
+        sa.Column("verified_phone", sa.Text(), nullable=True),
+        sa.Column("email", sa.Text(), nullable=True),
+        sa.Column("verified_email", sa.Text(), nullable=True),
+        sa.Column("address", sa.Text(), nullable=True),
+        sa.Column(
+            "share_level",
+            sa.Enum("HIDDEN", "CLASS", "SCHOOL", name="sharelevel", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("locale", sa.Text(), nullable=False),
+        sa.Column(
+            "theme", sa.Enum("LIGHT", "DARK", "SYSTEM", name="theme", native_enum=False, length=40), nullable=False
+        ),
+        sa.Column("notif_prefs", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("is_profile_complete", sa.Boolean(), nullable=False),
+        sa.Column("suspended_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("scope_id", sa.Integer(), server_default=sa.text("nextval('scope_id_sequence')"), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
+        sa.UniqueConstraint("scope_id", name=op.f("uq_users_scope_id")),
+    )
+    op.create_index(op.f("ix_users_phone"), "users", ["phone"], unique=False)
+    op.create_table(
+        "auth_sessions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("device_name", sa.Text(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_auth_sessions_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_auth_sessions")),
+    )
+    op.create_index(op.f("ix_auth_sessions_user_id"), "auth_sessions", ["user_id"], unique=False)
+    op.create_table(
+        "children",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("creator_id", sa.Uuid(), nullable=False),
+        sa.Column("client_id", sa.Text(), nullable=False),
+        sa.Column("first_name", sa.Text(), nullable=False),
+        sa.Column("last_name", sa.Text(), nullable=False),
+        sa.Column("birth_date", sa.Date(), nullable=False),
+        sa.Column("is_hidden", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["creator_id"], ["users.id"], name=op.f("fk_children_creator_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_children")),
+        sa.UniqueConstraint("creator_id", "client_id", name=op.f("uq_children_creator_id_client_id")),
+    )
+    op.create_table(
+        "classes",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("school_id", sa.Text(), nullable=False),
+        sa.Column("school_year", sa.Integer(), nullable=False),
+        sa.Column("grade", sa.Integer(), nullable=True),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("name_key", sa.Text(), nullable=False),
+        sa.Column("is_verified", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("scope_id", sa.Integer(), server_default=sa.text("nextval('scope_id_sequence')"), nullable=False),
+        sa.CheckConstraint("grade BETWEEN 1 AND 10", name=op.f("ck_classes_grade_range")),
+        sa.ForeignKeyConstraint(["school_id"], ["schools.id"], name=op.f("fk_classes_school_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_classes")),
+        sa.UniqueConstraint(
+            "school_id",
+            "school_year",
+            "grade",
+            "name_key",
+            name=op.f("uq_classes_school_id_school_year_grade_name_key"),
+            postgresql_nulls_not_distinct=True,
+        ),
+        sa.UniqueConstraint("scope_id", name=op.f("uq_classes_scope_id")),
+    )
+    op.create_table(
+        "school_affiliations",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("school_id", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(["school_id"], ["schools.id"], name=op.f("fk_school_affiliations_school_id")),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_school_affiliations_user_id")),
+        sa.PrimaryKeyConstraint("user_id", "school_id", name=op.f("pk_school_affiliations")),
+    )
+    op.create_index(op.f("ix_school_affiliations_school_id"), "school_affiliations", ["school_id"], unique=False)
+    op.create_table(
+        "conversations",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum("DIRECT", "GROUP", "CLASS", name="conversationkind", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("name", sa.Text(), nullable=True),
+        sa.Column("class_id", sa.Uuid(), nullable=True),
+        sa.Column("last_sequence_number", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("scope_id", sa.Integer(), server_default=sa.text("nextval('scope_id_sequence')"), nullable=False),
+        sa.CheckConstraint(
+            "(kind = 'CLASS') = (class_id IS NOT NULL)", name=op.f("ck_conversations_class_kind_has_class")
+        ),
+        sa.ForeignKeyConstraint(["class_id"], ["classes.id"], name=op.f("fk_conversations_class_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_conversations")),
+        sa.UniqueConstraint("class_id", name=op.f("uq_conversations_class_id")),
+        sa.UniqueConstraint("scope_id", name=op.f("uq_conversations_scope_id")),
+    )
+    op.create_table(
+        "guardianships",
+        sa.Column("child_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["child_id"], ["children.id"], name=op.f("fk_guardianships_child_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_guardianships_user_id")),
+        sa.PrimaryKeyConstraint("child_id", "user_id", name=op.f("pk_guardianships")),
+    )
+    op.create_index(op.f("ix_guardianships_user_id"), "guardianships", ["user_id"], unique=False)
+    op.create_table(
+        "hide_flags",
+        sa.Column("child_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(["child_id"], ["children.id"], name=op.f("fk_hide_flags_child_id"), ondelete="CASCADE"),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_hide_flags_user_id")),
+        sa.PrimaryKeyConstraint("child_id", "user_id", name=op.f("pk_hide_flags")),
+    )
+    op.create_table(
+        "placements",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("child_id", sa.Uuid(), nullable=False),
+        sa.Column("class_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum("PENDING", "ACTIVE", "REJECTED", "PAST", name="placementstatus", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column(
+            "origin",
+            sa.Enum("REQUEST", "ROLLOVER", name="placementorigin", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("requester_id", sa.Uuid(), nullable=False),
+        sa.Column("decider_id", sa.Uuid(), nullable=True),
+        sa.Column("activated_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("ended_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("(status = 'PAST') = (ended_at IS NOT NULL)", name=op.f("ck_placements_past_has_end")),
+        sa.CheckConstraint(
+            "status NOT IN ('ACTIVE', 'PAST') OR activated_at IS NOT NULL", name=op.f("ck_placements_member_has_start")
+        ),
+        sa.ForeignKeyConstraint(["child_id"], ["children.id"], name=op.f("fk_placements_child_id"), ondelete="CASCADE"),
+        sa.ForeignKeyConstraint(["class_id"], ["classes.id"], name=op.f("fk_placements_class_id")),
+        sa.ForeignKeyConstraint(["decider_id"], ["users.id"], name=op.f("fk_placements_decider_id")),
+        sa.ForeignKeyConstraint(["requester_id"], ["users.id"], name=op.f("fk_placements_requester_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_placements")),
+    )
+    op.create_index(op.f("ix_placements_child_id"), "placements", ["child_id"], unique=False)
+    op.create_index(op.f("ix_placements_class_id"), "placements", ["class_id"], unique=False)
+    op.create_index(
+        "uq_placements_open",
+        "placements",
+        ["child_id", "class_id"],
+        unique=True,
+        postgresql_where=sa.text("status IN ('PENDING', 'ACTIVE')"),
+    )
+    op.create_table(
+        "conversation_members",
+        sa.Column("conversation_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("first_sequence_number", sa.Integer(), nullable=False),
+        sa.Column("left_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["conversation_id"], ["conversations.id"], name=op.f("fk_conversation_members_conversation_id")
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_conversation_members_user_id")),
+        sa.PrimaryKeyConstraint("conversation_id", "user_id", name=op.f("pk_conversation_members")),
+    )
+    op.create_index(op.f("ix_conversation_members_user_id"), "conversation_members", ["user_id"], unique=False)
+    op.create_table(
+        "messages",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("conversation_id", sa.Uuid(), nullable=False),
+        sa.Column("sequence_number", sa.Integer(), nullable=False),
+        sa.Column("sender_id", sa.Uuid(), nullable=False),
+        sa.Column("client_id", sa.Text(), nullable=False),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["conversation_id"], ["conversations.id"], name=op.f("fk_messages_conversation_id")),
+        sa.ForeignKeyConstraint(["sender_id"], ["users.id"], name=op.f("fk_messages_sender_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_messages")),
+        sa.UniqueConstraint(
+            "conversation_id", "sequence_number", name=op.f("uq_messages_conversation_id_sequence_number")
+        ),
+        sa.UniqueConstraint("sender_id", "client_id", name=op.f("uq_messages_sender_id_client_id")),
+    )

@@ -1,0 +1,31 @@
+from enum import StrEnum
+
+
+class NotificationKind(StrEnum):
+    """What happened. The comment on each group names the entity that `target_id` refers to."""
+
+    # A conversation
+    MESSAGE = "message"
+    # An announcement
+    ANNOUNCEMENT = "announcement"
+    ANNOUNCEMENT_COMMENT = "announcementComment"
+    # An event
+    EVENT_INVITATION = "eventInvitation"
+    EVENT_CHANGE = "eventChange"
+    EVENT_CANCELLATION = "eventCancellation"
+    EVENT_COMMENT = "eventComment"
+    # A placement
+    PLACEMENT_REQUEST = "placementRequest"
+    PLACEMENT_APPROVAL = "placementApproval"
+    PLACEMENT_REJECTION = "placementRejection"
+    PLACEMENT_REMOVAL = "placementRemoval"
+    # An invite
+    GUARDIAN_INVITE = "guardianInvite"
+    # A child
+    GUARDIAN_JOINED = "guardianJoined"
+    SCHOOL_YEAR = "schoolYear"
+    # A council matter
+    COUNCIL_MATTER = "councilMatter"
+    COUNCIL_MATTER_STATUS = "councilMatterStatus"
+    # A council role
+    BOARD_SEAT_CLAIM = "boardSeatClaim"

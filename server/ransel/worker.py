@@ -1,0 +1,10 @@
+"""The Celery entry point: `celery --app ransel.worker worker --beat`."""
+
+from ransel.app import create_app
+from ransel.core.jobs import celery_app
+
+# Flask-Mail and the e-mail templates need an application context.
+create_app().app_context().push()
+celery_app.autodiscover_tasks(
+    ["ransel.classes", "ransel.invites", "ransel.mail", "ransel.notifications", "ransel.photos", "ransel.schools"]
+)
