@@ -1,0 +1,21 @@
+from sqlalchemy import text
+
+from ransel.core.database import create_session
+from ransel.core.models import Base
+from ransel.schools.models import School, SchoolKind
+
+SCHOOL_ID = "900000001"
+OTHER_SCHOOL_ID = "900000002"
+KINDERGARTEN_ID = "900000003"
+
+
+def reset_database():
+    """Leave only a school with grades 1-7, a school with grades 1-10 and a kindergarten."""
+    with create_session() as session, session.begin():
+        session.execute(text("; ".join(f"DELETE FROM {table}" for table in reversed(Base.metadata.sorted_tables))))
+        school_fields = {"kind": SchoolKind.SCHOOL, "municipality": "Oslo", "min_grade": 1}
+        session.add(School(id=SCHOOL_ID, name="Solbakken skole", max_grade=7, **school_fields))
+        session.add(School(id=OTHER_SCHOOL_ID, name="Fjellia skole", max_grade=10, **school_fields))
+        session.add(
+            School(id=KINDERGARTEN_ID, name="Tusse barnehage", kind=SchoolKind.KINDERGARTEN, municipality="Oslo")
+        )
