@@ -1,17 +1,7 @@
 import type { Config } from "tailwindcss"
-import plugin from "tailwindcss/plugin"
-import { fontFamilies, fontSizes, palettes, radii, type Colors } from "./helpers/theme"
+import { fontFamilies, fontSizes, palettes, radii } from "./helpers/theme"
 
 const colorNames = Object.keys(palettes.light)
-
-function buildColorVariables(colors: Colors): Record<string, string> {
-	return Object.fromEntries(
-		Object.entries(colors).map(([name, hex]) => [
-			`--color-${name}`,
-			[1, 3, 5].map((offset) => parseInt(hex.slice(offset, offset + 2), 16)).join(" "),
-		]),
-	)
-}
 
 export default {
 	content: {
@@ -21,7 +11,7 @@ export default {
 	presets: [require("nativewind/preset")],
 	darkMode: "class",
 	// Components derive these classes from their `color` and `tone` props.
-	safelist: ["dark", ...colorNames.flatMap((name) => [`bg-${name}`, `text-${name}`])],
+	safelist: colorNames.flatMap((name) => [`bg-${name}`, `text-${name}`]),
 	theme: {
 		fontFamily: fontFamilies,
 		fontSize: fontSizes,
@@ -29,17 +19,10 @@ export default {
 		fontWeight: {},
 		extend: {
 			borderRadius: radii,
+			// ThemeRoot sets these variables.
 			colors: Object.fromEntries(
 				colorNames.map((name) => [name, `rgb(var(--color-${name}) / <alpha-value>)`]),
 			),
 		},
 	},
-	plugins: [
-		plugin(({ addBase }) => {
-			addBase({
-				":root": buildColorVariables(palettes.light),
-				".dark:root": buildColorVariables(palettes.dark),
-			})
-		}),
-	],
 } satisfies Config

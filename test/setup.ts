@@ -1,4 +1,5 @@
 import "react-native-gesture-handler/jestSetup"
+import "@/lib/i18n"
 
 jest.mock("@/global.css", () => ({}))
 jest.mock("react-native-worklets", () => require("react-native-worklets/src/mock"))
@@ -30,6 +31,9 @@ jest.mock("@react-native-community/datetimepicker", () => ({
 	default: require("react-native").View,
 	DateTimePickerAndroid: { open: jest.fn(), dismiss: jest.fn() },
 }))
+
+jest.mock("expo-font", () => ({ useFonts: () => [true, null], isLoaded: () => true }))
+jest.mock("expo-localization", () => ({ getLocales: jest.fn(() => [{ languageCode: "nb" }]) }))
 
 jest.mock("expo-crypto", () => ({
 	...jest.requireActual("expo-crypto"),

@@ -1,0 +1,20 @@
+import { View } from "react-native"
+import { AppText } from "./AppText"
+import { Icon } from "./Icon"
+
+interface FieldErrorProps {
+	message: string | null | undefined
+}
+
+export function FieldError({ message }: FieldErrorProps) {
+	if (!message) return null
+
+	return (
+		<View accessible role="alert" aria-live="polite" className="flex-row items-center gap-1.5">
+			<Icon name="alert-circle" size={16} color="danger" />
+			<AppText variant="captionStrong" color="danger" className="shrink">
+				{message}
+			</AppText>
+		</View>
+	)
+}

@@ -1,0 +1,33 @@
+import { useController, type Control, type FieldPath, type FieldValues } from "react-hook-form"
+import { TextField, type TextFieldProps } from "./TextField"
+
+interface FormTextFieldProps<Values extends FieldValues, Output> extends Omit<
+	TextFieldProps,
+	"value" | "onChangeText" | "onBlur" | "error" | "ref"
+> {
+	control: Control<Values, unknown, Output>
+	name: FieldPath<Values>
+}
+
+/** Shows the form's error message for `name` unchanged, so the schema must translate it. */
+export function FormTextField<Values extends FieldValues, Output>({
+	control,
+	name,
+	...textFieldProps
+}: FormTextFieldProps<Values, Output>) {
+	const {
+		field: { ref, value, onChange, onBlur },
+		fieldState,
+	} = useController({ control, name })
+
+	return (
+		<TextField
+			ref={ref}
+			value={value ?? ""}
+			onChangeText={onChange}
+			onBlur={onBlur}
+			error={fieldState.error?.message}
+			{...textFieldProps}
+		/>
+	)
+}
