@@ -57,6 +57,7 @@ export function BottomSheetPanel({ title, onClose, children }: BottomSheetPanelP
 		<Overlay onClose={handleDismiss}>
 			<KeyboardAvoidingView
 				behavior="padding"
+				pointerEvents="box-none"
 				keyboardVerticalOffset={-insets.bottom}
 				style={[styles.container, { paddingTop: insets.top + 24 }]}
 			>
@@ -99,6 +100,6 @@ export function BottomSheetPanel({ title, onClose, children }: BottomSheetPanelP
 
 // NativeWind does not apply className to animated views.
 const styles = StyleSheet.create({
-	container: { flex: 1, justifyContent: "flex-end", pointerEvents: "box-none" },
+	container: { flex: 1, justifyContent: "flex-end" },
 	panel: { flexShrink: 1 },
 })
