@@ -39,7 +39,7 @@ def get_current_user() -> User:
 
 
 def guard_request() -> None:
-    if request.endpoint is None or request.method == "OPTIONS":
+    if request.endpoint is None or request.endpoint == "static" or request.method == "OPTIONS":
         return
     if is_anonymous_view(current_app.view_functions[request.endpoint]):
         return

@@ -166,6 +166,20 @@ def upgrade() -> None:
         sa.UniqueConstraint("scope_id", name=op.f("uq_classes_scope_id")),
     )
     op.create_table(
+        "identities",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "provider", sa.Enum("VIPPS", "BANKID", name="provider", native_enum=False, length=40), nullable=False
+        ),
+        sa.Column("national_id_hash", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_identities_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_identities")),
+        sa.UniqueConstraint("national_id_hash", name=op.f("uq_identities_national_id_hash")),
+        sa.UniqueConstraint("user_id", "provider", name=op.f("uq_identities_user_id_provider")),
+    )
+    op.create_table(
         "photos",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("uploader_id", sa.Uuid(), nullable=False),

@@ -1,0 +1,7 @@
+from sqlalchemy.orm import Session
+
+from dev.demo.context import Demo
+
+
+def seed_children(session: Session, demo: Demo) -> None:
+    pass

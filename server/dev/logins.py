@@ -1,0 +1,60 @@
+"""A test login is a name. Everything that an identity provider would know is derived from it."""
+
+import re
+import unicodedata
+from dataclasses import dataclass
+from uuid import NAMESPACE_OID, uuid5
+
+from sqlalchemy.orm import Session
+
+from ransel.auth.identities import VerifiedIdentity, get_or_create_user, hash_subject
+from ransel.auth.models import Provider
+from ransel.auth.sessions import create_auth_session
+from ransel.auth.tokens import create_token
+
+LISTED_LOGINS = {
+    "Ingrid Solheim": "Emma in 3A and Jonas in Blåbær",
+    "Henrik Solheim": "Ingrid's co-guardian",
+    "Marte Haugen": "Class contact in 3A",
+    "Ola Berg": "Council board member",
+    "Silje Moen": "Twins in 3A",
+    "Hanne Lund": "Guardian of a hidden child in 3A",
+    "Amina Warsame": "Waiting for approval to join 3A",
+}
+
+
+@dataclass(frozen=True)
+class Login:
+    subject: str
+    first_name: str
+    last_name: str
+    phone: str
+    email: str
+
+
+def build_login(name: str) -> Login:
+    words = name.split()
+    *first_names, last_name = words if len(words) > 1 else [*words, "Nordmann"]
+    key = ".".join([*first_names, last_name]).casefold()
+    subject = uuid5(NAMESPACE_OID, key)
+    ascii_key = unicodedata.normalize("NFKD", key.replace("ø", "o").replace("æ", "ae")).encode("ascii", "ignore")
+    mailbox = ".".join(re.findall(r"\w+", ascii_key.decode())) or subject.hex
+    phone = f"+479{subject.int % 10**7:07}"
+    return Login(str(subject), " ".join(first_names), last_name, phone, f"{mailbox}@example.com")
+
+
+def build_identity(login: Login, provider: Provider) -> VerifiedIdentity:
+    return VerifiedIdentity(
+        provider=provider,
+        national_id_hash=hash_subject(provider, login.subject),
+        first_name=login.first_name,
+        last_name=login.last_name,
+        phone=login.phone,
+        email=login.email,
+    )
+
+
+def create_login_token(session: Session, name: str) -> str:
+    """Return a session token as if `name` had signed in with Vipps."""
+    user = get_or_create_user(session, build_identity(build_login(name), Provider.VIPPS))
+    return create_token(create_auth_session(session, user, "Test login"))
