@@ -166,6 +166,27 @@ def upgrade() -> None:
         sa.UniqueConstraint("scope_id", name=op.f("uq_classes_scope_id")),
     )
     op.create_table(
+        "council_matters",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("school_id", sa.Text(), nullable=False),
+        sa.Column("proposer_id", sa.Uuid(), nullable=False),
+        sa.Column("client_id", sa.Text(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("description", sa.Text(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum("PROPOSED", "ACTIVE", "CLOSED", name="matterstatus", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("decision", sa.Text(), nullable=True),
+        sa.Column("status_changed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["proposer_id"], ["users.id"], name=op.f("fk_council_matters_proposer_id")),
+        sa.ForeignKeyConstraint(["school_id"], ["schools.id"], name=op.f("fk_council_matters_school_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_council_matters")),
+        sa.UniqueConstraint("proposer_id", "client_id", name=op.f("uq_council_matters_proposer_id_client_id")),
+    )
+    op.create_table(
         "identities",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -254,6 +275,34 @@ def upgrade() -> None:
         sa.UniqueConstraint("class_id", name=op.f("uq_conversations_class_id")),
         sa.UniqueConstraint("scope_id", name=op.f("uq_conversations_scope_id")),
     )
+    op.create_table(
+        "council_roles",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("school_id", sa.Text(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum("BOARD", "MEMBER", "CLASS_CONTACT", name="councilrolekind", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("class_id", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "(kind = 'CLASS_CONTACT') = (class_id IS NOT NULL)", name=op.f("ck_council_roles_contact_has_class")
+        ),
+        sa.ForeignKeyConstraint(["class_id"], ["classes.id"], name=op.f("fk_council_roles_class_id")),
+        sa.ForeignKeyConstraint(["school_id"], ["schools.id"], name=op.f("fk_council_roles_school_id")),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_council_roles_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_council_roles")),
+        sa.UniqueConstraint(
+            "user_id",
+            "school_id",
+            "class_id",
+            name=op.f("uq_council_roles_user_id_school_id_class_id"),
+            postgresql_nulls_not_distinct=True,
+        ),
+    )
+    op.create_index(op.f("ix_council_roles_school_id"), "council_roles", ["school_id"], unique=False)
     op.create_table(
         "guardianships",
         sa.Column("child_id", sa.Uuid(), nullable=False),
