@@ -214,6 +214,24 @@ def upgrade() -> None:
         sa.UniqueConstraint("uploader_id", "client_id", name=op.f("uq_photos_uploader_id_client_id")),
     )
     op.create_table(
+        "posts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind", sa.Enum("EVENT", "ANNOUNCEMENT", name="postkind", native_enum=False, length=40), nullable=False
+        ),
+        sa.Column("author_id", sa.Uuid(), nullable=False),
+        sa.Column("client_id", sa.Text(), nullable=False),
+        sa.Column("school_id", sa.Text(), nullable=False),
+        sa.Column("school_wide_since", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("include_siblings", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["author_id"], ["users.id"], name=op.f("fk_posts_author_id")),
+        sa.ForeignKeyConstraint(["school_id"], ["schools.id"], name=op.f("fk_posts_school_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_posts")),
+        sa.UniqueConstraint("author_id", "kind", "client_id", name=op.f("uq_posts_author_id_kind_client_id")),
+    )
+    op.create_index(op.f("ix_posts_school_id"), "posts", ["school_id"], unique=False)
+    op.create_table(
         "reports",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("reporter_id", sa.Uuid(), nullable=False),
@@ -254,6 +272,28 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("user_id", "school_id", name=op.f("pk_school_affiliations")),
     )
     op.create_index(op.f("ix_school_affiliations_school_id"), "school_affiliations", ["school_id"], unique=False)
+    op.create_table(
+        "audience_classes",
+        sa.Column("post_id", sa.Uuid(), nullable=False),
+        sa.Column("class_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["class_id"], ["classes.id"], name=op.f("fk_audience_classes_class_id")),
+        sa.ForeignKeyConstraint(
+            ["post_id"], ["posts.id"], name=op.f("fk_audience_classes_post_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("post_id", "class_id", name=op.f("pk_audience_classes")),
+    )
+    op.create_index(op.f("ix_audience_classes_class_id"), "audience_classes", ["class_id"], unique=False)
+    op.create_table(
+        "audience_grades",
+        sa.Column("post_id", sa.Uuid(), nullable=False),
+        sa.Column("school_year", sa.Integer(), nullable=False),
+        sa.Column("grade", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("grade BETWEEN 1 AND 10", name=op.f("ck_audience_grades_grade_range")),
+        sa.ForeignKeyConstraint(["post_id"], ["posts.id"], name=op.f("fk_audience_grades_post_id"), ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("post_id", "school_year", "grade", name=op.f("pk_audience_grades")),
+    )
     op.create_table(
         "conversations",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -303,6 +343,18 @@ def upgrade() -> None:
         ),
     )
     op.create_index(op.f("ix_council_roles_school_id"), "council_roles", ["school_id"], unique=False)
+    op.create_table(
+        "events",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("starts_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("ends_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("place", sa.Text(), nullable=True),
+        sa.Column("description", sa.Text(), nullable=False),
+        sa.CheckConstraint("ends_at > starts_at", name=op.f("ck_events_end_after_start")),
+        sa.ForeignKeyConstraint(["id"], ["posts.id"], name=op.f("fk_events_id"), ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_events")),
+    )
     op.create_table(
         "guardianships",
         sa.Column("child_id", sa.Uuid(), nullable=False),
@@ -393,3 +445,39 @@ def upgrade() -> None:
         ),
         sa.UniqueConstraint("sender_id", "client_id", name=op.f("uq_messages_sender_id_client_id")),
     )
+    op.create_table(
+        "rsvps",
+        sa.Column("event_id", sa.Uuid(), nullable=False),
+        sa.Column("child_id", sa.Uuid(), nullable=False),
+        sa.Column("responder_id", sa.Uuid(), nullable=False),
+        sa.Column("answer", sa.Enum("YES", "NO", name="rsvpanswer", native_enum=False, length=40), nullable=False),
+        sa.Column("answered_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["child_id"], ["children.id"], name=op.f("fk_rsvps_child_id"), ondelete="CASCADE"),
+        sa.ForeignKeyConstraint(["event_id"], ["events.id"], name=op.f("fk_rsvps_event_id"), ondelete="CASCADE"),
+        sa.ForeignKeyConstraint(["responder_id"], ["users.id"], name=op.f("fk_rsvps_responder_id")),
+        sa.PrimaryKeyConstraint("event_id", "child_id", name=op.f("pk_rsvps")),
+    )
+    op.create_index(op.f("ix_rsvps_child_id"), "rsvps", ["child_id"], unique=False)
+    op.create_table(
+        "tasks",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("event_id", sa.Uuid(), nullable=False),
+        sa.Column("sort_index", sa.Integer(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("slots", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("slots > 0", name=op.f("ck_tasks_has_slots")),
+        sa.ForeignKeyConstraint(["event_id"], ["events.id"], name=op.f("fk_tasks_event_id"), ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_tasks")),
+    )
+    op.create_index(op.f("ix_tasks_event_id"), "tasks", ["event_id"], unique=False)
+    op.create_table(
+        "task_takers",
+        sa.Column("task_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["task_id"], ["tasks.id"], name=op.f("fk_task_takers_task_id"), ondelete="CASCADE"),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_task_takers_user_id")),
+        sa.PrimaryKeyConstraint("task_id", "user_id", name=op.f("pk_task_takers")),
+    )
+    op.create_index(op.f("ix_task_takers_user_id"), "task_takers", ["user_id"], unique=False)

@@ -1,0 +1,201 @@
+"""Who may read, write on and target an event or announcement."""
+
+from collections.abc import Collection, Sequence
+from dataclasses import dataclass
+from datetime import datetime
+from typing import TypeVar
+from uuid import UUID
+
+from sqlalchemy import Select, select
+from sqlalchemy.orm import Session
+
+from ransel.access.siblings import Sibling, select_sibling_ids
+from ransel.access.viewer import Membership, Viewer, get_access_end, load_viewer
+from ransel.children.models import Guardianship
+from ransel.classes.models import MEMBER_STATUSES, Placement, SchoolClass
+from ransel.core.errors import BusinessRuleError, ForbiddenError
+from ransel.posts.models import Post
+from ransel.posts.schemas import AudienceInput
+from ransel.schools.models import School
+from ransel.users.models import User
+
+PostT = TypeVar("PostT", bound=Post)
+
+
+@dataclass(frozen=True)
+class PostAccess:
+    """What one viewer gets of one readable post."""
+
+    is_author: bool
+    # The viewer gets the event's details, tasks and own RSVPs, but no audience, names, comments or photos.
+    is_sibling_only: bool
+    # When the viewer's family left the audience.
+    ended_at: datetime | None
+    # The viewer's children in the audience, and those invited as siblings.
+    child_ids: frozenset[UUID]
+    sibling_ids: frozenset[UUID]
+    # The users whose photos the viewer gets, or None for all users.
+    photo_uploader_ids: frozenset[UUID] | None
+
+    @property
+    def is_read_only(self) -> bool:
+        return self.ended_at is not None
+
+    @property
+    def can_edit(self) -> bool:
+        return self.is_author and not self.is_read_only
+
+    @property
+    def can_write(self) -> bool:
+        """Whether the viewer may comment, react, vote and add photos."""
+        return not self.is_read_only and not self.is_sibling_only
+
+    def covers_time(self, time: datetime) -> bool:
+        return self.ended_at is None or time <= self.ended_at
+
+    def shows_content(self, created_at: datetime) -> bool:
+        """Return whether the viewer gets a comment, reaction or vote that was written at `created_at`."""
+        return not self.is_sibling_only and self.covers_time(created_at)
+
+    def shows_photo(self, uploader_id: UUID, attached_at: datetime) -> bool:
+        is_uploader_allowed = self.photo_uploader_ids is None or uploader_id in self.photo_uploader_ids
+        return is_uploader_allowed and self.shows_content(attached_at)
+
+
+@dataclass(frozen=True)
+class _SiblingLink:
+    """One of the viewer's children, and a class in which it has a sibling."""
+
+    child_id: UUID
+    class_id: UUID
+    school_id: str
+    school_year: int
+    grade: int | None
+
+
+def load_post_access(session: Session, viewer: Viewer, posts: Collection[Post]) -> dict[UUID, PostAccess]:
+    """Return the access by post id, for those of `posts` that the viewer may read."""
+    sibling_links = _load_sibling_links(session, viewer) if any(post.include_siblings for post in posts) else []
+    classmate_ids = _load_class_guardian_ids(session, viewer) if viewer.restricted_school_ids else frozenset()
+    return {
+        post.id: access for post in posts if (access := _evaluate_access(viewer, post, sibling_links, classmate_ids))
+    }
+
+
+def list_readable_posts(
+    session: Session, viewer: Viewer, model: type[PostT], post_ids: Collection[UUID]
+) -> list[tuple[PostT, PostAccess]]:
+    posts = session.scalars(select(model).where(Post.id.in_(post_ids)).order_by(Post.created_at, Post.id)).all()
+    access_by_post_id = load_post_access(session, viewer, posts)
+    return [(post, access_by_post_id[post.id]) for post in posts if post.id in access_by_post_id]
+
+
+def get_readable_post(
+    session: Session, user: User, model: type[PostT], post_id: UUID, *, lock: bool = False
+) -> tuple[PostT, PostAccess]:
+    """Pass `lock=True` to keep the author from editing or deleting the post until the commit."""
+    query = _select_post(model, post_id)
+    post = session.scalar(query.with_for_update(of=Post, read=True, key_share=True) if lock else query)
+    access = load_post_access(session, load_viewer(session, user), [post]).get(post_id) if post else None
+    if post is None or access is None:
+        raise ForbiddenError
+    return post, access
+
+
+def get_writable_post(session: Session, user: User, model: type[PostT], post_id: UUID) -> PostT:
+    """Return a post on which `user` may comment, react, vote and add photos."""
+    post, access = get_readable_post(session, user, model, post_id, lock=True)
+    if not access.can_write:
+        raise ForbiddenError
+    return post
+
+
+def get_own_post(session: Session, user: User, model: type[PostT], post_id: UUID) -> PostT:
+    """Lock and return a post for deletion, which an author may do also after leaving."""
+    post = session.scalar(_select_post(model, post_id).where(Post.author_id == user.id).with_for_update(of=Post))
+    if post is None:
+        raise ForbiddenError
+    return post
+
+
+def get_editable_post(session: Session, user: User, model: type[PostT], post_id: UUID) -> PostT:
+    post = get_own_post(session, user, model, post_id)
+    if not load_post_access(session, load_viewer(session, user), [post])[post_id].can_edit:
+        raise ForbiddenError
+    return post
+
+
+def get_targetable_audience(
+    session: Session, viewer: Viewer, audience: AudienceInput, post: Post | None = None
+) -> tuple[School, Sequence[SchoolClass]]:
+    """Return the school and classes of `audience`. A stored `post` cannot move to another school."""
+    classes = session.scalars(select(SchoolClass).where(SchoolClass.id.in_(audience.class_ids))).all()
+    school_ids = {school_class.school_id for school_class in classes}
+    if audience.school_id:
+        school_ids.add(audience.school_id)
+    if len(classes) != len(set(audience.class_ids)) or not school_ids <= viewer.active_school_ids:
+        raise ForbiddenError
+    if not school_ids:
+        raise BusinessRuleError("audience_required", "The audience requires classIds or schoolId.", "audience")
+    if post and post.school_id:
+        school_ids.add(post.school_id)
+    if len(school_ids) > 1:
+        message = f"A post belongs to one school, but the audience involves {', '.join(sorted(school_ids))}."
+        raise BusinessRuleError("audience_spans_schools", message, "audience")
+    return session.get_one(School, school_ids.pop()), classes
+
+
+def _select_post(model: type[PostT], post_id: UUID) -> Select[PostT]:
+    return select(model).where(Post.id == post_id)
+
+
+def _evaluate_access(
+    viewer: Viewer, post: Post, sibling_links: list[_SiblingLink], classmate_ids: frozenset[UUID]
+) -> PostAccess | None:
+    is_author = post.author_id == viewer.user.id
+    memberships = [
+        membership
+        for membership in viewer.memberships
+        if (targeted_at := post.get_targeting_time(membership)) and membership.covers_time(targeted_at)
+    ]
+    sibling_ids = {link.child_id for link in sibling_links if post.include_siblings and post.get_targeting_time(link)}
+    if not (memberships or is_author or sibling_ids):
+        return None
+
+    is_sibling_only = not memberships and not is_author
+    ended_at = None if is_sibling_only else _get_post_access_end(viewer, post, memberships)
+    child_ids = frozenset(membership.child_id for membership in memberships if ended_at or membership.is_active)
+    return PostAccess(
+        is_author=is_author,
+        is_sibling_only=is_sibling_only,
+        ended_at=ended_at,
+        child_ids=child_ids,
+        sibling_ids=frozenset() if ended_at else frozenset(sibling_ids - child_ids),
+        photo_uploader_ids=classmate_ids if post.school_id in viewer.restricted_school_ids else None,
+    )
+
+
+def _get_post_access_end(viewer: Viewer, post: Post, audience_memberships: list[Membership]) -> datetime | None:
+    """An author outside the audience follows the post for as long as they are at the school."""
+    memberships = audience_memberships or [
+        membership for membership in viewer.memberships if membership.school_id == post.school_id
+    ]
+    return get_access_end(memberships) if memberships else post.created_at
+
+
+def _load_sibling_links(session: Session, viewer: Viewer) -> list[_SiblingLink]:
+    query = (
+        select_sibling_ids()
+        .add_columns(SchoolClass.id, SchoolClass.school_id, SchoolClass.school_year, SchoolClass.grade)
+        .where(Sibling.id.in_(viewer.child_ids))
+    )
+    return [_SiblingLink(*row) for row in session.execute(query)]
+
+
+def _load_class_guardian_ids(session: Session, viewer: Viewer) -> frozenset[UUID]:
+    query = (
+        select(Guardianship.user_id)
+        .join(Placement, Placement.child_id == Guardianship.child_id)
+        .where(Placement.class_id.in_(viewer.class_ids), Placement.status.in_(MEMBER_STATUSES))
+    )
+    return frozenset(session.scalars(query))

@@ -1,0 +1,19 @@
+from collections.abc import Collection
+
+from sqlalchemy.orm import Session
+
+from ransel.posts.models import Post
+from ransel.posts.recipients import list_post_scope_ids, list_sibling_guardians
+from ransel.sync.changes import record_change
+from ransel.sync.models import EntityType
+
+
+def record_post(session: Session, post: Post) -> None:
+    record_posts(session, [post])
+
+
+def record_posts(session: Session, posts: Collection[Post]) -> None:
+    for post in posts:
+        record_change(session, EntityType(post.kind), post.id, list_post_scope_ids(post))
+    for event_id, guardian in list_sibling_guardians(session, posts):
+        record_change(session, EntityType.EVENT, event_id, [guardian.scope_id])
