@@ -1,0 +1,31 @@
+import type { ComponentType } from "react"
+import type { DatePickerProps } from "@/components/ui/NativeDatePicker"
+
+export interface SecureStorage {
+	getItem: (key: string) => Promise<string | null>
+	setItem: (key: string, value: string) => Promise<void>
+	deleteItem: (key: string) => Promise<void>
+}
+
+export type SqlValue = string | number | null
+
+export interface SqlConnection {
+	execAsync(sql: string): Promise<void>
+	runAsync(sql: string, parameters: SqlValue[]): Promise<unknown>
+	getAllAsync<Row>(sql: string, parameters: SqlValue[]): Promise<Row[]>
+	closeAsync(): Promise<void>
+}
+
+export interface SqlDriver {
+	openDatabase: (name: string, encryptionKey: string) => Promise<SqlConnection>
+	/** Succeeds also when the database does not exist. */
+	deleteDatabase: (name: string) => Promise<void>
+}
+
+/** What the app needs from the device. The entry file passes an implementation to `App`. */
+export interface AppServices {
+	apiUrl: string
+	secureStorage: SecureStorage
+	sqlDriver: SqlDriver
+	DatePicker: ComponentType<DatePickerProps>
+}
