@@ -70,4 +70,9 @@ module.exports = defineConfig(
 		files: [...TEST_FILES, "*.config.ts"],
 		rules: { "@typescript-eslint/no-require-imports": "off" },
 	},
+	{
+		// Playwright fixtures take an object pattern and a callback named `use`.
+		files: ["test/e2e/**", "test/screenshots/**"],
+		rules: { "no-empty-pattern": "off", "react-hooks/rules-of-hooks": "off" },
+	},
 )

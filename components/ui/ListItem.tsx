@@ -1,11 +1,13 @@
 import { clsx } from "clsx"
 import type { ReactNode } from "react"
-import { Pressable, View, type AccessibilityProps } from "react-native"
+import { Pressable, useWindowDimensions, View, type AccessibilityProps } from "react-native"
 import type { ColorName } from "@/helpers/theme"
 import { AppText } from "./AppText"
 import { Icon } from "./Icon"
 
 const ROW_CLASSES = "min-h-[52px] flex-row items-center gap-3 py-3"
+// The value and the children wrap under the title rather than leave it narrower than this.
+const MIN_TITLE_WIDTH = 120
 
 interface ListItemProps extends AccessibilityProps {
 	title: string
@@ -37,25 +39,29 @@ export function ListItem({
 	showChevron = !!onPress && !children,
 	...accessibilityProps
 }: ListItemProps) {
+	const { fontScale } = useWindowDimensions()
+
 	const content = (
 		<>
 			{leading}
-			<View className="flex-1">
-				<AppText variant="bodyStrong" color={titleColor}>
-					{title}
-				</AppText>
-				{!!subtitle && (
-					<AppText variant="caption" color="muted" numberOfLines={subtitleLines}>
-						{subtitle}
+			<View className="flex-1 flex-row flex-wrap items-center gap-x-3 gap-y-1">
+				<View className="shrink grow" style={{ width: MIN_TITLE_WIDTH * fontScale }}>
+					<AppText variant="bodyStrong" color={titleColor}>
+						{title}
+					</AppText>
+					{!!subtitle && (
+						<AppText variant="caption" color="muted" numberOfLines={subtitleLines}>
+							{subtitle}
+						</AppText>
+					)}
+				</View>
+				{!!value && (
+					<AppText variant="caption" color="muted" className="max-w-full">
+						{value}
 					</AppText>
 				)}
+				{!!children && <View className="max-w-full flex-row items-center gap-2">{children}</View>}
 			</View>
-			{!!value && (
-				<AppText variant="caption" color="muted" className="max-w-[40%]">
-					{value}
-				</AppText>
-			)}
-			{!!children && <View className="max-w-[50%] flex-row items-center gap-2">{children}</View>}
 			{showChevron && <Icon name="chevron-forward" size={18} color="muted" />}
 		</>
 	)
