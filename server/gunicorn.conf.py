@@ -10,3 +10,5 @@ limit_request_line = 8190
 preload_app = False
 # The path without the query string, which can hold a sign-in code or a socket token.
 access_log_format = "%(m)s %(U)s %(s)s %(b)s %(M)sms"
+# An open socket never finishes, so a stopping worker always waits this long. Clients then reconnect and resend.
+graceful_timeout = 5

@@ -1,9 +1,14 @@
-from collections.abc import Sequence
+from collections.abc import Iterable, Sequence
+from uuid import UUID
 
+from sqlalchemy import func, select
 from sqlalchemy.orm import Session
 
+from ransel.access.members import select_active_guardian_ids
 from ransel.classes.models import SchoolClass
 from ransel.conversations.models import Conversation
+from ransel.realtime.publisher import publish_frame
+from ransel.realtime.schemas import MembershipChangedFrame
 from ransel.sync.changes import record_change
 from ransel.sync.models import EntityType
 
@@ -12,5 +17,19 @@ def record_conversation(session: Session, conversation: Conversation) -> None:
     record_change(session, EntityType.CONVERSATION, conversation.id, [conversation.scope_id])
 
 
+def record_membership_change(session: Session, conversation: Conversation, recipient_ids: Iterable[UUID]) -> None:
+    record_conversation(session, conversation)
+    frame = MembershipChangedFrame(type="membership.changed", conversation_id=conversation.id)
+    publish_frame(session, recipient_ids, frame)
+
+
 def record_class_conversation_members(session: Session, classes: Sequence[SchoolClass]) -> None:
     """Record the conversations of `classes`, whose member lists follow from placements and guardianships."""
+    if not classes:
+        return
+    guardian_ids = select_active_guardian_ids().where(SchoolClass.id == Conversation.class_id).distinct()
+    query = select(Conversation, func.array(guardian_ids.scalar_subquery())).where(
+        Conversation.class_id.in_([school_class.id for school_class in classes])
+    )
+    for conversation, recipient_ids in session.execute(query):
+        record_membership_change(session, conversation, recipient_ids)

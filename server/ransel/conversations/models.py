@@ -2,10 +2,11 @@ from datetime import datetime
 from enum import StrEnum, auto
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, UniqueConstraint
+from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from ransel.core.models import Base, Record
+from ransel.photos.models import Photo
 from ransel.sync.models import ScopeOwner
 from ransel.users.models import User
 
@@ -18,16 +19,34 @@ class ConversationKind(StrEnum):
 
 class Conversation(Record, ScopeOwner):
     __tablename__ = "conversations"
-    __table_args__ = (CheckConstraint("(kind = 'CLASS') = (class_id IS NOT NULL)", name="class_kind_has_class"),)
+    __table_args__ = (
+        UniqueConstraint("creator_id", "client_id"),
+        UniqueConstraint("first_user_id", "second_user_id"),
+        CheckConstraint("(kind = 'CLASS') = (class_id IS NOT NULL)", name="class_kind_has_class"),
+        CheckConstraint("(kind = 'DIRECT') = (first_user_id < second_user_id IS TRUE)", name="direct_has_sorted_pair"),
+    )
 
     kind: Mapped[ConversationKind]
     name: Mapped[str | None]
     class_id: Mapped[UUID | None] = mapped_column(ForeignKey("classes.id"), unique=True)
     last_sequence_number: Mapped[int] = mapped_column(default=0)
+    # The request that created a group.
+    creator_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
+    client_id: Mapped[str | None]
+    # The two users of a direct conversation.
+    first_user_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
+    second_user_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
+
+    @property
+    def direct_user_ids(self) -> set[UUID]:
+        return {user_id for user_id in (self.first_user_id, self.second_user_id) if user_id}
 
 
 class ConversationMember(Base):
-    """A member of a direct or group conversation. A class conversation's members follow from placements."""
+    """A reader of a direct or group conversation. A class conversation's members follow from placements.
+
+    The other user of a direct conversation gets a row with its first message, and learns nothing of it before.
+    """
 
     __tablename__ = "conversation_members"
 
@@ -37,11 +56,23 @@ class ConversationMember(Base):
     left_at: Mapped[datetime | None]
 
 
+class ConversationState(Base):
+    """One user's read position and mute setting, which no other user sees."""
+
+    __tablename__ = "conversation_states"
+
+    conversation_id: Mapped[UUID] = mapped_column(ForeignKey("conversations.id"), primary_key=True)
+    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), primary_key=True)
+    last_read_sequence_number: Mapped[int] = mapped_column(default=0)
+    is_muted: Mapped[bool] = mapped_column(default=False)
+
+
 class Message(Record):
     __tablename__ = "messages"
     __table_args__ = (
         UniqueConstraint("conversation_id", "sequence_number"),
-        UniqueConstraint("sender_id", "client_id"),
+        UniqueConstraint("sender_id", "client_id", "conversation_id"),
+        Index(None, "conversation_id", "created_at"),
     )
 
     conversation_id: Mapped[UUID] = mapped_column(ForeignKey("conversations.id"))
@@ -49,6 +80,8 @@ class Message(Record):
     sender_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
     client_id: Mapped[str]
     text: Mapped[str]
+    photo_id: Mapped[UUID | None] = mapped_column(ForeignKey("photos.id", ondelete="SET NULL"), index=True)
     deleted_at: Mapped[datetime | None]
 
     sender: Mapped[User] = relationship()
+    photo: Mapped[Photo | None] = relationship()

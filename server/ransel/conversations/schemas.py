@@ -1,13 +1,16 @@
 from datetime import datetime
-from typing import Literal
+from typing import Annotated, Literal
 from uuid import UUID
 
 from pydantic import Field
 
 from ransel.conversations.models import ConversationKind
-from ransel.core.schemas import ClientId, MessageText, Schema
+from ransel.core.limits import MAX_GROUP_MEMBERS
+from ransel.core.schemas import ClientId, MessageText, Schema, ShortText
 from ransel.photos.schemas import PhotoReference
 from ransel.users.schemas import Person
+
+MAX_SEQUENCE_NUMBER = 2**31 - 1
 
 
 class ConversationEntity(Schema):
@@ -44,3 +47,31 @@ class MessageInputBody(Schema):
 
 class ReadInput(Schema):
     sequence_number: int | None = Field(None, ge=0, description="The conversation's last message by default.")
+
+
+class MessagePageQuery(Schema):
+    before: int = Field(MAX_SEQUENCE_NUMBER, ge=1, le=MAX_SEQUENCE_NUMBER, description="An exclusive sequence number.")
+
+
+class MessagePage(Schema):
+    messages: list[MessageEntity] = Field(description="Oldest first.")
+    has_more: bool
+
+
+class ConversationMembersInput(Schema):
+    client_id: ClientId
+    member_ids: Annotated[list[UUID], Field(min_length=1, max_length=MAX_GROUP_MEMBERS)]
+
+
+class ConversationInput(ConversationMembersInput):
+    """One other member and no name gives the pair's direct conversation. Anything else creates a group."""
+
+    name: ShortText | None = None
+
+
+class ConversationUpdate(Schema):
+    name: ShortText = Field(description="An empty name removes the group's name.")
+
+
+class MuteInput(Schema):
+    is_muted: bool

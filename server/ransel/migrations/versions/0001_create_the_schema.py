@@ -305,14 +305,29 @@ def upgrade() -> None:
         sa.Column("name", sa.Text(), nullable=True),
         sa.Column("class_id", sa.Uuid(), nullable=True),
         sa.Column("last_sequence_number", sa.Integer(), nullable=False),
+        sa.Column("creator_id", sa.Uuid(), nullable=True),
+        sa.Column("client_id", sa.Text(), nullable=True),
+        sa.Column("first_user_id", sa.Uuid(), nullable=True),
+        sa.Column("second_user_id", sa.Uuid(), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("scope_id", sa.Integer(), server_default=sa.text("nextval('scope_id_sequence')"), nullable=False),
         sa.CheckConstraint(
             "(kind = 'CLASS') = (class_id IS NOT NULL)", name=op.f("ck_conversations_class_kind_has_class")
         ),
+        sa.CheckConstraint(
+            "(kind = 'DIRECT') = (first_user_id < second_user_id IS TRUE)",
+            name=op.f("ck_conversations_direct_has_sorted_pair"),
+        ),
         sa.ForeignKeyConstraint(["class_id"], ["classes.id"], name=op.f("fk_conversations_class_id")),
+        sa.ForeignKeyConstraint(["creator_id"], ["users.id"], name=op.f("fk_conversations_creator_id")),
+        sa.ForeignKeyConstraint(["first_user_id"], ["users.id"], name=op.f("fk_conversations_first_user_id")),
+        sa.ForeignKeyConstraint(["second_user_id"], ["users.id"], name=op.f("fk_conversations_second_user_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_conversations")),
         sa.UniqueConstraint("class_id", name=op.f("uq_conversations_class_id")),
+        sa.UniqueConstraint("creator_id", "client_id", name=op.f("uq_conversations_creator_id_client_id")),
+        sa.UniqueConstraint(
+            "first_user_id", "second_user_id", name=op.f("uq_conversations_first_user_id_second_user_id")
+        ),
         sa.UniqueConstraint("scope_id", name=op.f("uq_conversations_scope_id")),
     )
     op.create_table(
@@ -428,6 +443,18 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_conversation_members_user_id"), "conversation_members", ["user_id"], unique=False)
     op.create_table(
+        "conversation_states",
+        sa.Column("conversation_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("last_read_sequence_number", sa.Integer(), nullable=False),
+        sa.Column("is_muted", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["conversation_id"], ["conversations.id"], name=op.f("fk_conversation_states_conversation_id")
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_conversation_states_user_id")),
+        sa.PrimaryKeyConstraint("conversation_id", "user_id", name=op.f("pk_conversation_states")),
+    )
+    op.create_table(
         "messages",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("conversation_id", sa.Uuid(), nullable=False),
@@ -435,16 +462,24 @@ def upgrade() -> None:
         sa.Column("sender_id", sa.Uuid(), nullable=False),
         sa.Column("client_id", sa.Text(), nullable=False),
         sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("photo_id", sa.Uuid(), nullable=True),
         sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(["conversation_id"], ["conversations.id"], name=op.f("fk_messages_conversation_id")),
+        sa.ForeignKeyConstraint(["photo_id"], ["photos.id"], name=op.f("fk_messages_photo_id"), ondelete="SET NULL"),
         sa.ForeignKeyConstraint(["sender_id"], ["users.id"], name=op.f("fk_messages_sender_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_messages")),
         sa.UniqueConstraint(
             "conversation_id", "sequence_number", name=op.f("uq_messages_conversation_id_sequence_number")
         ),
-        sa.UniqueConstraint("sender_id", "client_id", name=op.f("uq_messages_sender_id_client_id")),
+        sa.UniqueConstraint(
+            "sender_id", "client_id", "conversation_id", name=op.f("uq_messages_sender_id_client_id_conversation_id")
+        ),
     )
+    op.create_index(
+        op.f("ix_messages_conversation_id_created_at"), "messages", ["conversation_id", "created_at"], unique=False
+    )
+    op.create_index(op.f("ix_messages_photo_id"), "messages", ["photo_id"], unique=False)
     op.create_table(
         "rsvps",
         sa.Column("event_id", sa.Uuid(), nullable=False),

@@ -1,0 +1,80 @@
+from uuid import UUID
+
+from sqlalchemy import bindparam, select
+from sqlalchemy.orm import Session
+
+from ransel.access.conversations import get_writable_conversation, get_writable_message, require_available
+from ransel.conversations.models import Conversation, ConversationKind, Message
+from ransel.conversations.schemas import MessageEntity, MessageInputBody
+from ransel.conversations.serializers import serialize_message
+from ransel.conversations.service import store_members
+from ransel.core.clock import get_now
+from ransel.core.errors import InvalidInputError
+from ransel.notifications.kinds import NotificationKind
+from ransel.notifications.service import delete_notifications, notify_users
+from ransel.photos.service import claim_photo
+from ransel.realtime.publisher import publish_frame
+from ransel.realtime.schemas import MessageNewFrame
+from ransel.sync.changes import record_change
+from ransel.sync.models import EntityType
+from ransel.users.models import User
+
+EXCERPT_LENGTH = 120
+
+_DUPLICATE_QUERY = select(Message).filter_by(
+    conversation_id=bindparam("conversation_id"), sender_id=bindparam("sender_id"), client_id=bindparam("client_id")
+)
+
+
+def send_message(session: Session, user: User, conversation_id: UUID, data: MessageInputBody) -> MessageEntity:
+    """Store and publish a message. Return its entity, which is the same for every reader."""
+    if not data.text and data.photo_id is None:
+        raise InvalidInputError({"text": "text must not be empty unless photoId is set."})
+    conversation, recipients = get_writable_conversation(session, user, conversation_id)
+    key = {"conversation_id": conversation_id, "sender_id": user.id, "client_id": data.client_id}
+    if message := session.scalar(_DUPLICATE_QUERY, key):
+        return serialize_message(message)
+    if conversation.kind == ConversationKind.DIRECT:
+        require_available(session, user, conversation.direct_user_ids)
+        if new_ids := conversation.direct_user_ids - recipients.keys():
+            store_members(session, conversation, new_ids)
+            recipients |= dict.fromkeys(new_ids, True)
+
+    photo = claim_photo(session, user, data.photo_id) if data.photo_id else None
+    conversation.last_sequence_number += 1
+    message = Message(
+        sequence_number=conversation.last_sequence_number, sender=user, text=data.text, photo=photo, **key
+    )
+    session.add(message)
+    session.flush()
+
+    entity = serialize_message(message)
+    record_change(session, EntityType.MESSAGE, message.id, [conversation.scope_id], signal=False)
+    publish_frame(session, recipients, MessageNewFrame(type="message.new", message=entity))
+    notify_users(
+        session,
+        [user_id for user_id, is_notified in recipients.items() if is_notified],
+        NotificationKind.MESSAGE,
+        target_id=conversation.id,
+        actor=user,
+        subject=data.text[:EXCERPT_LENGTH],
+    )
+    return entity
+
+
+def delete_message(session: Session, user: User, message_id: UUID) -> None:
+    erase_message(session, get_writable_message(session, user, message_id))
+
+
+def erase_message(session: Session, message: Message) -> None:
+    """Erase the content and keep the row, because the app treats a missing sequence number as a gap to fetch."""
+    if message.deleted_at:
+        return
+    message.text = ""
+    message.photo = None
+    message.deleted_at = get_now()
+    conversation = session.get_one(Conversation, message.conversation_id)
+    record_change(session, EntityType.MESSAGE, message.id, [conversation.scope_id])
+    if message.sequence_number == conversation.last_sequence_number:
+        # A conversation's notification quotes its last message.
+        delete_notifications(session, conversation.id)
