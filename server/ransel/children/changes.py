@@ -5,6 +5,7 @@ from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session, joinedload
 
+from ransel.access.families import lock_child
 from ransel.access.members import list_child_guardians
 from ransel.children.models import Child
 from ransel.classes.changes import record_placement
@@ -25,14 +26,16 @@ def track_family_change(session: Session, child: Child) -> Iterator[None]:
 
     It records all that depends on them, both in the scopes that the family leaves and in those that it enters.
     """
+    lock_child(session, child.id)
+    previous_guardians = list_child_guardians(session, [child.id])
     record_family(session, child)
     yield
     session.flush()
-    record_family(session, child)
+    record_family(session, child, previous_guardians)
 
 
-def record_family(session: Session, child: Child) -> None:
-    guardians = list_child_guardians(session, [child.id])
+def record_family(session: Session, child: Child, previous_guardians: Sequence[User] = ()) -> None:
+    guardians = list({*list_child_guardians(session, [child.id]), *previous_guardians})
     family_scope_ids = [guardian.scope_id for guardian in guardians]
     placements = list_child_placements(session, child)
     listing_classes = [] if child.is_hidden else list_member_classes(placements)

@@ -44,3 +44,7 @@ class Child(Record):
 
     guardianships: Mapped[list[Guardianship]] = relationship(cascade="all, delete-orphan")
     hide_flags: Mapped[list[HideFlag]] = relationship(cascade="all, delete-orphan")
+
+    @property
+    def guardian_ids(self) -> set[UUID]:
+        return {guardianship.user_id for guardianship in self.guardianships}

@@ -4,9 +4,9 @@ from uuid import UUID
 
 from pydantic import AfterValidator, Field
 
-from ransel.classes.schemas import ClassChoice, PlacementEntity
+from ransel.classes.schemas import PlacementEntity, PlacementInput
 from ransel.core.clock import get_today
-from ransel.core.schemas import ClientId, Name, Schema
+from ransel.core.schemas import Name, Schema
 
 MAX_AGE_YEARS = 20
 
@@ -40,8 +40,7 @@ class ChildEntity(Schema):
     is_hidden_by_me: bool
 
 
-class ChildInput(ClassChoice):
-    client_id: ClientId
+class ChildInput(PlacementInput):
     first_name: Name
     last_name: Name
     birth_date: BirthDate

@@ -4,24 +4,29 @@ from sqlalchemy import func, select
 from sqlalchemy.orm import Session
 
 from ransel.access.families import get_own_child
+from ransel.access.members import list_child_guardians
 from ransel.children.changes import list_child_placements, list_member_classes, track_family_change
 from ransel.children.models import Child, Guardianship, HideFlag
 from ransel.children.schemas import ChildInput, ChildUpdate
 from ransel.classes.models import Placement
 from ransel.classes.placements import request_placement
+from ransel.classes.schemas import PlacementInput
 from ransel.classes.service import get_or_create_class
 from ransel.core.database import acquire_lock
 from ransel.core.errors import BusinessRuleError, ForbiddenError
 from ransel.core.limits import MAX_CHILDREN_PER_GUARDIAN
 from ransel.sync.changes import reset_scopes
-from ransel.users.models import User
+from ransel.users.models import ShareLevel, User
 
 
 def add_child(session: Session, user: User, data: ChildInput) -> Placement:
     """Create the child, and return its placement in the chosen class."""
     acquire_lock(session, "children", user.id)
     if child := session.scalar(select(Child).where(Child.creator_id == user.id, Child.client_id == data.client_id)):
-        return _get_first_placement(session, child)
+        placement = _find_placement(session, child, data.client_id)
+        if placement is None:
+            raise ForbiddenError
+        return placement
     check_child_limit(session, user)
 
     child = Child(
@@ -35,7 +40,20 @@ def add_child(session: Session, user: User, data: ChildInput) -> Placement:
         hide_flags=[HideFlag(user_id=user.id)] if data.hidden else [],
     )
     session.add(child)
-    return request_placement(session, user, child, get_or_create_class(session, data))
+    session.flush()
+    return request_placement(session, user, child, get_or_create_class(session, data), data.client_id)
+
+
+def change_class(session: Session, user: User, child_id: UUID, data: PlacementInput) -> Placement:
+    child = get_own_child(session, user, child_id)
+    if placement := _find_placement(session, child, data.client_id):
+        return placement
+    school_class = get_or_create_class(session, data, list_child_placements(session, child))
+    return request_placement(session, user, child, school_class, data.client_id)
+
+
+def _find_placement(session: Session, child: Child, client_id: str) -> Placement | None:
+    return session.scalar(select(Placement).where(Placement.child_id == child.id, Placement.client_id == client_id))
 
 
 def check_child_limit(session: Session, user: User) -> None:
@@ -65,13 +83,12 @@ def _set_hide_flag(session: Session, user: User, child: Child, is_set: bool) -> 
 
     if child.is_hidden != bool(child.hide_flags):
         child.is_hidden = bool(child.hide_flags)
-        # A delta would have to name the child's id among the removed entities. A snapshot just omits it.
-        classes = list_member_classes(list_child_placements(session, child))
-        reset_scopes(session, [school_class.scope_id for school_class in classes])
+        _reset_listing_scopes(session, child)
 
 
-def _get_first_placement(session: Session, child: Child) -> Placement:
-    placement = session.scalar(select(Placement).where(Placement.child_id == child.id).order_by(Placement.created_at))
-    if placement is None:
-        raise ForbiddenError
-    return placement
+def _reset_listing_scopes(session: Session, child: Child) -> None:
+    """A delta would name the ids of the child and its guardians among the removed entities. A snapshot omits them."""
+    classes = list_member_classes(list_child_placements(session, child))
+    reset_scopes(session, [school_class.scope_id for school_class in classes])
+    if any(guardian.share_level == ShareLevel.SCHOOL for guardian in list_child_guardians(session, [child.id])):
+        reset_scopes(session, [school_class.school.scope_id for school_class in classes])

@@ -8,9 +8,9 @@ from ransel.sync.models import EntityType
 
 
 def record_placement(session: Session, placement: Placement, family_scope_ids: Iterable[int]) -> None:
-    """Record the placement for its family, and as a request for the class or for the guardian who decided it."""
+    """Record the placement for its family, and as a request for the class or for the guardian who can undo it."""
     record_change(session, EntityType.PLACEMENT, placement.id, family_scope_ids)
     if placement.origin == PlacementOrigin.REQUEST and placement.status == PlacementStatus.PENDING:
         record_change(session, EntityType.PLACEMENT_REQUEST, placement.id, [placement.school_class.scope_id])
-    if placement.decider:
+    if placement.decider and placement.undo_deadline:
         record_change(session, EntityType.PLACEMENT_REQUEST, placement.id, [placement.decider.scope_id])

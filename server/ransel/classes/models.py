@@ -53,6 +53,7 @@ class PlacementOrigin(StrEnum):
 
 # The statuses that give a family access to the class.
 MEMBER_STATUSES = (PlacementStatus.ACTIVE, PlacementStatus.PAST)
+OPEN_STATUSES = (PlacementStatus.PENDING, PlacementStatus.ACTIVE)
 
 
 class Placement(Record):
@@ -65,6 +66,7 @@ class Placement(Record):
             unique=True,
             postgresql_where=text("status IN ('PENDING', 'ACTIVE')"),
         ),
+        UniqueConstraint("child_id", "client_id"),
         CheckConstraint("(status = 'PAST') = (ended_at IS NOT NULL)", name="past_has_end"),
         CheckConstraint("status NOT IN ('ACTIVE', 'PAST') OR activated_at IS NOT NULL", name="member_has_start"),
     )
@@ -73,12 +75,22 @@ class Placement(Record):
     class_id: Mapped[UUID] = mapped_column(ForeignKey("classes.id"), index=True)
     status: Mapped[PlacementStatus] = mapped_column(default=PlacementStatus.PENDING)
     origin: Mapped[PlacementOrigin] = mapped_column(default=PlacementOrigin.REQUEST)
+    client_id: Mapped[str | None]
     requester_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
     decider_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
+    # A rejected placement has this time only if the family was removed from the class.
     activated_at: Mapped[datetime | None]
     ended_at: Mapped[datetime | None]
+    # Set while the decider can undo the approval. A periodic task clears it.
+    undo_deadline: Mapped[datetime | None] = mapped_column(index=True)
+    # The rollover job has processed the end of this placement's school year.
+    is_rolled_over: Mapped[bool] = mapped_column(default=False)
 
     child: Mapped[Child] = relationship()
     school_class: Mapped[SchoolClass] = relationship()
     requester: Mapped[User] = relationship(foreign_keys=requester_id)
     decider: Mapped[User | None] = relationship(foreign_keys=decider_id)
+
+    @property
+    def is_unanswered_rollover(self) -> bool:
+        return self.origin == PlacementOrigin.ROLLOVER and self.status == PlacementStatus.PENDING

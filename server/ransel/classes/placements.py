@@ -1,87 +1,88 @@
+"""The life cycle of a placement: request, decision or confirmed rollover, and its end."""
+
+from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, exists, select
 from sqlalchemy.orm import Session
 
 from ransel.access.families import get_decidable_placement, get_own_placement
 from ransel.access.members import list_child_guardians, list_class_guardian_ids
-from ransel.access.viewer import Viewer, load_viewer
-from ransel.children.changes import record_family, track_family_change
+from ransel.children.changes import list_child_placements, track_family_change
 from ransel.children.models import Child
-from ransel.classes.models import Placement, PlacementOrigin, PlacementStatus, SchoolClass
-from ransel.classes.schemas import ClassOption, ClassSummary
-from ransel.classes.service import verify_class_by_guardian_count
-from ransel.core.clock import get_now
-from ransel.core.errors import BusinessRuleError
+from ransel.classes.admission import is_approval_required
+from ransel.classes.models import (
+    MEMBER_STATUSES,
+    OPEN_STATUSES,
+    Placement,
+    PlacementOrigin,
+    PlacementStatus,
+    SchoolClass,
+)
+from ransel.classes.service import lock_class, verify_class_if_eligible
+from ransel.core.clock import get_now, get_school_year, get_today
+from ransel.core.errors import BusinessRuleError, ForbiddenError
 from ransel.core.rate_limits import consume_daily_limit
 from ransel.notifications.kinds import NotificationKind
 from ransel.notifications.service import delete_notifications, notify_users
 from ransel.users.models import User
 
-
-def _build_approval_condition(viewer: Viewer) -> ColumnElement[bool]:
-    """Joining a SchoolClass needs approval if another family is in it or is moving up to it, and the viewer is not."""
-    is_unanswered_rollover = (Placement.origin == PlacementOrigin.ROLLOVER) & (
-        Placement.status == PlacementStatus.PENDING
-    )
-    has_other_family = exists().where(
-        Placement.class_id == SchoolClass.id,
-        Placement.child_id.not_in(viewer.child_ids),
-        (Placement.status == PlacementStatus.ACTIVE) | is_unanswered_rollover,
-    )
-    return has_other_family & SchoolClass.id.not_in(viewer.active_class_ids)
+UNDO_PERIOD = timedelta(days=7)
 
 
-def list_class_options(session: Session, user: User, school_id: str, school_year: int) -> list[ClassOption]:
-    query = (
-        select(SchoolClass, _build_approval_condition(load_viewer(session, user)))
-        .where(SchoolClass.school_id == school_id, SchoolClass.school_year == school_year)
-        .order_by(SchoolClass.grade, SchoolClass.name_key)
-    )
-    return [
-        ClassOption(**dict(ClassSummary.from_class(school_class)), requires_approval=requires_approval)
-        for school_class, requires_approval in session.execute(query)
+def request_placement(
+    session: Session, user: User, child: Child, school_class: SchoolClass, client_id: str | None = None
+) -> Placement:
+    """Return the child's placement in `school_class`. It replaces that year's pending and rejected placements."""
+    same_year_placements = [
+        placement
+        for placement in list_child_placements(session, child)
+        if placement.school_class.school_year == school_class.school_year
     ]
+    for placement in same_year_placements:
+        if placement.class_id == school_class.id and placement.status in OPEN_STATUSES:
+            return confirm_rollover(session, user, placement.id) if placement.is_unanswered_rollover else placement
 
-
-def request_placement(session: Session, user: User, child: Child, school_class: SchoolClass) -> Placement:
     consume_daily_limit("placement requests", user.id)
-    approval_condition = _build_approval_condition(load_viewer(session, user))
-    requires_approval = session.scalar(select(approval_condition).where(SchoolClass.id == school_class.id))
+    with track_family_change(session, child):
+        for placement in same_year_placements:
+            if placement.status not in MEMBER_STATUSES:
+                delete_placement(session, placement)
+        new_placement = Placement(child=child, school_class=school_class, requester=user, client_id=client_id)
+        session.add(new_placement)
+        _submit_placement(session, new_placement)
+    return new_placement
 
-    placement = Placement(child=child, school_class=school_class, requester=user)
-    session.add(placement)
-    session.flush()
-    if requires_approval:
-        notify_users(
-            session,
-            list_class_guardian_ids(session, school_class.id),
-            NotificationKind.PLACEMENT_REQUEST,
-            target_id=placement.id,
-            actor=user,
-            subject=school_class.label,
-        )
-    else:
-        activate_placement(session, placement)
-    record_family(session, child)
+
+def confirm_rollover(session: Session, user: User, placement_id: UUID) -> Placement:
+    placement = get_own_placement(session, user, placement_id)
+    if placement.origin != PlacementOrigin.ROLLOVER:
+        raise ForbiddenError
+    if placement.is_unanswered_rollover:
+        with track_family_change(session, placement.child):
+            placement.requester = user
+            _submit_placement(session, placement)
     return placement
 
 
-def activate_placement(session: Session, placement: Placement) -> None:
-    """The caller records the family."""
-    placement.status = PlacementStatus.ACTIVE
-    placement.activated_at = get_now()
-    verify_class_by_guardian_count(session, placement.school_class)
-
-
-def end_placement(placement: Placement) -> None:
-    """The caller records the family."""
-    placement.status = PlacementStatus.PAST
-    placement.ended_at = get_now()
+def _submit_placement(session: Session, placement: Placement) -> None:
+    """Activate a pending placement, or send it to the class as a request."""
+    lock_class(session, placement.school_class)
+    if not is_approval_required(session, placement.requester, placement.school_class):
+        activate_placement(session, placement)
+        return
+    placement.origin = PlacementOrigin.REQUEST
+    notify_users(
+        session,
+        list_class_guardian_ids(session, placement.class_id),
+        NotificationKind.PLACEMENT_REQUEST,
+        target_id=placement.id,
+        actor=placement.requester,
+        subject=placement.school_class.label,
+    )
 
 
 def decide_placement(session: Session, user: User, placement_id: UUID, *, is_approved: bool) -> Placement:
-    # The row lock makes the first of two concurrent decisions win.
+    # The lock on the child makes the first of two concurrent decisions win.
     placement = get_decidable_placement(session, user, placement_id)
     new_status = PlacementStatus.ACTIVE if is_approved else PlacementStatus.REJECTED
     if placement.status == new_status and placement.decider_id == user.id:
@@ -92,19 +93,15 @@ def decide_placement(session: Session, user: User, placement_id: UUID, *, is_app
     with track_family_change(session, placement.child):
         placement.decider = user
         if is_approved:
+            placement.undo_deadline = get_now() + UNDO_PERIOD
             activate_placement(session, placement)
         else:
             placement.status = PlacementStatus.REJECTED
 
-    delete_notifications(session, placement.id)
-    notify_users(
-        session,
-        [guardian.id for guardian in list_child_guardians(session, [placement.child_id])],
-        NotificationKind.PLACEMENT_APPROVAL if is_approved else NotificationKind.PLACEMENT_REJECTION,
-        target_id=placement.id,
-        actor=user if is_approved else None,
-        subject=placement.school_class.label,
-    )
+    if is_approved:
+        notify_family(session, placement, NotificationKind.PLACEMENT_APPROVAL, actor=user)
+    else:
+        notify_family(session, placement, NotificationKind.PLACEMENT_REJECTION)
     return placement
 
 
@@ -116,4 +113,53 @@ def leave_class(session: Session, user: User, placement_id: UUID) -> Placement:
         raise BusinessRuleError("placement_not_active", f"Placement {placement_id} has status {placement.status}.")
     with track_family_change(session, placement.child):
         end_placement(placement)
+        cancel_rollover(session, placement)
     return placement
+
+
+def activate_placement(session: Session, placement: Placement) -> None:
+    """Activate `placement`, and end those that it replaces. The caller records the family."""
+    lock_class(session, placement.school_class)
+    placement.status = PlacementStatus.ACTIVE
+    placement.activated_at = get_now()
+    for other_placement in list_child_placements(session, placement.child):
+        if _is_replaced(other_placement, placement):
+            end_placement(other_placement)
+            cancel_rollover(session, other_placement)
+    verify_class_if_eligible(session, placement.school_class)
+
+
+def _is_replaced(placement: Placement, new_placement: Placement) -> bool:
+    """A child has one class a year. A class from August replaces this year's class only once the year has turned."""
+    if placement is new_placement or placement.status != PlacementStatus.ACTIVE:
+        return False
+    year, new_year = placement.school_class.school_year, new_placement.school_class.school_year
+    is_year_over = placement.is_rolled_over or year < get_school_year(get_today())
+    return year == new_year or (year < new_year and is_year_over)
+
+
+def end_placement(placement: Placement) -> None:
+    """The caller records the family."""
+    placement.status = PlacementStatus.PAST
+    placement.ended_at = get_now()
+
+
+def cancel_rollover(session: Session, ended_placement: Placement) -> None:
+    """Delete the unanswered rollover that follows `ended_placement`. The caller records the family."""
+    next_year = ended_placement.school_class.school_year + 1
+    for placement in list_child_placements(session, ended_placement.child):
+        if placement.is_unanswered_rollover and placement.school_class.school_year == next_year:
+            delete_placement(session, placement)
+
+
+def delete_placement(session: Session, placement: Placement) -> None:
+    """The caller records the family."""
+    delete_notifications(session, placement.id)
+    session.delete(placement)
+
+
+def notify_family(session: Session, placement: Placement, kind: NotificationKind, actor: User | None = None) -> None:
+    """Replace the notifications about `placement` with one of `kind` to the child's guardians."""
+    delete_notifications(session, placement.id)
+    guardian_ids = [guardian.id for guardian in list_child_guardians(session, [placement.child_id])]
+    notify_users(session, guardian_ids, kind, target_id=placement.id, actor=actor, subject=placement.school_class.label)

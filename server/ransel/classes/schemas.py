@@ -5,7 +5,7 @@ from uuid import UUID
 from pydantic import Field
 
 from ransel.classes.models import PlacementOrigin, PlacementStatus, SchoolClass
-from ransel.core.schemas import Grade, Schema, SchoolId, ShortText
+from ransel.core.schemas import ClientId, Grade, Schema, SchoolId, ShortText
 from ransel.schools.models import SchoolKind
 from ransel.users.schemas import Person
 
@@ -56,12 +56,14 @@ class PlacementEntity(Schema):
     status: PlacementStatus
     origin: PlacementOrigin
     approver: Person | None
+    is_removed: bool = Field(description="The status is `rejected` because the family was removed from the class.")
+    needs_new_school: bool = Field(description="The class's year is over, and the child has no class for the next.")
     created_at: datetime
     ended_at: datetime | None
 
 
 class PlacementRequestEntity(Schema):
-    """Another family's request to join the viewer's class: pending, or approved by the viewer."""
+    """Another family's request to join the viewer's class: pending, or an approval that the viewer can undo."""
 
     type: Literal["placementRequest"]
     id: UUID
@@ -72,6 +74,7 @@ class PlacementRequestEntity(Schema):
     child_name: str | None = Field(description="Null for a hidden child.")
     created_at: datetime
     activated_at: datetime | None
+    undo_deadline: datetime | None
 
 
 class PlacementDecision(Schema):
@@ -87,6 +90,10 @@ class ClassChoice(Schema):
     grade: Grade | None = None
     class_name: ShortText = ""
     school_year: int | None = Field(None, description="The current school year by default.")
+
+
+class PlacementInput(ClassChoice):
+    client_id: ClientId
 
 
 class ClassOptionQuery(Schema):

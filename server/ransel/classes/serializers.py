@@ -2,11 +2,19 @@ from collections.abc import Collection
 from uuid import UUID
 
 from sqlalchemy import select
-from sqlalchemy.orm import Session, joinedload
+from sqlalchemy.orm import Session, contains_eager, joinedload
 
 from ransel.access.viewer import Viewer
-from ransel.classes.models import MEMBER_STATUSES, Placement, PlacementOrigin, PlacementStatus, SchoolClass
+from ransel.classes.models import (
+    MEMBER_STATUSES,
+    OPEN_STATUSES,
+    Placement,
+    PlacementOrigin,
+    PlacementStatus,
+    SchoolClass,
+)
 from ransel.classes.schemas import ClassEntity, ClassSummary, PlacementEntity, PlacementRequestEntity
+from ransel.classes.succession import build_later_placement_condition
 from ransel.users.schemas import Person
 
 
@@ -31,9 +39,10 @@ def _serialize_class(viewer: Viewer, school_class: SchoolClass) -> ClassEntity:
 
 def serialize_placements(session: Session, viewer: Viewer, placement_ids: Collection[UUID]) -> list[PlacementEntity]:
     query = (
-        select(Placement)
+        select(Placement, build_later_placement_condition(OPEN_STATUSES))
+        .join(Placement.school_class)
         .where(Placement.id.in_(placement_ids), Placement.child_id.in_(viewer.child_ids))
-        .options(joinedload(Placement.school_class), joinedload(Placement.decider))
+        .options(contains_eager(Placement.school_class), joinedload(Placement.decider))
     )
     return [
         PlacementEntity(
@@ -45,10 +54,12 @@ def serialize_placements(session: Session, viewer: Viewer, placement_ids: Collec
             status=placement.status,
             origin=placement.origin,
             approver=_serialize_approver(placement),
+            is_removed=placement.status == PlacementStatus.REJECTED and placement.activated_at is not None,
+            needs_new_school=placement.status == PlacementStatus.ACTIVE and placement.is_rolled_over and not is_placed,
             created_at=placement.created_at,
             ended_at=placement.ended_at,
         )
-        for placement in session.scalars(query)
+        for placement, is_placed in session.execute(query)
     ]
 
 
@@ -60,11 +71,8 @@ def _serialize_approver(placement: Placement) -> Person | None:
 def serialize_placement_requests(
     session: Session, viewer: Viewer, placement_ids: Collection[UUID]
 ) -> list[PlacementRequestEntity]:
-    is_own_visible_approval = (
-        (Placement.status == PlacementStatus.ACTIVE)
-        & (Placement.decider_id == viewer.user.id)
-        & Placement.child.has(is_hidden=False)
-    )
+    # This includes a hidden child's adult and a family that has left, or an intruder could escape the undo.
+    is_undoable = (Placement.decider_id == viewer.user.id) & Placement.undo_deadline.is_not(None)
     query = (
         select(Placement)
         .where(
@@ -72,7 +80,7 @@ def serialize_placement_requests(
             Placement.origin == PlacementOrigin.REQUEST,
             Placement.class_id.in_(viewer.active_class_ids),
             Placement.child_id.not_in(viewer.child_ids),
-            (Placement.status == PlacementStatus.PENDING) | is_own_visible_approval,
+            (Placement.status == PlacementStatus.PENDING) | is_undoable,
         )
         .options(joinedload(Placement.child), joinedload(Placement.requester))
     )
@@ -89,6 +97,7 @@ def serialize_placement_requests(
             else f"{placement.child.first_name} {placement.child.last_name}",
             created_at=placement.created_at,
             activated_at=placement.activated_at,
+            undo_deadline=placement.undo_deadline,
         )
         for placement in session.scalars(query)
     ]

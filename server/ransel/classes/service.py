@@ -1,24 +1,30 @@
-from sqlalchemy import func, select
+from collections.abc import Sequence
+from datetime import date
+
+from sqlalchemy import exists, func, select
+from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
 from ransel.classes.models import Placement, PlacementStatus, SchoolClass
 from ransel.classes.names import build_name_key, normalize_class_name
 from ransel.classes.schemas import ClassChoice
+from ransel.classes.succession import PreviousClass, build_continuation_condition
 from ransel.conversations.changes import record_conversation
 from ransel.conversations.models import Conversation, ConversationKind
-from ransel.core.clock import SCHOOL_YEAR_START_MONTH, get_school_year, get_today
-from ransel.core.database import acquire_lock
+from ransel.core.clock import get_school_year, get_today
 from ransel.core.errors import BusinessRuleError
 from ransel.schools.models import School, SchoolKind
 from ransel.sync.changes import record_change, reset_scopes
 from ransel.sync.models import EntityType
 
-NEXT_YEAR_ENROLMENT_MONTHS = range(4, SCHOOL_YEAR_START_MONTH)
+NEXT_YEAR_ENROLMENT_MONTH = 4
 GUARDIAN_COUNT_FOR_VERIFICATION = 3
 
 
-def get_or_create_class(session: Session, choice: ClassChoice) -> SchoolClass:
-    """Validate a guardian's choice, and return its class."""
+def get_or_create_class(
+    session: Session, choice: ClassChoice, child_placements: Sequence[Placement] = ()
+) -> SchoolClass:
+    """Validate a guardian's choice, and return its class. A year in which `child_placements` rolled over is closed."""
     school = session.get(School, choice.school_id)
     if school is None:
         raise BusinessRuleError("unknown_school", f"School {choice.school_id} is not in the register.", "schoolId")
@@ -28,38 +34,54 @@ def get_or_create_class(session: Session, choice: ClassChoice) -> SchoolClass:
         raise BusinessRuleError("grade_required", "A class at a school requires a grade.", "grade")
     if school.kind == SchoolKind.KINDERGARTEN and not name:
         raise BusinessRuleError("department_required", "A kindergarten requires a department name.", "className")
-    return ensure_class(session, school, _resolve_school_year(choice.school_year), grade, name)
+    return ensure_class(session, school, _resolve_school_year(session, choice, child_placements), grade, name)
 
 
 def ensure_class(session: Session, school: School, school_year: int, grade: int | None, name: str) -> SchoolClass:
-    """Return the class with the normalized `name`, creating it and its conversation if missing.
+    """Return the class with the normalized `name`, creating it and its conversation if missing."""
+    row = build_class_row(school.id, school_year, grade, name)
+    create_missing_classes(session, [row])
+    key = {column: value for column, value in row.items() if column != "name"}
+    return session.scalars(select(SchoolClass).filter_by(**key)).one()
 
-    The lock is held until the commit, so only one family can be the first in a class.
-    """
-    key = {"school_id": school.id, "school_year": school_year, "grade": grade, "name_key": build_name_key(name)}
-    acquire_lock(session, "class", *key.values())
-    if school_class := session.scalar(select(SchoolClass).filter_by(**key)):
-        return school_class
 
-    school_class = SchoolClass(name=name, **key)
-    session.add(school_class)
+def build_class_row(school_id: str, school_year: int, grade: int | None, name: str) -> dict[str, object]:
+    name_key = build_name_key(name)
+    return {"school_id": school_id, "school_year": school_year, "grade": grade, "name": name, "name_key": name_key}
+
+
+def create_missing_classes(session: Session, rows: Sequence[dict[str, object]]) -> None:
+    statement = insert(SchoolClass).on_conflict_do_nothing().returning(SchoolClass.id, SchoolClass.scope_id)
+    conversations = []
+    for class_id, scope_id in session.execute(statement.values(rows)):
+        record_change(session, EntityType.CLASS, class_id, [scope_id])
+        conversations.append(Conversation(kind=ConversationKind.CLASS, class_id=class_id))
+    session.add_all(conversations)
     session.flush()
-    conversation = Conversation(kind=ConversationKind.CLASS, class_id=school_class.id)
-    session.add(conversation)
+    for conversation in conversations:
+        record_conversation(session, conversation)
+
+
+def lock_class(session: Session, school_class: SchoolClass) -> None:
+    """Serialize admissions to the class, so that only one family is its first and verification counts them all."""
     session.flush()
-    record_change(session, EntityType.CLASS, school_class.id, [school_class.scope_id])
-    record_conversation(session, conversation)
-    return school_class
+    session.refresh(school_class, with_for_update={"of": SchoolClass, "key_share": True})
 
 
-def _resolve_school_year(requested_year: int | None) -> int:
+def _resolve_school_year(session: Session, choice: ClassChoice, child_placements: Sequence[Placement]) -> int:
     today = get_today()
-    current_year = get_school_year(today)
-    if requested_year is None or requested_year == current_year:
+    ended_years = [placement.school_class.school_year for placement in child_placements if placement.is_rolled_over]
+    current_year = max([get_school_year(today), *(year + 1 for year in ended_years)])
+    if choice.school_year in (None, current_year):
         return current_year
-    if requested_year == current_year + 1 and today.month in NEXT_YEAR_ENROLMENT_MONTHS:
-        return requested_year
-    message = f"schoolYear must be {current_year}, or {current_year + 1} from April to July."
+
+    next_year = current_year + 1
+    has_next_year = exists().where(SchoolClass.school_id == choice.school_id, SchoolClass.school_year == next_year)
+    if choice.school_year == next_year and (
+        today >= date(next_year, NEXT_YEAR_ENROLMENT_MONTH, 1) or session.scalar(select(has_next_year))
+    ):
+        return next_year
+    message = f"schoolYear must be {current_year}, or {next_year} from April to July."
     raise BusinessRuleError("invalid_school_year", message, "schoolYear")
 
 
@@ -73,9 +95,14 @@ def verify_class(session: Session, school_class: SchoolClass) -> None:
         reset_scopes(session, [school_class.school.scope_id])
 
 
-def verify_class_by_guardian_count(session: Session, school_class: SchoolClass) -> None:
-    query = select(func.count(Placement.requester_id.distinct())).where(
-        Placement.class_id == school_class.id, Placement.status == PlacementStatus.ACTIVE
+def verify_class_if_eligible(session: Session, school_class: SchoolClass) -> None:
+    """Verify a class that enough guardians have added a child to, or that a verified class has moved up to."""
+    guardian_count = (
+        select(func.count(Placement.requester_id.distinct()))
+        .where(Placement.class_id == school_class.id, Placement.status == PlacementStatus.ACTIVE)
+        .scalar_subquery()
     )
-    if session.execute(query).scalar_one() >= GUARDIAN_COUNT_FOR_VERIFICATION:
+    continues_verified_class = build_continuation_condition(PreviousClass.is_verified.is_(True))
+    is_eligible = (guardian_count >= GUARDIAN_COUNT_FOR_VERIFICATION) | continues_verified_class
+    if session.scalar(select(is_eligible).where(SchoolClass.id == school_class.id)):
         verify_class(session, school_class)

@@ -1,3 +1,22 @@
+from collections.abc import Collection, Iterable
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.orm import Session
+
+from ransel.access.invites import build_visible_invite_condition
+from ransel.access.viewer import Viewer
+from ransel.invites.models import Invite
+from ransel.invites.serializers import serialize_invites
+from ransel.sync.models import EntityType
 from ransel.sync.source import SyncSource
 
-SOURCES: list[SyncSource] = []
+
+def _list_snapshot_ids(session: Session, viewer: Viewer, scope_ids: Collection[int]) -> Iterable[UUID]:
+    """An invite can be older than the viewer's account or phone number, and so be absent from their change log."""
+    if viewer.user.scope_id not in scope_ids:
+        return []
+    return session.scalars(select(Invite.id).where(build_visible_invite_condition(viewer)))
+
+
+SOURCES = [SyncSource(EntityType.INVITE, serialize_invites, _list_snapshot_ids)]

@@ -1,5 +1,7 @@
 from sqlalchemy.orm import Session
 
+from ransel.access.families import lock_own_children
+from ransel.sync.changes import reset_scopes
 from ransel.users.changes import record_guardian, record_profile, reset_name_readers
 from ransel.users.models import User
 from ransel.users.schemas import ProfileUpdate
@@ -25,15 +27,20 @@ def create_user(
 
 
 def update_profile(session: Session, user: User, update: ProfileUpdate) -> User:
+    # The scopes that list the user follow from which children are hidden.
+    lock_own_children(session, user)
     # A lower share level leaves the school's scope, so the guardian is recorded both before and after.
     record_guardian(session, user)
     previous_name = (user.first_name, user.last_name)
 
     user.first_name = update.first_name or user.first_name
     user.last_name = update.last_name or user.last_name
-    user.phone = update.phone or user.phone
     user.locale = update.locale or user.locale
     user.theme = update.theme or user.theme
+    if update.phone and update.phone != user.phone:
+        user.phone = update.phone
+        # The number determines which co-guardian invites the user can see.
+        reset_scopes(session, [user.scope_id])
     if "email" in update.model_fields_set:
         user.email = update.email
     if "address" in update.model_fields_set:

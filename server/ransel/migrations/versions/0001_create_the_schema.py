@@ -391,6 +391,29 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("child_id", "user_id", name=op.f("pk_hide_flags")),
     )
     op.create_table(
+        "invites",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("child_id", sa.Uuid(), nullable=False),
+        sa.Column("client_id", sa.Text(), nullable=False),
+        sa.Column("inviter_id", sa.Uuid(), nullable=False),
+        sa.Column("invitee_id", sa.Uuid(), nullable=True),
+        sa.Column("phone", sa.Text(), nullable=True),
+        sa.Column("code", sa.Text(), nullable=True),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("is_open", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("(phone IS NULL) <> (invitee_id IS NULL)", name=op.f("ck_invites_one_recipient")),
+        sa.CheckConstraint("(phone IS NULL) = (code IS NULL)", name=op.f("ck_invites_phone_has_code")),
+        sa.ForeignKeyConstraint(["child_id"], ["children.id"], name=op.f("fk_invites_child_id"), ondelete="CASCADE"),
+        sa.ForeignKeyConstraint(["invitee_id"], ["users.id"], name=op.f("fk_invites_invitee_id")),
+        sa.ForeignKeyConstraint(["inviter_id"], ["users.id"], name=op.f("fk_invites_inviter_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_invites")),
+        sa.UniqueConstraint("child_id", "client_id", name=op.f("uq_invites_child_id_client_id")),
+    )
+    op.create_index(op.f("ix_invites_expires_at"), "invites", ["expires_at"], unique=False)
+    op.create_index(op.f("ix_invites_invitee_id"), "invites", ["invitee_id"], unique=False)
+    op.create_index(op.f("ix_invites_phone"), "invites", ["phone"], unique=False)
+    op.create_table(
         "placements",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("child_id", sa.Uuid(), nullable=False),
@@ -405,10 +428,13 @@ def upgrade() -> None:
             sa.Enum("REQUEST", "ROLLOVER", name="placementorigin", native_enum=False, length=40),
             nullable=False,
         ),
+        sa.Column("client_id", sa.Text(), nullable=True),
         sa.Column("requester_id", sa.Uuid(), nullable=False),
         sa.Column("decider_id", sa.Uuid(), nullable=True),
         sa.Column("activated_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("ended_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("undo_deadline", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("is_rolled_over", sa.Boolean(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.CheckConstraint("(status = 'PAST') = (ended_at IS NOT NULL)", name=op.f("ck_placements_past_has_end")),
         sa.CheckConstraint(
@@ -419,9 +445,11 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(["decider_id"], ["users.id"], name=op.f("fk_placements_decider_id")),
         sa.ForeignKeyConstraint(["requester_id"], ["users.id"], name=op.f("fk_placements_requester_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_placements")),
+        sa.UniqueConstraint("child_id", "client_id", name=op.f("uq_placements_child_id_client_id")),
     )
     op.create_index(op.f("ix_placements_child_id"), "placements", ["child_id"], unique=False)
     op.create_index(op.f("ix_placements_class_id"), "placements", ["class_id"], unique=False)
+    op.create_index(op.f("ix_placements_undo_deadline"), "placements", ["undo_deadline"], unique=False)
     op.create_index(
         "uq_placements_open",
         "placements",
@@ -453,6 +481,16 @@ def upgrade() -> None:
         ),
         sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_conversation_states_user_id")),
         sa.PrimaryKeyConstraint("conversation_id", "user_id", name=op.f("pk_conversation_states")),
+    )
+    op.create_table(
+        "invite_declines",
+        sa.Column("invite_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["invite_id"], ["invites.id"], name=op.f("fk_invite_declines_invite_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_invite_declines_user_id"), ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("invite_id", "user_id", name=op.f("pk_invite_declines")),
     )
     op.create_table(
         "messages",

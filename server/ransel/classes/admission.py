@@ -1,0 +1,64 @@
+"""Whether joining a class requires approval."""
+
+from collections.abc import Collection
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, case, exists, select
+from sqlalchemy.orm import Session
+
+from ransel.access.viewer import Viewer, load_viewer
+from ransel.classes.models import Placement, PlacementOrigin, PlacementStatus, SchoolClass
+from ransel.classes.schemas import ClassOption, ClassSummary
+from ransel.classes.succession import PreviousPlacement, build_continuation_condition, select_previous_child_ids
+from ransel.users.models import User
+
+_IS_ACTIVE = Placement.status == PlacementStatus.ACTIVE
+_IS_UNANSWERED_ROLLOVER = (Placement.origin == PlacementOrigin.ROLLOVER) & (Placement.status == PlacementStatus.PENDING)
+
+
+def build_occupancy_condition(ignored_child_ids: Collection[UUID] = ()) -> ColumnElement[bool]:
+    """A family is in SchoolClass or is moving up to it.
+
+    Families that the rollover job has yet to move count too. Otherwise a stranger could be first in next year's class.
+    """
+    has_family = exists().where(
+        Placement.class_id == SchoolClass.id,
+        Placement.child_id.not_in(ignored_child_ids),
+        _IS_ACTIVE | _IS_UNANSWERED_ROLLOVER,
+    )
+    incoming_child_ids = select_previous_child_ids().where(
+        PreviousPlacement.child_id.not_in(ignored_child_ids),
+        PreviousPlacement.status == PlacementStatus.ACTIVE,
+        ~PreviousPlacement.is_rolled_over,
+    )
+    return has_family.correlate(SchoolClass) | incoming_child_ids.exists()
+
+
+def _build_approval_condition(viewer: Viewer) -> ColumnElement[bool]:
+    is_moving_up = select_previous_child_ids().where(PreviousPlacement.class_id.in_(viewer.active_class_ids)).exists()
+    # Anyone can invent a 3A, so it gives no right to a 4A that other families have started by themselves.
+    is_unrelated_class = (
+        exists().where(Placement.class_id == SchoolClass.id, _IS_ACTIVE) & ~build_continuation_condition()
+    )
+    return case(
+        (SchoolClass.id.in_(viewer.active_class_ids), False),
+        (is_moving_up, is_unrelated_class),
+        else_=build_occupancy_condition(viewer.child_ids),
+    )
+
+
+def is_approval_required(session: Session, user: User, school_class: SchoolClass) -> bool:
+    condition = _build_approval_condition(load_viewer(session, user))
+    return session.execute(select(condition).where(SchoolClass.id == school_class.id)).scalar_one()
+
+
+def list_class_options(session: Session, user: User, school_id: str, school_year: int) -> list[ClassOption]:
+    query = (
+        select(SchoolClass, _build_approval_condition(load_viewer(session, user)))
+        .where(SchoolClass.school_id == school_id, SchoolClass.school_year == school_year)
+        .order_by(SchoolClass.grade, SchoolClass.name_key)
+    )
+    return [
+        ClassOption(**dict(ClassSummary.from_class(school_class)), requires_approval=requires_approval)
+        for school_class, requires_approval in session.execute(query)
+    ]

@@ -1,0 +1,83 @@
+"""The ways in which a placement ends without becoming a past one."""
+
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import select, update
+from sqlalchemy.orm import Session
+
+from ransel.access.families import get_approved_placement, get_own_placement, lock_placement
+from ransel.children.changes import list_child_placements, track_family_change
+from ransel.classes.models import MEMBER_STATUSES, Placement, PlacementStatus
+from ransel.classes.placements import cancel_rollover, delete_placement, notify_family
+from ransel.classes.succession import select_successor_ids
+from ransel.core.clock import get_now
+from ransel.core.errors import BusinessRuleError
+from ransel.notifications.kinds import NotificationKind
+from ransel.sync.changes import record_change
+from ransel.sync.models import EntityType
+from ransel.users.models import User
+
+
+def withdraw_placement(session: Session, user: User, placement_id: UUID) -> None:
+    placement = get_own_placement(session, user, placement_id)
+    if placement.status in MEMBER_STATUSES:
+        raise BusinessRuleError("placement_already_decided", f"Placement {placement_id} has status {placement.status}.")
+    with track_family_change(session, placement.child):
+        delete_placement(session, placement)
+
+
+def remove_placement(session: Session, placement: Placement) -> None:
+    """Remove the child from the class and notify its guardians. No access remains, not even to past content."""
+    lock_placement(session, placement.id)
+    if placement.status == PlacementStatus.REJECTED:
+        return
+    with track_family_change(session, placement.child):
+        placement.status = PlacementStatus.REJECTED
+        placement.ended_at = None
+        placement.undo_deadline = None
+        for other_placement in list_child_placements(session, placement.child):
+            if other_placement is not placement and other_placement.class_id == placement.class_id:
+                delete_placement(session, other_placement)
+        cancel_rollover(session, placement)
+    notify_family(session, placement, NotificationKind.PLACEMENT_REMOVAL)
+
+
+def undo_approval(session: Session, user: User, placement_id: UUID) -> Placement:
+    placement = get_approved_placement(session, user, placement_id)
+    if placement.status == PlacementStatus.REJECTED:
+        return placement
+    if placement.undo_deadline is None or placement.undo_deadline <= get_now():
+        raise BusinessRuleError("undo_expired", f"The undo deadline of placement {placement_id} has passed.")
+    for removed_placement in [placement, *_list_dependent_placements(session, placement)]:
+        remove_placement(session, removed_placement)
+    return placement
+
+
+def _list_dependent_placements(session: Session, placement: Placement) -> list[Placement]:
+    """Return the placements that needed no approval because of `placement`: a twin's, and next year's.
+
+    There is one per child and class, because removing it deletes the others.
+    """
+    query = select(Placement).where(
+        (Placement.requester_id == placement.requester_id) | (Placement.child_id == placement.child_id),
+        ((Placement.class_id == placement.class_id) & (Placement.child_id != placement.child_id))
+        | Placement.class_id.in_(select_successor_ids([placement.class_id])),
+        Placement.status.in_(MEMBER_STATUSES),
+        Placement.decider_id.is_(None),
+        Placement.activated_at >= placement.activated_at,
+    )
+    return list({(row.child_id, row.class_id): row for row in session.scalars(query)}.values())
+
+
+def expire_undo_deadlines(session: Session, now: datetime) -> None:
+    """Remove the approvals that can no longer be undone from their approvers' sync data."""
+    decider_scope_id = select(User.scope_id).where(User.id == Placement.decider_id).correlate(Placement)
+    statement = (
+        update(Placement)
+        .where(Placement.undo_deadline <= now)
+        .values(undo_deadline=None)
+        .returning(Placement.id, decider_scope_id.scalar_subquery())
+    )
+    for placement_id, scope_id in session.execute(statement):
+        record_change(session, EntityType.PLACEMENT_REQUEST, placement_id, [scope_id])
