@@ -1,6 +1,7 @@
-from collections.abc import Sequence
+from collections.abc import Collection, Sequence
+from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import exists, select
 from sqlalchemy.orm import Session
 
 from ransel.children.models import Child, Guardianship
@@ -35,3 +36,9 @@ def record_family_events(session: Session, child: Child, guardians: Sequence[Use
         )
     )
     record_posts(session, session.scalars(select(Post).where(Post.id.in_(event_ids))).all())
+
+
+def record_class_events(session: Session, class_ids: Collection[UUID]) -> None:
+    """Record the events that invite any of `class_ids`, for a change to many placements at once."""
+    has_class = exists().where(IS_CLASS_IN_AUDIENCE, SchoolClass.id.in_(class_ids))
+    record_posts(session, session.scalars(select(Post).where(Post.kind == PostKind.EVENT, has_class)).all())

@@ -25,6 +25,8 @@ class Rsvp(Base):
     answer: Mapped[RsvpAnswer]
     answered_at: Mapped[datetime]
 
+    responder: Mapped[User] = relationship(lazy="joined", innerjoin=True)
+
 
 class TaskTaker(Base):
     __tablename__ = "task_takers"

@@ -1,23 +1,17 @@
+"""Who receives a post now. The results include hidden families, so they never go into a response."""
+
 from collections.abc import Collection
 from uuid import UUID
 
-from sqlalchemy import except_, select
+from sqlalchemy import and_, except_, exists, or_, select
 from sqlalchemy.orm import Session
 
 from ransel.access.members import select_active_guardian_ids
 from ransel.access.siblings import Sibling, select_sibling_ids
 from ransel.children.models import Child, Guardianship
-from ransel.classes.models import Placement
-from ransel.posts.models import Post
+from ransel.classes.models import Placement, SchoolClass
+from ransel.posts.models import AudienceClass, AudienceGrade, Post
 from ransel.users.models import User
-
-"""Who receives a post now. The results include hidden families, so they never go into a response."""
-
-
-from sqlalchemy import and_, exists, or_
-
-from ransel.classes.models import SchoolClass
-from ransel.posts.models import AudienceClass, AudienceGrade
 
 # The join condition between a Post and each SchoolClass in its audience.
 IS_CLASS_IN_AUDIENCE = and_(

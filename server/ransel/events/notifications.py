@@ -1,0 +1,27 @@
+from collections.abc import Set
+from uuid import UUID
+
+from sqlalchemy.orm import Session
+
+from ransel.core.clock import get_now
+from ransel.events.models import Event
+from ransel.notifications.kinds import NotificationKind
+from ransel.notifications.service import notify_users
+from ransel.posts.recipients import list_recipient_ids, list_sibling_guardians
+from ransel.users.models import User
+
+
+def list_invited_user_ids(session: Session, event: Event) -> set[UUID]:
+    return list_recipient_ids(session, event) | {user.id for _, user in list_sibling_guardians(session, [event])}
+
+
+def notify_invitees(
+    session: Session, event: Event, user_ids: Set[UUID], kind: NotificationKind, actor: User | None
+) -> None:
+    """Notify `user_ids` unless the event has ended. Those invited only through a sibling get no name of `actor`."""
+    if not user_ids or event.ends_at <= get_now():
+        return
+    recipient_ids = list_recipient_ids(session, event)
+    notify_users(session, user_ids & recipient_ids, kind, target_id=event.id, actor=actor, subject=event.title)
+    sibling_guardian_ids = user_ids - recipient_ids - {event.author_id}
+    notify_users(session, sibling_guardian_ids, kind, target_id=event.id, subject=event.title)

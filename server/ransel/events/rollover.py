@@ -1,0 +1,31 @@
+from collections.abc import Mapping
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.orm import Session
+
+from ransel.classes.models import SchoolClass
+from ransel.core.clock import get_now
+from ransel.events.models import Event
+from ransel.posts.changes import record_posts
+from ransel.posts.models import AudienceClass
+from ransel.posts.recipients import IS_CLASS_IN_AUDIENCE
+
+
+def add_successor_classes(session: Session, successor_ids: Mapping[UUID, UUID]) -> None:
+    """Invite next year's class to each upcoming event that invites a key of `successor_ids`, by class or by grade."""
+    query = (
+        select(Event, SchoolClass.id)
+        .join(SchoolClass, IS_CLASS_IN_AUDIENCE)
+        .where(SchoolClass.id.in_(successor_ids), Event.ends_at > get_now(), Event.school_wide_since.is_(None))
+    )
+    successor_query = select(SchoolClass).where(SchoolClass.id.in_(successor_ids.values()))
+    successors = {successor.id: successor for successor in session.scalars(successor_query)}
+
+    changed_events = set()
+    for event, class_id in session.execute(query).all():
+        successor = successors[successor_ids[class_id]]
+        if all(target.school_class is not successor for target in event.audience_classes):
+            event.audience_classes.append(AudienceClass(school_class=successor))
+            changed_events.add(event)
+    record_posts(session, changed_events)

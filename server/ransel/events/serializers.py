@@ -1,0 +1,115 @@
+from collections import Counter
+from collections.abc import Collection
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.orm import Session
+
+from ransel.access.events import is_invitee
+from ransel.access.invitees import CountedInvitee, load_invitees
+from ransel.access.posts import PostAccess, list_readable_posts
+from ransel.access.viewer import Viewer
+from ransel.children.models import Child
+from ransel.events.models import Event, RsvpAnswer, Task
+from ransel.events.schemas import EventEntity, EventTask, InvitedChild, Invitee, InviteeList, OwnRsvp, RsvpCounts
+from ransel.posts.schemas import Audience
+from ransel.users.schemas import Person
+
+
+def serialize_events(session: Session, viewer: Viewer, event_ids: Collection[UUID]) -> list[EventEntity]:
+    events = list_readable_posts(session, viewer, Event, event_ids)
+    invitees = load_invitees(session, viewer, events)
+    children = _load_named_children(session, invitees.values())
+    return [
+        EventEntity(
+            type="event",
+            id=event.id,
+            author=None if access.is_sibling_only else Person.from_user(event.author),
+            title=event.title,
+            start=event.starts_at,
+            end=event.ends_at,
+            place=event.place,
+            description=event.description,
+            audience=None if access.is_sibling_only else Audience.from_post(event),
+            include_siblings=event.include_siblings,
+            created_at=event.created_at,
+            own_rsvps=_serialize_own_rsvps(access, invitees[event.id]),
+            counts=None if access.is_sibling_only else _count_answers(invitees[event.id]),
+            invitees=None
+            if access.is_sibling_only or event.is_for_grade_or_school
+            else _serialize_invitees(invitees[event.id], children),
+            tasks=[
+                _serialize_task(viewer, access, task) for task in event.tasks if access.covers_time(task.created_at)
+            ],
+            can_edit=access.can_edit,
+            can_delete=access.is_author,
+            can_take_tasks=is_invitee(access),
+            is_read_only=access.is_read_only,
+            is_sibling_only=access.is_sibling_only,
+        )
+        for event, access in events
+    ]
+
+
+def serialize_invitee_lists(session: Session, viewer: Viewer, event_ids: Collection[UUID]) -> list[InviteeList]:
+    events = list_readable_posts(session, viewer, Event, event_ids)
+    invitees = load_invitees(
+        session, viewer, [(event, access) for event, access in events if not access.is_sibling_only]
+    )
+    children = _load_named_children(session, invitees.values())
+    return [InviteeList(invitees=_serialize_invitees(event_invitees, children)) for event_invitees in invitees.values()]
+
+
+def _load_named_children(session: Session, invitee_lists: Collection[list[CountedInvitee]]) -> dict[UUID, InvitedChild]:
+    child_ids = {invitee.child_id for invitees in invitee_lists for invitee in invitees if invitee.is_named}
+    query = select(Child.id, Child.first_name, Child.last_name).where(Child.id.in_(child_ids))
+    return {row.id: InvitedChild(**row._asdict()) for row in session.execute(query)}
+
+
+def _serialize_invitees(invitees: list[CountedInvitee], children: dict[UUID, InvitedChild]) -> list[Invitee]:
+    return [
+        Invitee(
+            child=children[invitee.child_id] if invitee.is_named else None,
+            is_sibling=invitee.is_sibling,
+            answer=invitee.rsvp.answer if invitee.rsvp else None,
+            responder=Person.from_user(invitee.rsvp.responder) if invitee.rsvp else None,
+        )
+        for invitee in invitees
+        if invitee.is_named or invitee.rsvp
+    ]
+
+
+def _serialize_own_rsvps(access: PostAccess, invitees: list[CountedInvitee]) -> list[OwnRsvp]:
+    rsvps = {invitee.child_id: invitee.rsvp for invitee in invitees if invitee.rsvp}
+    return [
+        OwnRsvp(
+            child_id=child_id,
+            is_sibling=child_id in access.sibling_ids,
+            answer=rsvps[child_id].answer if child_id in rsvps else None,
+            responder=Person.from_user(rsvps[child_id].responder) if child_id in rsvps else None,
+        )
+        for child_id in sorted(access.child_ids) + sorted(access.sibling_ids)
+    ]
+
+
+def _count_answers(invitees: list[CountedInvitee]) -> RsvpCounts:
+    counts = Counter((invitee.is_sibling, invitee.rsvp.answer if invitee.rsvp else None) for invitee in invitees)
+    return RsvpCounts(
+        yes=counts[False, RsvpAnswer.YES],
+        no=counts[False, RsvpAnswer.NO],
+        unanswered=counts[False, None],
+        sibling_yes=counts[True, RsvpAnswer.YES],
+        sibling_no=counts[True, RsvpAnswer.NO],
+    )
+
+
+def _serialize_task(viewer: Viewer, access: PostAccess, task: Task) -> EventTask:
+    takers = [taker.user for taker in task.takers if access.covers_time(taker.created_at)]
+    return EventTask(
+        id=task.id,
+        title=task.title,
+        slots=task.slots,
+        taker_count=len(takers),
+        takers=[Person.from_user(user) for user in takers if not access.is_sibling_only or user.id == viewer.user.id],
+        is_taken_by_me=any(user.id == viewer.user.id for user in takers),
+    )
