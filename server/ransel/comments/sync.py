@@ -1,3 +1,5 @@
+from ransel.comments.serializers import serialize_comments
+from ransel.sync.models import EntityType
 from ransel.sync.source import SyncSource
 
-SOURCES: list[SyncSource] = []
+SOURCES = [SyncSource(EntityType.COMMENT, serialize_comments)]

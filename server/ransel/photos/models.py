@@ -2,9 +2,9 @@ from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import ForeignKey, UniqueConstraint
-from sqlalchemy.orm import Mapped, mapped_column
+from sqlalchemy.orm import Mapped, mapped_column, relationship
 
-from ransel.core.models import Record
+from ransel.core.models import Base, Record
 
 
 class Photo(Record):
@@ -26,3 +26,13 @@ class Photo(Record):
     @property
     def thumbnail_key(self) -> str:
         return f"thumbnails/{self.id}.jpg"
+
+
+class PostPhoto(Base):
+    __tablename__ = "post_photos"
+
+    photo_id: Mapped[UUID] = mapped_column(ForeignKey("photos.id", ondelete="CASCADE"), primary_key=True)
+    post_id: Mapped[UUID] = mapped_column(ForeignKey("posts.id", ondelete="CASCADE"), index=True)
+    sort_index: Mapped[int]
+
+    photo: Mapped[Photo] = relationship(lazy="joined", innerjoin=True)

@@ -1,13 +1,8 @@
-from typing import Annotated, Self
+from typing import Self
 from uuid import UUID
 
-from pydantic import Field
-
-from ransel.core.limits import MAX_PHOTOS_PER_POST
 from ransel.core.schemas import ClientId, Schema
 from ransel.photos.models import Photo
-
-PhotoIds = Annotated[list[UUID], Field(max_length=MAX_PHOTOS_PER_POST)]
 
 
 class PhotoReference(Schema):
@@ -22,3 +17,11 @@ class PhotoReference(Schema):
 
 class PhotoUploadQuery(Schema):
     client_id: ClientId
+
+
+class GalleryPhoto(PhotoReference):
+    can_remove: bool
+
+
+class EventPhotosInput(Schema):
+    photo_ids: list[UUID]

@@ -273,6 +273,14 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_school_affiliations_school_id"), "school_affiliations", ["school_id"], unique=False)
     op.create_table(
+        "announcements",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("is_edited", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(["id"], ["posts.id"], name=op.f("fk_announcements_id"), ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_announcements")),
+    )
+    op.create_table(
         "audience_classes",
         sa.Column("post_id", sa.Uuid(), nullable=False),
         sa.Column("class_id", sa.Uuid(), nullable=False),
@@ -294,6 +302,24 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(["post_id"], ["posts.id"], name=op.f("fk_audience_grades_post_id"), ondelete="CASCADE"),
         sa.PrimaryKeyConstraint("post_id", "school_year", "grade", name=op.f("pk_audience_grades")),
     )
+    op.create_table(
+        "comments",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("post_id", sa.Uuid(), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=False),
+        sa.Column("client_id", sa.Text(), nullable=False),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("photo_id", sa.Uuid(), nullable=True),
+        sa.Column("is_edited", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["author_id"], ["users.id"], name=op.f("fk_comments_author_id")),
+        sa.ForeignKeyConstraint(["photo_id"], ["photos.id"], name=op.f("fk_comments_photo_id"), ondelete="SET NULL"),
+        sa.ForeignKeyConstraint(["post_id"], ["posts.id"], name=op.f("fk_comments_post_id"), ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_comments")),
+        sa.UniqueConstraint("author_id", "client_id", name=op.f("uq_comments_author_id_client_id")),
+        sa.UniqueConstraint("photo_id", name=op.f("uq_comments_photo_id")),
+    )
+    op.create_index(op.f("ix_comments_post_id"), "comments", ["post_id"], unique=False)
     op.create_table(
         "conversations",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -458,6 +484,41 @@ def upgrade() -> None:
         postgresql_where=sa.text("status IN ('PENDING', 'ACTIVE')"),
     )
     op.create_table(
+        "post_photos",
+        sa.Column("photo_id", sa.Uuid(), nullable=False),
+        sa.Column("post_id", sa.Uuid(), nullable=False),
+        sa.Column("sort_index", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(["photo_id"], ["photos.id"], name=op.f("fk_post_photos_photo_id"), ondelete="CASCADE"),
+        sa.ForeignKeyConstraint(["post_id"], ["posts.id"], name=op.f("fk_post_photos_post_id"), ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("photo_id", name=op.f("pk_post_photos")),
+    )
+    op.create_index(op.f("ix_post_photos_post_id"), "post_photos", ["post_id"], unique=False)
+    op.create_table(
+        "reactions",
+        sa.Column("post_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "emoji",
+            sa.Enum(
+                "HEART",
+                "THUMBS_UP",
+                "LAUGHING",
+                "PARTY",
+                "THANKS",
+                "SAD",
+                name="reactionemoji",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["post_id"], ["posts.id"], name=op.f("fk_reactions_post_id"), ondelete="CASCADE"),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_reactions_user_id")),
+        sa.PrimaryKeyConstraint("post_id", "user_id", name=op.f("pk_reactions")),
+    )
+    op.create_index(op.f("ix_reactions_user_id"), "reactions", ["user_id"], unique=False)
+    op.create_table(
         "conversation_members",
         sa.Column("conversation_id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -519,6 +580,15 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_messages_photo_id"), "messages", ["photo_id"], unique=False)
     op.create_table(
+        "polls",
+        sa.Column("announcement_id", sa.Uuid(), nullable=False),
+        sa.Column("is_multiple_choice", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["announcement_id"], ["announcements.id"], name=op.f("fk_polls_announcement_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("announcement_id", name=op.f("pk_polls")),
+    )
+    op.create_table(
         "rsvps",
         sa.Column("event_id", sa.Uuid(), nullable=False),
         sa.Column("child_id", sa.Uuid(), nullable=False),
@@ -545,6 +615,19 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_tasks_event_id"), "tasks", ["event_id"], unique=False)
     op.create_table(
+        "poll_options",
+        sa.Column("announcement_id", sa.NullType(), nullable=False),
+        sa.Column("option_index", sa.Integer(), nullable=False),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["announcement_id"],
+            ["polls.announcement_id"],
+            name=op.f("fk_poll_options_announcement_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("announcement_id", "option_index", name=op.f("pk_poll_options")),
+    )
+    op.create_table(
         "task_takers",
         sa.Column("task_id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -554,3 +637,19 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("task_id", "user_id", name=op.f("pk_task_takers")),
     )
     op.create_index(op.f("ix_task_takers_user_id"), "task_takers", ["user_id"], unique=False)
+    op.create_table(
+        "votes",
+        sa.Column("announcement_id", sa.Uuid(), nullable=False),
+        sa.Column("option_index", sa.Integer(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["announcement_id", "option_index"],
+            ["poll_options.announcement_id", "poll_options.option_index"],
+            name=op.f("fk_votes_announcement_id_option_index"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_votes_user_id")),
+        sa.PrimaryKeyConstraint("announcement_id", "option_index", "user_id", name=op.f("pk_votes")),
+    )
+    op.create_index(op.f("ix_votes_user_id"), "votes", ["user_id"], unique=False)

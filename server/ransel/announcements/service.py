@@ -1,0 +1,89 @@
+from collections.abc import Collection
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.orm import Session
+
+from ransel.access.posts import get_editable_post, get_own_post
+from ransel.announcements.models import Announcement
+from ransel.announcements.polls import set_poll
+from ransel.announcements.schemas import AnnouncementInput, AnnouncementUpdate
+from ransel.comments.changes import record_post_comments
+from ransel.core.database import acquire_lock
+from ransel.core.errors import BusinessRuleError
+from ransel.notifications.kinds import NotificationKind
+from ransel.notifications.service import delete_notifications, notify_users
+from ransel.photos.galleries import list_post_photos, set_post_photos
+from ransel.posts.audience import set_audience
+from ransel.posts.changes import record_post
+from ransel.posts.recipients import list_recipient_ids
+from ransel.users.models import User
+
+
+def create_announcement(session: Session, user: User, data: AnnouncementInput) -> Announcement:
+    acquire_lock(session, "announcements", user.id, data.client_id)
+    if announcement := session.scalar(select(Announcement).filter_by(author_id=user.id, client_id=data.client_id)):
+        return announcement
+
+    announcement = Announcement(author=user, client_id=data.client_id, text=data.text)
+    set_audience(session, announcement, data.audience)
+    set_post_photos(session, user, announcement, data.photo_ids)
+    set_poll(session, announcement, data.poll)
+    _check_content(session, announcement)
+    record_post(session, announcement)
+    _notify_recipients(session, announcement, list_recipient_ids(session, announcement))
+    return announcement
+
+
+def update_announcement(session: Session, user: User, announcement_id: UUID, update: AnnouncementUpdate) -> None:
+    announcement = get_editable_post(session, user, Announcement, announcement_id)
+    previous_recipient_ids = list_recipient_ids(session, announcement)
+    _record_with_comments(session, announcement)
+
+    announcement.is_edited |= announcement.text != update.text
+    announcement.text = update.text
+    set_audience(session, announcement, update.audience)
+    if "photo_ids" in update.model_fields_set:
+        set_post_photos(session, user, announcement, update.photo_ids)
+    if "poll" in update.model_fields_set:
+        set_poll(session, announcement, update.poll)
+    _check_content(session, announcement)
+
+    _record_with_comments(session, announcement)
+    _notify_recipients(session, announcement, list_recipient_ids(session, announcement) - previous_recipient_ids)
+
+
+def delete_announcement(session: Session, user: User, announcement_id: UUID) -> None:
+    remove_announcement(session, get_own_post(session, user, Announcement, announcement_id))
+
+
+def remove_announcement(session: Session, announcement: Announcement) -> None:
+    """Delete `announcement` without an access check."""
+    _record_with_comments(session, announcement)
+    delete_notifications(session, announcement.id)
+    session.delete(announcement)
+
+
+def _check_content(session: Session, announcement: Announcement) -> None:
+    if announcement.text:
+        return
+    if announcement.poll:
+        raise BusinessRuleError("poll_question_missing", "An announcement with a poll requires text.", field="text")
+    if not list_post_photos(session, announcement):
+        raise BusinessRuleError("empty_announcement", "An announcement requires text or a photo.", field="text")
+
+
+def _record_with_comments(session: Session, announcement: Announcement) -> None:
+    record_post(session, announcement)
+    record_post_comments(session, [announcement])
+
+
+def _notify_recipients(session: Session, announcement: Announcement, user_ids: Collection[UUID]) -> None:
+    notify_users(
+        session,
+        user_ids,
+        NotificationKind.ANNOUNCEMENT,
+        target_id=announcement.id,
+        actor=announcement.author,
+        subject=announcement.text,
+    )

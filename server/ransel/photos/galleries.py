@@ -1,0 +1,55 @@
+"""The photos of an announcement or event."""
+
+from collections.abc import Sequence
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.orm import Session
+
+from ransel.access.photos import get_removable_event_photo
+from ransel.access.posts import get_writable_post
+from ransel.core.database import acquire_lock
+from ransel.core.errors import BusinessRuleError
+from ransel.core.limits import MAX_PHOTOS_PER_POST
+from ransel.events.models import Event
+from ransel.photos.models import PostPhoto
+from ransel.photos.service import claim_photo
+from ransel.posts.changes import record_post
+from ransel.posts.models import Post
+from ransel.users.models import User
+
+
+def list_post_photos(session: Session, post: Post) -> Sequence[PostPhoto]:
+    return session.scalars(select(PostPhoto).where(PostPhoto.post_id == post.id).order_by(PostPhoto.sort_index)).all()
+
+
+def set_post_photos(session: Session, user: User, post: Post, photo_ids: Sequence[UUID]) -> None:
+    """Give `post` exactly `photo_ids`, in that order. Those that are new to it must be uploads of `user`."""
+    unique_ids = list(dict.fromkeys(photo_ids))
+    if len(unique_ids) > MAX_PHOTOS_PER_POST:
+        message = f"A post can have at most {MAX_PHOTOS_PER_POST} photos, not {len(unique_ids)}."
+        raise BusinessRuleError("too_many_photos", message, field="photoIds")
+
+    remaining_photos = {post_photo.photo_id: post_photo for post_photo in list_post_photos(session, post)}
+    for sort_index, photo_id in enumerate(unique_ids):
+        if post_photo := remaining_photos.pop(photo_id, None):
+            post_photo.sort_index = sort_index
+        else:
+            session.add(PostPhoto(post_id=post.id, photo=claim_photo(session, user, photo_id), sort_index=sort_index))
+    for post_photo in remaining_photos.values():
+        session.delete(post_photo)
+
+
+def add_event_photos(session: Session, user: User, event_id: UUID, photo_ids: Sequence[UUID]) -> None:
+    event = get_writable_post(session, user, Event, event_id)
+    acquire_lock(session, "gallery", event_id)
+    current_ids = [post_photo.photo_id for post_photo in list_post_photos(session, event)]
+    set_post_photos(session, user, event, [*current_ids, *photo_ids])
+    record_post(session, event)
+
+
+def remove_event_photo(session: Session, user: User, event_id: UUID, photo_id: UUID) -> None:
+    event, post_photo = get_removable_event_photo(session, user, event_id, photo_id)
+    acquire_lock(session, "gallery", event_id)
+    session.delete(post_photo)
+    record_post(session, event)
