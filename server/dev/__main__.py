@@ -4,7 +4,10 @@ from pathlib import Path
 import click
 
 from dev.environment import apply_local_defaults
+from dev.logins import sign_in_by_name
+from dev.serve import prepare_data, serve_api
 from ransel.app import create_app
+from ransel.core.database import create_session
 from ransel.openapi import build_openapi_document
 
 
@@ -20,4 +23,15 @@ def write_openapi_file() -> None:
     (Path(__file__).parent.parent / "openapi.json").write_text(text + "\n", encoding="utf-8")
 
 
+@cli.command("token")
+@click.argument("name", nargs=-1, required=True)
+def print_token(name: tuple[str, ...]) -> None:
+    """Print a session token for the test login NAME, creating the user if new."""
+    prepare_data()
+    with create_app().app_context(), create_session() as session, session.begin():
+        result = sign_in_by_name(session, " ".join(name))
+    click.echo(result.token)
+
+
+cli.add_command(serve_api)
 cli()

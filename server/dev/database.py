@@ -13,12 +13,16 @@ def select_database(suffix: str) -> None:
     os.environ["DATABASE_URL"] = url.set(database=f"{url.database}_{suffix}").render_as_string(hide_password=False)
 
 
+def connect_to_server() -> psycopg.Connection:
+    url = make_url(os.environ["DATABASE_URL"]).set(drivername="postgresql", database="postgres")
+    return psycopg.connect(url.render_as_string(hide_password=False), autocommit=True, connect_timeout=5)
+
+
 def prepare_database(*, recreate: bool = False) -> None:
     """Create the database at DATABASE_URL if it is missing, and migrate it."""
     url = make_url(os.environ["DATABASE_URL"])
     name = sql.Identifier(url.database or "")
-    server_url = url.set(drivername="postgresql", database="postgres").render_as_string(hide_password=False)
-    with psycopg.connect(server_url, autocommit=True) as connection:
+    with connect_to_server() as connection:
         if recreate:
             connection.execute(sql.SQL("DROP DATABASE IF EXISTS {} WITH (FORCE)").format(name))
         if not connection.execute("SELECT 1 FROM pg_database WHERE datname = %s", [url.database]).fetchone():

@@ -30,11 +30,6 @@ def build_url(port: int) -> str:
     return f"http://{os.environ.get('DEV_HOST', 'localhost')}:{port}"
 
 
-def list_app_origins() -> list[str]:
-    """Return the origins from which a browser loads the app."""
-    return [f"http://{host}:{os.environ.get('APP_PORT', '8081')}" for host in ("localhost", "127.0.0.1")]
-
-
 def apply_local_defaults() -> None:
     """Fill in the environment variables that production requires, with values for a developer's machine."""
     defaults = {
@@ -43,12 +38,13 @@ def apply_local_defaults() -> None:
         "SECRET_KEY": "development-secret-key-that-protects-nothing",
         "IDENTITY_HASH_KEY": "development-hash-key-that-protects-nothing",
         "PUBLIC_URL": build_url(get_api_port()),
-        "APP_REDIRECT_URIS": json.dumps(["ransel://auth", *(f"{origin}/auth" for origin in list_app_origins())]),
+        "APP_REDIRECT_URIS": json.dumps(["ransel://auth", "http://localhost/auth", "http://127.0.0.1/auth"]),
         "PHOTO_STORAGE_URL": str(DATA_DIRECTORY / "photos"),
         "OPERATOR_NAME": "Eksempel AS",
         "OPERATOR_EMAIL": "drift@example.com",
         "SMTP_URL": f"smtp://127.0.0.1:{get_smtp_port()}",
         "MAIL_SENDER": "ransel@example.com",
+        "UDIR_WEEKLY_REFRESH": "false",
     }
     for provider in Provider:
         defaults |= {

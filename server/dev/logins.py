@@ -7,10 +7,11 @@ from uuid import NAMESPACE_OID, uuid5
 
 from sqlalchemy.orm import Session
 
-from ransel.auth.identities import VerifiedIdentity, get_or_create_user, hash_subject
+from ransel.auth.identities import VerifiedIdentity, hash_subject
 from ransel.auth.models import Provider
-from ransel.auth.sessions import create_auth_session
-from ransel.auth.tokens import create_token
+from ransel.auth.schemas import SignInResult
+from ransel.auth.service import sign_in
+from ransel.core.translations import DEFAULT_LANGUAGE
 
 LISTED_LOGINS = {
     "Ingrid Solheim": "Emma in 3A and Jonas in Blåbær",
@@ -54,7 +55,6 @@ def build_identity(login: Login, provider: Provider) -> VerifiedIdentity:
     )
 
 
-def create_login_token(session: Session, name: str) -> str:
-    """Return a session token as if `name` had signed in with Vipps."""
-    user = get_or_create_user(session, build_identity(build_login(name), Provider.VIPPS))
-    return create_token(create_auth_session(session, user, "Test login"))
+def sign_in_by_name(session: Session, name: str) -> SignInResult:
+    """Sign in as if `name` had been chosen on the local provider's Vipps page."""
+    return sign_in(session, build_identity(build_login(name), Provider.VIPPS), "Test login", DEFAULT_LANGUAGE)

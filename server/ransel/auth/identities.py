@@ -9,11 +9,12 @@ from ransel.auth.models import AuthSession, Identity, Provider
 from ransel.auth.sessions import revoke_auth_session
 from ransel.auth.settings import get_auth_settings
 from ransel.children.models import Guardianship
-from ransel.core.clock import get_now
 from ransel.core.database import acquire_lock
 from ransel.core.errors import BusinessRuleError
+from ransel.core.translations import DEFAULT_LANGUAGE
 from ransel.schools.models import SchoolAffiliation
 from ransel.sync.changes import reset_scopes
+from ransel.users.erasure import erase_personal_data
 from ransel.users.models import User
 from ransel.users.service import create_user
 
@@ -34,7 +35,7 @@ def hash_subject(provider: Provider, subject: str) -> str:
     return hmac.new(key.encode(), f"{provider}:{subject}".encode(), "sha256").hexdigest()
 
 
-def get_or_create_user(session: Session, verified: VerifiedIdentity, locale: str = "nb") -> User:
+def get_or_create_user(session: Session, verified: VerifiedIdentity, locale: str = DEFAULT_LANGUAGE) -> User:
     if identity := _lock_identity(session, verified):
         _update_verified_phone(session, identity.user, verified)
         return identity.user
@@ -93,6 +94,4 @@ def _delete_empty_account(session: Session, user: User) -> None:
     if user.suspended_at or session.scalar(select(has_content)):
         raise BusinessRuleError("identity_in_use", "The identity belongs to another account that is not empty.")
     delete_user_credentials(session, user)
-    user.first_name = user.last_name = user.verified_name = ""
-    user.phone = user.verified_phone = user.email = user.verified_email = user.address = None
-    user.deleted_at = get_now()
+    erase_personal_data(user)

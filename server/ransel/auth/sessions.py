@@ -1,11 +1,14 @@
+from collections.abc import Sequence
 from datetime import timedelta
+from http import HTTPStatus
 from uuid import UUID
 
+from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from ransel.auth.models import AuthSession
 from ransel.core.clock import get_now
-from ransel.core.errors import UnauthorizedError
+from ransel.core.errors import ApiError, UnauthorizedError
 from ransel.realtime.publisher import publish_revocation
 from ransel.users.models import User
 
@@ -13,6 +16,8 @@ SESSION_LIFETIME = timedelta(days=180)
 
 
 def create_auth_session(session: Session, user: User, device_name: str = "") -> AuthSession:
+    if user.suspended_at:
+        raise ApiError(HTTPStatus.FORBIDDEN, "account_suspended", "The operator has suspended the account.")
     auth_session = AuthSession(user=user, device_name=device_name, expires_at=get_now() + SESSION_LIFETIME)
     session.add(auth_session)
     session.flush()
@@ -24,6 +29,11 @@ def get_valid_auth_session(session: Session, auth_session_id: UUID) -> AuthSessi
     if auth_session is None or auth_session.expires_at <= get_now() or auth_session.user.suspended_at:
         raise UnauthorizedError
     return auth_session
+
+
+def list_auth_sessions(session: Session, user: User) -> Sequence[AuthSession]:
+    query = select(AuthSession).where(AuthSession.user_id == user.id, AuthSession.expires_at > get_now())
+    return session.scalars(query.order_by(AuthSession.created_at.desc())).all()
 
 
 def revoke_auth_session(session: Session, auth_session: AuthSession) -> None:

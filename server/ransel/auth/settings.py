@@ -1,13 +1,15 @@
 from functools import cache
 from typing import Self
 
-from pydantic import BaseModel, Field, SecretStr, model_validator
+from pydantic import BaseModel, ConfigDict, Field, SecretStr, model_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 from ransel.auth.models import Provider
 
 
 class ProviderSettings(BaseModel):
+    model_config = ConfigDict(frozen=True)
+
     client_id: str
     client_secret: SecretStr
     discovery_url: str

@@ -2,6 +2,7 @@ from enum import StrEnum, auto
 from uuid import UUID
 
 from sqlalchemy import ForeignKey
+from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
 from ransel.core.models import Base
@@ -24,6 +25,9 @@ class School(Base, ScopeOwner):
     municipality: Mapped[str]
     min_grade: Mapped[int | None]
     max_grade: Mapped[int | None]
+    departments: Mapped[list[str]] = mapped_column(JSONB, default=list)
+    # Udir's DatoEndret at the last refresh. A refresh downloads the full record only when it differs.
+    udir_version: Mapped[str | None]
     has_verified_class: Mapped[bool] = mapped_column(default=False)
 
 

@@ -1,8 +1,15 @@
 @font-face {
 	font-family: Nunito;
-	font-weight: 200 1000;
+	font-weight: 400;
 	font-display: swap;
-	src: url("nunito.woff2") format("woff2");
+	src: url("fonts/nunito-400.woff2") format("woff2");
+}
+
+@font-face {
+	font-family: Nunito;
+	font-weight: 800;
+	font-display: swap;
+	src: url("fonts/nunito-800.woff2") format("woff2");
 }
 
 :root {
@@ -75,7 +82,7 @@ input {
 
 label {
 	font-size: 0.875rem;
-	font-weight: 700;
+	font-weight: 800;
 }
 
 input {

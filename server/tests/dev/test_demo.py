@@ -1,5 +1,5 @@
 from dev.demo.seed import seed_demo
-from dev.logins import create_login_token
+from dev.logins import sign_in_by_name
 from tests.support.guardian import Guardian
 
 
@@ -7,7 +7,7 @@ def test_seeding_twice_gives_the_first_login_one_full_class_list(app, session):
     with app.app_context():
         seed_demo()
         seed_demo()
-        ingrid = Guardian(None, create_login_token(session, "Ingrid Solheim"))
+        ingrid = Guardian(None, sign_in_by_name(session, "Ingrid Solheim").token)
     session.commit()
 
     class_id = ingrid.get_entity("class", label="3A")["id"]

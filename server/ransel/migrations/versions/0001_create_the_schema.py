@@ -63,6 +63,8 @@ def upgrade() -> None:
         sa.Column("municipality", sa.Text(), nullable=False),
         sa.Column("min_grade", sa.Integer(), nullable=True),
         sa.Column("max_grade", sa.Integer(), nullable=True),
+        sa.Column("departments", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("udir_version", sa.Text(), nullable=True),
         sa.Column("has_verified_class", sa.Boolean(), nullable=False),
         sa.Column("scope_id", sa.Integer(), server_default=sa.text("nextval('scope_id_sequence')"), nullable=False),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_schools")),
