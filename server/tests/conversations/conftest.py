@@ -1,0 +1,23 @@
+import pytest
+
+from tests.support.conversations import create_classmate, get_class_conversation, start_conversation
+
+
+@pytest.fixture
+def class_conversation(guardian, classmate):
+    return get_class_conversation(guardian)
+
+
+@pytest.fixture
+def direct_conversation(guardian, classmate):
+    return start_conversation(guardian, [classmate])
+
+
+@pytest.fixture
+def group(guardian, classmate):
+    return start_conversation(guardian, [classmate], name="17. mai-komiteen")
+
+
+@pytest.fixture
+def other_classmate(guardian):
+    return create_classmate(guardian)
