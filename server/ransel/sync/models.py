@@ -24,6 +24,7 @@ class EntityType(StrEnum):
     CONVERSATION = "conversation"
     MESSAGE = "message"
     NOTIFICATION = "notification"
+    COUNCIL = "council"
     COUNCIL_MATTER = "councilMatter"
     COUNCIL_ROLE = "councilRole"
     BLOCK = "block"

@@ -9,7 +9,7 @@ from ransel.classes.schemas import ClassEntity, PlacementEntity, PlacementReques
 from ransel.comments.schemas import CommentEntity
 from ransel.conversations.schemas import ConversationEntity, MessageEntity
 from ransel.core.schemas import Schema
-from ransel.council.schemas import CouncilMatterEntity, CouncilRoleEntity
+from ransel.council.schemas import CouncilEntity, CouncilMatterEntity, CouncilRoleEntity
 from ransel.events.schemas import EventEntity
 from ransel.invites.schemas import InviteEntity
 from ransel.moderation.schemas import BlockEntity
@@ -31,6 +31,7 @@ Entity = Annotated[
     | ConversationEntity
     | MessageEntity
     | NotificationEntity
+    | CouncilEntity
     | CouncilMatterEntity
     | CouncilRoleEntity
     | BlockEntity,

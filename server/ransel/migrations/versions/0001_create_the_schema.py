@@ -38,6 +38,7 @@ def upgrade() -> None:
                 "CONVERSATION",
                 "MESSAGE",
                 "NOTIFICATION",
+                "COUNCIL",
                 "COUNCIL_MATTER",
                 "COUNCIL_ROLE",
                 "BLOCK",
