@@ -9,6 +9,7 @@ from dev.serve import prepare_data, serve_api
 from ransel.app import create_app
 from ransel.core.database import create_session
 from ransel.openapi import build_openapi_document
+from ransel.schools.cli import register_commands
 
 
 @click.group()
@@ -31,6 +32,12 @@ def print_token(name: tuple[str, ...]) -> None:
     with create_app().app_context(), create_session() as session, session.begin():
         result = sign_in_by_name(session, " ".join(name))
     click.echo(result.token)
+
+
+@cli.group("register", commands=register_commands.commands)
+def manage_register() -> None:
+    """Run a `flask register` command on the dev database."""
+    prepare_data()
 
 
 cli.add_command(serve_api)

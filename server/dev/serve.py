@@ -41,13 +41,14 @@ def serve_api(is_e2e: bool) -> None:
 
     gunicorn_arguments = [f"--bind={host}:{get_api_port()}", "--graceful-timeout=1", "dev.app:create_dev_app()"]
     gunicorn_arguments += ["--workers=2" if is_e2e else "--reload", "--log-level=warning"]
-    celery_arguments = ["--app=dev.worker", "--quiet", "worker", "--concurrency=1", "--beat"]
-    celery_arguments += [f"--hostname=port{get_api_port()}", f"--schedule={DATA_DIRECTORY}/schedule-{get_api_port()}"]
+    celery_command = ["celery", "--app=dev.worker", "--quiet"]
+    schedule_path = DATA_DIRECTORY / f"schedule-{get_api_port()}"
 
     with suppress(KeyboardInterrupt), ExitStack() as stack:
         stack.enter_context(run_identity_provider(host, get_provider_port()))
         stack.enter_context(run_mail_server(get_smtp_port()))
-        stack.enter_context(run_module("celery", *celery_arguments))
+        stack.enter_context(run_module(*celery_command, "worker", "--pool=solo", "--without-mingle"))
+        stack.enter_context(run_module(*celery_command, "beat", f"--schedule={schedule_path}"))
         stack.enter_context(run_module("gunicorn", *gunicorn_arguments))
         stack.callback(_ignore_stop_signals)
         click.echo(f"API:               {build_url(get_api_port())}")

@@ -8,7 +8,7 @@ class SchoolRecord(Schema):
     """A unit in a register file and in GET /schools. A file omits the grades that are unknown."""
 
     # A misspelled optional key would otherwise be dropped without a message.
-    model_config = ConfigDict(extra="forbid", from_attributes=True, coerce_numbers_to_str=True)
+    model_config = ConfigDict(extra="forbid", coerce_numbers_to_str=True)
 
     id: SchoolId
     name: Name
