@@ -7,13 +7,12 @@ from sqlalchemy import ColumnElement, case, exists, select
 from sqlalchemy.orm import Session
 
 from ransel.access.viewer import Viewer, load_viewer
-from ransel.classes.models import Placement, PlacementOrigin, PlacementStatus, SchoolClass
+from ransel.classes.models import Placement, PlacementStatus, SchoolClass
 from ransel.classes.schemas import ClassOption, ClassSummary
 from ransel.classes.succession import PreviousPlacement, build_continuation_condition, select_previous_child_ids
 from ransel.users.models import User
 
 _IS_ACTIVE = Placement.status == PlacementStatus.ACTIVE
-_IS_UNANSWERED_ROLLOVER = (Placement.origin == PlacementOrigin.ROLLOVER) & (Placement.status == PlacementStatus.PENDING)
 
 
 def build_occupancy_condition(ignored_child_ids: Collection[UUID] = ()) -> ColumnElement[bool]:
@@ -24,7 +23,7 @@ def build_occupancy_condition(ignored_child_ids: Collection[UUID] = ()) -> Colum
     has_family = exists().where(
         Placement.class_id == SchoolClass.id,
         Placement.child_id.not_in(ignored_child_ids),
-        _IS_ACTIVE | _IS_UNANSWERED_ROLLOVER,
+        _IS_ACTIVE | Placement.is_unanswered_rollover,
     )
     incoming_child_ids = select_previous_child_ids().where(
         PreviousPlacement.child_id.not_in(ignored_child_ids),

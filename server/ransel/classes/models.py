@@ -3,6 +3,7 @@ from enum import StrEnum, auto
 from uuid import UUID
 
 from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint, text
+from sqlalchemy.ext.hybrid import hybrid_property
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from ransel.children.models import Child
@@ -91,6 +92,6 @@ class Placement(Record):
     requester: Mapped[User] = relationship(foreign_keys=requester_id)
     decider: Mapped[User | None] = relationship(foreign_keys=decider_id)
 
-    @property
+    @hybrid_property
     def is_unanswered_rollover(self) -> bool:
-        return self.origin == PlacementOrigin.ROLLOVER and self.status == PlacementStatus.PENDING
+        return (self.origin == PlacementOrigin.ROLLOVER) & (self.status == PlacementStatus.PENDING)

@@ -1,0 +1,35 @@
+"""Ending many placements at once, with a query count that does not depend on how many."""
+
+from collections.abc import Collection
+from uuid import UUID
+
+from sqlalchemy import delete, select, update
+from sqlalchemy.orm import Session
+
+from ransel.access.members import list_child_guardians
+from ransel.classes.models import Placement, PlacementStatus, SchoolClass
+from ransel.core.clock import get_now
+from ransel.council.changes import record_family_roles
+from ransel.events.changes import record_class_events
+from ransel.schools.models import School
+from ransel.sync.changes import reset_scopes
+
+
+def end_placements(session: Session, placement_ids: Collection[UUID]) -> None:
+    """End the active ones of `placement_ids`, and delete their unanswered rollovers. The caller locks the children."""
+    condition = Placement.id.in_(placement_ids) & (Placement.status == PlacementStatus.ACTIVE)
+    class_ids = set(session.scalars(select(Placement.class_id).where(condition)))
+    record_class_events(session, class_ids)
+
+    statement = update(Placement).where(condition).values(status=PlacementStatus.PAST, ended_at=get_now())
+    child_ids = session.scalars(statement.returning(Placement.child_id)).all()
+    session.execute(delete(Placement).where(Placement.child_id.in_(child_ids), Placement.is_unanswered_rollover))
+
+    # Every reader of a class also reads its school, so one reset covers the lists, conversations and families.
+    reset_scopes(
+        session, session.scalars(select(School.scope_id).join(SchoolClass).where(SchoolClass.id.in_(class_ids)))
+    )
+    guardians = list_child_guardians(session, child_ids)
+    # A family that has left the school gets no signal from its scope.
+    reset_scopes(session, [guardian.scope_id for guardian in guardians])
+    record_family_roles(session, guardians)
