@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, ForeignKeyConstraint
+from sqlalchemy import ForeignKey, ForeignKeyConstraint, Uuid
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from ransel.core.clock import get_now
@@ -13,7 +13,7 @@ class PollOption(Base):
     __tablename__ = "poll_options"
 
     announcement_id: Mapped[UUID] = mapped_column(
-        ForeignKey("polls.announcement_id", ondelete="CASCADE"), primary_key=True
+        Uuid, ForeignKey("polls.announcement_id", ondelete="CASCADE"), primary_key=True
     )
     option_index: Mapped[int] = mapped_column(primary_key=True)
     text: Mapped[str]
@@ -40,7 +40,9 @@ class Vote(Base):
 class Poll(Base):
     __tablename__ = "polls"
 
-    announcement_id: Mapped[UUID] = mapped_column(ForeignKey("announcements.id", ondelete="CASCADE"), primary_key=True)
+    announcement_id: Mapped[UUID] = mapped_column(
+        Uuid, ForeignKey("announcements.id", ondelete="CASCADE"), primary_key=True
+    )
     is_multiple_choice: Mapped[bool]
 
     options: Mapped[list[PollOption]] = relationship(

@@ -619,7 +619,7 @@ def upgrade() -> None:
     op.create_index(op.f("ix_tasks_event_id"), "tasks", ["event_id"], unique=False)
     op.create_table(
         "poll_options",
-        sa.Column("announcement_id", sa.NullType(), nullable=False),
+        sa.Column("announcement_id", sa.Uuid(), nullable=False),
         sa.Column("option_index", sa.Integer(), nullable=False),
         sa.Column("text", sa.Text(), nullable=False),
         sa.ForeignKeyConstraint(
