@@ -1,15 +1,26 @@
 from uuid import UUID
 
 from apiflask import APIBlueprint
+from pydantic import Field
 
+from ransel.announcements.schemas import AnnouncementEntity
+from ransel.announcements.serializers import serialize_announcements
 from ransel.auth.guard import get_current_user
-from ransel.comments import service
-from ransel.comments.schemas import CommentEntity, CommentInput, CommentUpdate
+from ransel.comments import reactions, service
+from ransel.comments.schemas import CommentEntity, CommentInput, CommentUpdate, ReactionInput
 from ransel.comments.serializers import serialize_comments
 from ransel.core.request import get_session
+from ransel.core.schemas import Schema
+from ransel.events.schemas import EventEntity
+from ransel.events.serializers import serialize_events
+from ransel.posts.models import PostKind
 from ransel.sync.responses import serialize_entity
 
 blueprint = APIBlueprint("comments", __name__)
+
+
+class ReactionResult(Schema):
+    post: EventEntity | AnnouncementEntity = Field(discriminator="type")
 
 
 @blueprint.post("/posts/<uuid:post_id>/comments")
@@ -33,3 +44,13 @@ def update_comment(comment_id: UUID, json_data: CommentUpdate) -> CommentEntity:
 def delete_comment(comment_id: UUID) -> str:
     service.delete_comment(get_session(), get_current_user(), comment_id)
     return ""
+
+
+@blueprint.put("/posts/<uuid:post_id>/reaction")
+@blueprint.input(ReactionInput)
+@blueprint.output(ReactionResult)
+def set_reaction(post_id: UUID, json_data: ReactionInput) -> ReactionResult:
+    post = reactions.set_reaction(get_session(), get_current_user(), post_id, json_data.emoji)
+    if post.kind == PostKind.EVENT:
+        return ReactionResult(post=serialize_entity(serialize_events, post_id))
+    return ReactionResult(post=serialize_entity(serialize_announcements, post_id))
