@@ -7,7 +7,7 @@ from sqlalchemy.orm import Session
 from ransel.classes.models import SchoolClass
 from ransel.core.clock import get_now
 from ransel.events.models import Event
-from ransel.posts.changes import record_posts
+from ransel.posts.changes import record_posts_with_comments
 from ransel.posts.models import AudienceClass
 from ransel.posts.recipients import IS_CLASS_IN_AUDIENCE
 
@@ -28,4 +28,4 @@ def add_successor_classes(session: Session, successor_ids: Mapping[UUID, UUID]) 
         if all(target.school_class is not successor for target in event.audience_classes):
             event.audience_classes.append(AudienceClass(school_class=successor))
             changed_events.add(event)
-    record_posts(session, changed_events)
+    record_posts_with_comments(session, changed_events)

@@ -4,6 +4,7 @@ from uuid import UUID
 
 from pydantic import Field
 
+from ransel.comments.schemas import PostEngagement
 from ransel.core.limits import MAX_SLOTS_PER_TASK, MAX_TASKS_PER_EVENT
 from ransel.core.schemas import ClientId, LongText, Name, Schema, ShortText, Timestamp
 from ransel.events.models import RsvpAnswer
@@ -75,6 +76,7 @@ class EventEntity(Schema):
         "Children outside the viewer's classes are only counted until they answer."
     )
     tasks: list[EventTask]
+    engagement: PostEngagement
     can_edit: bool
     can_delete: bool
     can_take_tasks: bool

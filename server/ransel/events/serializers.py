@@ -10,6 +10,7 @@ from ransel.access.invitees import CountedInvitee, load_invitees
 from ransel.access.posts import PostAccess, list_readable_posts
 from ransel.access.viewer import Viewer
 from ransel.children.models import Child
+from ransel.comments.engagement import load_engagement
 from ransel.events.models import Event, RsvpAnswer, Task
 from ransel.events.schemas import EventEntity, EventTask, InvitedChild, Invitee, InviteeList, OwnRsvp, RsvpCounts
 from ransel.posts.schemas import Audience
@@ -20,6 +21,7 @@ def serialize_events(session: Session, viewer: Viewer, event_ids: Collection[UUI
     events = list_readable_posts(session, viewer, Event, event_ids)
     invitees = load_invitees(session, viewer, events)
     children = _load_named_children(session, invitees.values())
+    engagement = load_engagement(session, viewer, {event.id: access for event, access in events})
     return [
         EventEntity(
             type="event",
@@ -41,6 +43,7 @@ def serialize_events(session: Session, viewer: Viewer, event_ids: Collection[UUI
             tasks=[
                 _serialize_task(viewer, access, task) for task in event.tasks if access.covers_time(task.created_at)
             ],
+            engagement=engagement[event.id],
             can_edit=access.can_edit,
             can_delete=access.is_author,
             can_take_tasks=is_invitee(access),

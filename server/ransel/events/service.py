@@ -12,7 +12,7 @@ from ransel.events.schemas import EventInput, EventUpdate, TaskInput
 from ransel.notifications.kinds import NotificationKind
 from ransel.notifications.service import delete_notifications
 from ransel.posts.audience import set_audience
-from ransel.posts.changes import record_post
+from ransel.posts.changes import record_posts_with_comments
 from ransel.users.models import User
 
 
@@ -32,7 +32,7 @@ def update_event(session: Session, user: User, event_id: UUID, data: EventUpdate
     previous_user_ids = list_invited_user_ids(session, event)
     previous_schedule = (event.starts_at, event.ends_at, event.place)
 
-    record_post(session, event)
+    record_posts_with_comments(session, [event])
     _store_event(session, event, data)
 
     user_ids = list_invited_user_ids(session, event)
@@ -48,7 +48,7 @@ def delete_event(session: Session, user: User, event_id: UUID) -> None:
 
 def remove_event(session: Session, event: Event, actor: User | None = None) -> None:
     """The caller authorizes the removal. `actor` is None for the operator."""
-    record_post(session, event)
+    record_posts_with_comments(session, [event])
     delete_notifications(session, event.id)
     notify_invitees(session, event, list_invited_user_ids(session, event), NotificationKind.EVENT_CANCELLATION, actor)
     session.delete(event)
@@ -66,7 +66,7 @@ def _store_event(session: Session, event: Event, data: EventUpdate) -> None:
     event.include_siblings = data.include_siblings
     event.tasks = _merge_tasks(event.tasks, data.tasks)
     set_audience(session, event, data.audience)
-    record_post(session, event)
+    record_posts_with_comments(session, [event])
 
 
 def _merge_tasks(stored_tasks: list[Task], task_inputs: list[TaskInput]) -> list[Task]:

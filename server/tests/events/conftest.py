@@ -1,0 +1,12 @@
+import pytest
+
+from tests.support.events import add_kindergarten_child
+from tests.support.factories import create_guardian
+
+
+@pytest.fixture
+def sibling_guardian(guardian):
+    """Henrik, who shares Jonas in the kindergarten with Ingrid, and is not Emma's guardian."""
+    sibling_guardian = create_guardian("Henrik", "Dahl")
+    add_kindergarten_child(guardian, sibling_guardian)
+    return sibling_guardian
