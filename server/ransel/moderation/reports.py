@@ -1,0 +1,16 @@
+from sqlalchemy import select
+from sqlalchemy.orm import Session
+
+from ransel.access.moderation import get_report_target
+from ransel.core.database import acquire_lock
+from ransel.moderation.models import Report
+from ransel.moderation.schemas import ReportInput
+from ransel.users.models import User
+
+
+def create_report(session: Session, user: User, data: ReportInput) -> None:
+    acquire_lock(session, "report", user.id, data.client_id)
+    if session.scalar(select(Report).filter_by(reporter_id=user.id, client_id=data.client_id)):
+        return
+    target = get_report_target(session, user, data.target_type, data.target_id)
+    session.add(Report(reporter_id=user.id, target_user_id=target.user_id, target_text=target.text, **dict(data)))
