@@ -1,10 +1,11 @@
 import json
-from pathlib import Path
 
 import click
 
-from dev.environment import apply_local_defaults
+from dev.app import select_job_queue
+from dev.environment import SERVER_DIRECTORY, apply_local_defaults
 from dev.logins import sign_in_by_name
+from dev.rollover import rollover
 from dev.serve import prepare_data, serve_api
 from ransel.app import create_app
 from ransel.core.database import create_session
@@ -15,13 +16,14 @@ from ransel.schools.cli import register_commands
 @click.group()
 def cli() -> None:
     apply_local_defaults()
+    select_job_queue()
 
 
 @cli.command("openapi")
 def write_openapi_file() -> None:
     """Generate openapi.json from the routes."""
     text = json.dumps(build_openapi_document(create_app()), indent=2, sort_keys=True, ensure_ascii=False)
-    (Path(__file__).parent.parent / "openapi.json").write_text(text + "\n", encoding="utf-8")
+    (SERVER_DIRECTORY / "openapi.json").write_text(text + "\n", encoding="utf-8")
 
 
 @cli.command("token")
@@ -40,5 +42,6 @@ def manage_register() -> None:
     prepare_data()
 
 
+cli.add_command(rollover)
 cli.add_command(serve_api)
 cli()

@@ -5,10 +5,11 @@ import random
 from apiflask import APIBlueprint
 
 from dev.logins import sign_in_by_name
+from dev.rollover import simulate_rollover
 from ransel.auth.guard import allow_anonymous
 from ransel.auth.schemas import SignInResult
 from ransel.core.request import get_session
-from ransel.core.schemas import Name, Schema
+from ransel.core.schemas import Name, Schema, SchoolId
 from ransel.schools.models import School, SchoolKind
 from ransel.schools.schemas import SchoolRecord
 
@@ -27,6 +28,10 @@ class DevSchoolInput(Schema):
     kind: SchoolKind = SchoolKind.SCHOOL
 
 
+class DevRolloverInput(Schema):
+    school_id: SchoolId | None = None
+
+
 @blueprint.post("/token")
 @allow_anonymous
 @blueprint.input(DevTokenInput)
@@ -43,3 +48,12 @@ def create_school(json_data: DevSchoolInput) -> SchoolRecord:
     record = SchoolRecord(id=str(random.choice(SCHOOL_IDS)), municipality="Oslo", departments=[], **dict(json_data))
     get_session().add(School(**dict(record)))
     return record
+
+
+@blueprint.post("/rollover")
+@allow_anonymous
+@blueprint.input(DevRolloverInput)
+@blueprint.output({}, status_code=204)
+def run_rollover(json_data: DevRolloverInput) -> str:
+    simulate_rollover(json_data.school_id)
+    return ""

@@ -39,8 +39,8 @@ def serve_api(is_e2e: bool) -> None:
         # npm sets INIT_CWD to the directory in which it was run.
         import_register_file(Path(os.environ.get("INIT_CWD", ""), register_file))
 
-    gunicorn_arguments = [f"--bind={host}:{get_api_port()}", "--graceful-timeout=1", "dev.app:create_dev_app()"]
-    gunicorn_arguments += ["--workers=2" if is_e2e else "--reload", "--log-level=warning"]
+    gunicorn_arguments = [f"--bind={host}:{get_api_port()}", "--graceful-timeout=3", "dev.app:create_dev_app()"]
+    gunicorn_arguments += ["--workers=2" if is_e2e else "--reload", "--log-level=warning", "--no-control-socket"]
     celery_command = ["celery", "--app=dev.worker", "--quiet"]
     schedule_path = DATA_DIRECTORY / f"schedule-{get_api_port()}"
 

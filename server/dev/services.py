@@ -1,6 +1,7 @@
 """The servers and processes of `python -m dev serve`. Each is a context manager that stops what it started."""
 
 import logging
+import signal
 import socket
 import subprocess
 import sys
@@ -51,8 +52,11 @@ def run_mail_server(port: int) -> Iterator[None]:
 
 @contextmanager
 def run_module(module: str, *arguments: str) -> Iterator[None]:
+    # The child inherits the signal mask. Ctrl-C then stops it through SIGTERM, which prints no traceback.
+    signal.pthread_sigmask(signal.SIG_BLOCK, [signal.SIGINT])
     with subprocess.Popen([sys.executable, "-m", module, *arguments], cwd=SERVER_DIRECTORY) as process:
         try:
+            signal.pthread_sigmask(signal.SIG_UNBLOCK, [signal.SIGINT])
             yield
         finally:
             process.terminate()
