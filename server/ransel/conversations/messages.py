@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import bindparam, select
+from sqlalchemy import select, text
 from sqlalchemy.orm import Session
 
 from ransel.access.conversations import get_writable_conversation, get_writable_message, require_available
@@ -21,8 +21,22 @@ from ransel.users.models import User
 
 EXCERPT_LENGTH = 120
 
-_DUPLICATE_QUERY = select(Message).filter_by(
-    conversation_id=bindparam("conversation_id"), sender_id=bindparam("sender_id"), client_id=bindparam("client_id")
+# One statement numbers and inserts the message. It returns no row for a repeated client_id.
+_INSERT_MESSAGE = select(Message).from_statement(
+    text("""
+        WITH conversation AS (
+            UPDATE conversations SET last_sequence_number = last_sequence_number + 1
+            WHERE id = :conversation_id AND NOT EXISTS (
+                SELECT FROM messages
+                WHERE sender_id = :sender_id AND client_id = :client_id AND conversation_id = :conversation_id
+            )
+            RETURNING last_sequence_number
+        )
+        INSERT INTO messages (id, created_at, conversation_id, sequence_number, sender_id, client_id, text)
+        SELECT gen_random_uuid(), :now, :conversation_id, last_sequence_number, :sender_id, :client_id, :text
+        FROM conversation
+        RETURNING id, created_at, conversation_id, sequence_number, sender_id, client_id, text, photo_id, deleted_at
+    """)
 )
 
 
@@ -31,22 +45,18 @@ def send_message(session: Session, user: User, conversation_id: UUID, data: Mess
     if not data.text and data.photo_id is None:
         raise InvalidInputError({"text": "text must not be empty unless photoId is set."})
     conversation, recipients = get_writable_conversation(session, user, conversation_id)
-    key = {"conversation_id": conversation_id, "sender_id": user.id, "client_id": data.client_id}
-    if message := session.scalar(_DUPLICATE_QUERY, key):
-        return serialize_message(message)
     if conversation.kind == ConversationKind.DIRECT:
         require_available(session, user, conversation.direct_user_ids)
         if new_ids := conversation.direct_user_ids - recipients.keys():
             store_members(session, conversation, new_ids)
             recipients |= dict.fromkeys(new_ids, True)
 
-    photo = claim_photo(session, user, data.photo_id) if data.photo_id else None
-    conversation.last_sequence_number += 1
-    message = Message(
-        sequence_number=conversation.last_sequence_number, sender=user, text=data.text, photo=photo, **key
-    )
-    session.add(message)
-    session.flush()
+    key = {"conversation_id": conversation_id, "sender_id": user.id, "client_id": data.client_id}
+    message = session.scalar(_INSERT_MESSAGE, {**key, "text": data.text, "now": get_now()})
+    if message is None:
+        return serialize_message(session.scalars(select(Message).filter_by(**key)).one())
+    if data.photo_id:
+        message.photo = claim_photo(session, user, data.photo_id)
 
     entity = serialize_message(message)
     record_change(session, EntityType.MESSAGE, message.id, [conversation.scope_id], signal=False)
