@@ -13,6 +13,7 @@ from ransel.classes.models import MEMBER_STATUSES, Placement, SchoolClass
 from ransel.conversations.changes import record_class_conversation_members
 from ransel.council.changes import record_family_roles
 from ransel.events.changes import record_family_events
+from ransel.photos.changes import record_family_photos
 from ransel.schools.models import SchoolAffiliation
 from ransel.sync.changes import record_change, reset_scopes
 from ransel.sync.models import EntityType
@@ -49,6 +50,7 @@ def record_family(session: Session, child: Child, previous_guardians: Sequence[U
         record_placement(session, placement, family_scope_ids)
     record_class_conversation_members(session, listing_classes)
     record_family_events(session, child, guardians)
+    record_family_photos(session, guardians)
     record_family_roles(session, guardians)
     _store_affiliations(session, guardians, placements)
 

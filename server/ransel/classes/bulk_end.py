@@ -3,7 +3,7 @@
 from collections.abc import Collection
 from uuid import UUID
 
-from sqlalchemy import delete, select, update
+from sqlalchemy import ARRAY, ColumnElement, Uuid, any_, delete, literal, select, update
 from sqlalchemy.orm import Session
 
 from ransel.access.members import list_child_guardians
@@ -15,9 +15,14 @@ from ransel.schools.models import School
 from ransel.sync.changes import reset_scopes
 
 
+def build_id_condition(placement_ids: Collection[UUID]) -> ColumnElement[bool]:
+    """One array parameter is much faster to compile and plan than the thousands that `in_` would bind."""
+    return Placement.id == any_(literal(list(placement_ids), ARRAY(Uuid)))
+
+
 def end_placements(session: Session, placement_ids: Collection[UUID]) -> None:
     """End the active ones of `placement_ids`, and delete their unanswered rollovers. The caller locks the children."""
-    condition = Placement.id.in_(placement_ids) & (Placement.status == PlacementStatus.ACTIVE)
+    condition = build_id_condition(placement_ids) & (Placement.status == PlacementStatus.ACTIVE)
     class_ids = set(session.scalars(select(Placement.class_id).where(condition)))
     record_class_events(session, class_ids)
 

@@ -59,8 +59,9 @@ def _list_dependent_placements(session: Session, placement: Placement) -> list[P
 
     There is one per child and class, because removing it deletes the others.
     """
+    family_ids = {placement.requester_id, *placement.child.guardian_ids}
     query = select(Placement).where(
-        (Placement.requester_id == placement.requester_id) | (Placement.child_id == placement.child_id),
+        Placement.requester_id.in_(family_ids) | (Placement.child_id == placement.child_id),
         ((Placement.class_id == placement.class_id) & (Placement.child_id != placement.child_id))
         | Placement.class_id.in_(select_successor_ids([placement.class_id])),
         Placement.status.in_(MEMBER_STATUSES),

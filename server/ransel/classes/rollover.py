@@ -9,7 +9,7 @@ from sqlalchemy import ColumnElement, extract, func, insert, literal, select, tr
 from sqlalchemy.orm import Session, aliased
 
 from ransel.children.models import Child, Guardianship
-from ransel.classes.bulk_end import end_placements
+from ransel.classes.bulk_end import build_id_condition, end_placements
 from ransel.classes.models import OPEN_STATUSES, Placement, PlacementOrigin, PlacementStatus, SchoolClass
 from ransel.classes.pending_requests import admit_first_families, reject_outdated_requests
 from ransel.classes.service import build_class_row, create_missing_classes
@@ -75,7 +75,7 @@ def _roll_over_classes(session: Session, class_ids: Collection[UUID], school_yea
         .join_from(Placement, Child)
         .join(SchoolClass)
         .join(School)
-        .where(Placement.id.in_(_lock_active_placements(session, class_ids)), _IS_ACTIVE, ~Placement.is_rolled_over)
+        .where(build_id_condition(_lock_active_placements(session, class_ids)), _IS_ACTIVE, ~Placement.is_rolled_over)
     )
     due_ids, ending_ids, undecided_ids, moving_ids = [], [], [], []
     for placement_id, is_ending, has_pending_request, can_move_up in session.execute(query):
@@ -87,7 +87,7 @@ def _roll_over_classes(session: Session, class_ids: Collection[UUID], school_yea
             if can_move_up:
                 moving_ids.append(placement_id)
 
-    session.execute(update(Placement).where(Placement.id.in_(due_ids)).values(is_rolled_over=True))
+    session.execute(update(Placement).where(build_id_condition(due_ids)).values(is_rolled_over=True))
     if moving_ids:
         _create_successor_classes(session, moving_ids)
         _create_rollovers(session, moving_ids)
@@ -98,7 +98,7 @@ def _roll_over_classes(session: Session, class_ids: Collection[UUID], school_yea
 
 
 def _create_successor_classes(session: Session, placement_ids: Collection[UUID]) -> None:
-    class_ids = select(Placement.class_id).where(Placement.id.in_(placement_ids))
+    class_ids = select(Placement.class_id).where(build_id_condition(placement_ids))
     rows = [
         build_class_row(
             previous.school_id, previous.school_year + 1, previous.grade and previous.grade + 1, previous.name
@@ -119,7 +119,7 @@ def _create_rollovers(session: Session, placement_ids: Collection[UUID]) -> None
         )
         .join_from(Placement, PreviousClass, PreviousClass.id == Placement.class_id)
         .join(SchoolClass, build_successor_condition())
-        .where(Placement.id.in_(placement_ids))
+        .where(build_id_condition(placement_ids))
     )
     session.execute(insert(Placement).from_select(["id", "child_id", "class_id", "requester_id", "origin"], rows))
 
@@ -137,7 +137,7 @@ def _notify_families(session: Session, placement_ids: Collection[UUID]) -> None:
         .join_from(Placement, open_placement, open_placement.child_id == Placement.child_id)
         .join(Guardianship, Guardianship.child_id == Placement.child_id)
         .join(User, User.id == Guardianship.user_id)
-        .where(Placement.id.in_(placement_ids), open_placement.status.in_(OPEN_STATUSES))
+        .where(build_id_condition(placement_ids), open_placement.status.in_(OPEN_STATUSES))
     )
     user_ids_by_class_id = defaultdict(set)
     for class_id, placement_id, user_id, scope_id in session.execute(query):

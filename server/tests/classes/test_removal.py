@@ -8,12 +8,23 @@ from ransel.classes import tasks
 from ransel.classes.models import Placement
 from ransel.classes.removal import remove_placement
 from tests.support.factories import join_class, leave_class
-from tests.support.families import change_class, confirm_rollover, list_placements, run_rollover, set_hidden
+from tests.support.families import (
+    add_co_guardian,
+    change_class,
+    confirm_rollover,
+    list_placements,
+    run_rollover,
+    set_hidden,
+)
 from tests.support.guardian import expect_success, get_error
 
 
 def undo_approval(approver):
     return approver.post(f"/placements/{approver.get_entity('placementRequest')['id']}/undo-approval")
+
+
+def add_twin_as_co_guardian(guardian):
+    join_class(add_co_guardian(guardian))
 
 
 def move_up(guardian):
@@ -28,7 +39,7 @@ def test_removed_family_is_told(guardian, classmate):
     assert classmate.get_entity("notification")["kind"] == "placementRemoval"
 
 
-@pytest.mark.parametrize("apply_change", [set_hidden, leave_class, join_class, move_up])
+@pytest.mark.parametrize("apply_change", [set_hidden, leave_class, join_class, add_twin_as_co_guardian, move_up])
 def test_undo_leaves_no_access_whatever_the_family_did_since(guardian, classmate, apply_change):
     apply_change(classmate)
 
