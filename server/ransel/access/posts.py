@@ -9,10 +9,10 @@ from uuid import UUID
 from sqlalchemy import Select, select
 from sqlalchemy.orm import Session
 
+from ransel.access.people import load_roster
 from ransel.access.siblings import Sibling, select_sibling_ids
 from ransel.access.viewer import Membership, Viewer, get_access_end, load_viewer
-from ransel.children.models import Guardianship
-from ransel.classes.models import MEMBER_STATUSES, Placement, SchoolClass
+from ransel.classes.models import SchoolClass
 from ransel.core.errors import BusinessRuleError, ForbiddenError
 from ransel.posts.models import Post
 from ransel.posts.schemas import AudienceInput
@@ -193,9 +193,4 @@ def _load_sibling_links(session: Session, viewer: Viewer) -> list[_SiblingLink]:
 
 
 def _load_class_guardian_ids(session: Session, viewer: Viewer) -> frozenset[UUID]:
-    query = (
-        select(Guardianship.user_id)
-        .join(Placement, Placement.child_id == Guardianship.child_id)
-        .where(Placement.class_id.in_(viewer.class_ids), Placement.status.in_(MEMBER_STATUSES))
-    )
-    return frozenset(session.scalars(query))
+    return frozenset({viewer.user.id, *(entry.guardian_id for entry in load_roster(session, viewer))})
