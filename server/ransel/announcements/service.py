@@ -8,14 +8,13 @@ from ransel.access.posts import get_editable_post, get_own_post
 from ransel.announcements.models import Announcement
 from ransel.announcements.polls import set_poll
 from ransel.announcements.schemas import AnnouncementInput, AnnouncementUpdate
-from ransel.comments.changes import record_post_comments
 from ransel.core.database import acquire_lock
 from ransel.core.errors import BusinessRuleError
 from ransel.notifications.kinds import NotificationKind
 from ransel.notifications.service import delete_notifications, notify_users
 from ransel.photos.galleries import list_post_photos, set_post_photos
 from ransel.posts.audience import set_audience
-from ransel.posts.changes import record_post
+from ransel.posts.changes import record_post, record_posts_with_comments
 from ransel.posts.recipients import list_recipient_ids
 from ransel.users.models import User
 
@@ -38,7 +37,7 @@ def create_announcement(session: Session, user: User, data: AnnouncementInput) -
 def update_announcement(session: Session, user: User, announcement_id: UUID, update: AnnouncementUpdate) -> None:
     announcement = get_editable_post(session, user, Announcement, announcement_id)
     previous_recipient_ids = list_recipient_ids(session, announcement)
-    _record_with_comments(session, announcement)
+    record_posts_with_comments(session, [announcement])
 
     announcement.is_edited |= announcement.text != update.text
     announcement.text = update.text
@@ -49,7 +48,7 @@ def update_announcement(session: Session, user: User, announcement_id: UUID, upd
         set_poll(session, announcement, update.poll)
     _check_content(session, announcement)
 
-    _record_with_comments(session, announcement)
+    record_posts_with_comments(session, [announcement])
     _notify_recipients(session, announcement, list_recipient_ids(session, announcement) - previous_recipient_ids)
 
 
@@ -59,7 +58,7 @@ def delete_announcement(session: Session, user: User, announcement_id: UUID) -> 
 
 def remove_announcement(session: Session, announcement: Announcement) -> None:
     """Delete `announcement` without an access check."""
-    _record_with_comments(session, announcement)
+    record_posts_with_comments(session, [announcement])
     delete_notifications(session, announcement.id)
     session.delete(announcement)
 
@@ -71,11 +70,6 @@ def _check_content(session: Session, announcement: Announcement) -> None:
         raise BusinessRuleError("poll_question_missing", "An announcement with a poll requires text.", field="text")
     if not list_post_photos(session, announcement):
         raise BusinessRuleError("empty_announcement", "An announcement requires text or a photo.", field="text")
-
-
-def _record_with_comments(session: Session, announcement: Announcement) -> None:
-    record_post(session, announcement)
-    record_post_comments(session, [announcement])
 
 
 def _notify_recipients(session: Session, announcement: Announcement, user_ids: Collection[UUID]) -> None:

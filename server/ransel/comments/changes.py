@@ -15,7 +15,6 @@ def record_comment(session: Session, comment: Comment) -> None:
 
 
 def record_post_comments(session: Session, posts: Collection[Post]) -> None:
-    """Call before deleting a post, and both before and after changing its audience."""
     scope_ids_by_post_id = {post.id: list_post_scope_ids(post) for post in posts}
     query = select(Comment.id, Comment.post_id).where(Comment.post_id.in_(scope_ids_by_post_id))
     for comment_id, post_id in session.execute(query):

@@ -3,10 +3,9 @@ from collections.abc import Sequence
 from sqlalchemy import select, union
 from sqlalchemy.orm import Session
 
-from ransel.comments.changes import record_post_comments
 from ransel.comments.models import Comment
 from ransel.photos.models import Photo, PostPhoto
-from ransel.posts.changes import record_posts
+from ransel.posts.changes import record_posts_with_comments
 from ransel.posts.models import Post
 from ransel.users.models import User
 
@@ -19,5 +18,4 @@ def record_family_photos(session: Session, guardians: Sequence[User]) -> None:
         select(Comment.post_id).join(Photo).where(is_by_guardian),
     )
     if posts := session.scalars(select(Post).where(Post.id.in_(post_ids))).all():
-        record_posts(session, posts)
-        record_post_comments(session, posts)
+        record_posts_with_comments(session, posts)

@@ -24,3 +24,21 @@ def upload_photo(guardian, content=None):
 
 def get_download_status(guardian, photo_id):
     return guardian.get(f"/photos/{photo_id}").status_code
+
+
+def add_event_photo(guardian, event):
+    """Upload an image to the event's gallery, and return the photo's id."""
+    photo_id = upload_photo(guardian)
+    expect_success(guardian.post(f"/events/{event['id']}/photos", {"photoIds": [photo_id]}))
+    return photo_id
+
+
+def list_photo_ids(post):
+    return [photo["id"] for photo in post["engagement"]["photos"]]
+
+
+def send_photo_message(guardian):
+    """Send an image to the guardian's class conversation, and return the photo's id."""
+    conversation = guardian.get_entity("conversation", kind="class")
+    body = {"clientId": create_client_id(), "text": "", "photoId": upload_photo(guardian)}
+    return expect_success(guardian.post(f"/conversations/{conversation['id']}/messages", body))["photo"]["id"]
