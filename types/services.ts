@@ -1,5 +1,6 @@
 import type { ComponentType } from "react"
 import type { DatePickerProps } from "@/components/ui/NativeDatePicker"
+import type { SchoolRecord } from "./api"
 
 export interface SecureStorage {
 	getItem: (key: string) => Promise<string | null>
@@ -22,10 +23,13 @@ export interface SqlDriver {
 	deleteDatabase: (name: string) => Promise<void>
 }
 
+export type BundledSchool = Omit<SchoolRecord, "minGrade" | "maxGrade"> & Partial<SchoolRecord>
+
 /** What the app needs from the device. The entry file passes an implementation to `App`. */
 export interface AppServices {
 	apiUrl: string
 	secureStorage: SecureStorage
 	sqlDriver: SqlDriver
+	loadBundledRegister: () => Promise<BundledSchool[]>
 	DatePicker: ComponentType<DatePickerProps>
 }

@@ -1,0 +1,17 @@
+import { useEffect } from "react"
+import { useSession } from "@/contexts/SessionContext"
+import { useAppliedPreferences } from "@/hooks/useAppliedPreferences"
+import { useQueryInvalidation } from "@/hooks/useDatabaseQuery"
+import { showErrorToast } from "@/services/api/errors"
+
+/** Runs the hooks that are active for as long as a user is signed in, whatever the screen. */
+export function SessionEffects() {
+	const session = useSession()
+
+	useQueryInvalidation()
+	useAppliedPreferences()
+	useEffect(() => session.queue.rejections.subscribe(showErrorToast), [session])
+	useEffect(() => session.start(), [session])
+
+	return null
+}

@@ -1,0 +1,21 @@
+import { useSession } from "@/contexts/SessionContext"
+import { getErrorMessage } from "@/services/api/errors"
+import { useStore } from "./useStore"
+
+interface SyncStatus {
+	/** True until the first snapshot is complete. An empty list means nothing before then. */
+	isFirstLoad: boolean
+	/** True while a sync has run for more than 2 seconds. */
+	isSlow: boolean
+	errorMessage: string | null
+	refresh: () => Promise<void>
+}
+
+export function useSyncStatus(): SyncStatus {
+	const { sync, refresh } = useSession()
+	const isFirstLoad = useStore(sync.isFirstLoad)
+	const isSlow = useStore(sync.isSlow)
+	const error = useStore(sync.error)
+
+	return { isFirstLoad, isSlow, errorMessage: error ? getErrorMessage(error) : null, refresh }
+}

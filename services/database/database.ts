@@ -1,0 +1,69 @@
+import { Mutex } from "es-toolkit"
+import { Emitter } from "@/helpers/observable"
+import type { EntityType } from "@/types/api"
+import type { SqlConnection, SqlValue } from "@/types/services"
+
+export type ValueTable = "drafts" | "device_state" | "resources"
+
+/** Names the data that a transaction changed, so that only the queries on it run again. */
+export type Topic =
+	EntityType | "write_queue" | "reminders" | ValueTable | `${ValueTable}:${string}`
+
+export interface Reader {
+	query: <Row>(sql: string, parameters?: SqlValue[]) => Promise<Row[]>
+}
+
+export interface Transaction extends Reader {
+	execute: (sql: string, parameters?: SqlValue[]) => Promise<unknown>
+	markChanged: (topic: Topic) => void
+}
+
+/** Runs reads and transactions one at a time, in order, so that no read sees uncommitted rows. */
+export class Database {
+	readonly changes = new Emitter<Topic[]>()
+	private readonly mutex = new Mutex()
+	private readonly reader: Reader = {
+		query: (sql, parameters = []) => this.connection.getAllAsync(sql, parameters),
+	}
+
+	constructor(private readonly connection: SqlConnection) {}
+
+	read<Result>(callback: (reader: Reader) => Promise<Result>): Promise<Result> {
+		return this.runExclusively(() => callback(this.reader))
+	}
+
+	/** `callback` must use its `transaction`: a nested `read` or `write` would deadlock. */
+	write<Result>(callback: (transaction: Transaction) => Promise<Result>): Promise<Result> {
+		return this.runExclusively(async () => {
+			const topics = new Set<Topic>()
+			let result: Result
+			await this.connection.execAsync("BEGIN")
+			try {
+				result = await callback({
+					...this.reader,
+					execute: (sql, parameters = []) => this.connection.runAsync(sql, parameters),
+					markChanged: (topic) => topics.add(topic),
+				})
+				await this.connection.execAsync("COMMIT")
+			} catch (error) {
+				await this.connection.execAsync("ROLLBACK")
+				throw error
+			}
+			if (topics.size > 0) this.changes.emit([...topics])
+			return result
+		})
+	}
+
+	close(): Promise<void> {
+		return this.runExclusively(() => this.connection.closeAsync())
+	}
+
+	private async runExclusively<Result>(callback: () => Promise<Result>): Promise<Result> {
+		await this.mutex.acquire()
+		try {
+			return await callback()
+		} finally {
+			this.mutex.release()
+		}
+	}
+}

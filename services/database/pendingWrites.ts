@@ -1,0 +1,73 @@
+import { randomUUID } from "expo-crypto"
+import type { PendingWrite, Write } from "@/types/writes"
+import type { Reader, Transaction } from "./database"
+
+const MAX_SERVER_ERROR_COUNT = 5
+
+/** Writes with the same key set the same value, so only the last one needs to be sent. */
+function getReplacementKey(write: Write): string | null {
+	switch (write.kind) {
+		case "message":
+		case "comment":
+			return null
+		case "read":
+			return `read:${write.conversationId}`
+		case "rsvp":
+			return `rsvp:${write.eventId}:${write.childId}`
+		case "vote":
+			return `vote:${write.announcementId}`
+		case "reaction":
+			return `reaction:${write.postId}`
+		case "preferences":
+			return `preferences:${Object.keys(write.changes).sort().join()}`
+	}
+}
+
+async function queryWrites(reader: Reader, clauses: string): Promise<PendingWrite[]> {
+	const rows = await reader.query<{ json: string; is_failed: number }>(
+		`SELECT json, server_error_count >= ? AS is_failed FROM write_queue ${clauses}`,
+		[MAX_SERVER_ERROR_COUNT],
+	)
+	return rows.map((row) => ({ ...JSON.parse(row.json), isFailed: !!row.is_failed }))
+}
+
+export function listPendingWrites(reader: Reader): Promise<PendingWrite[]> {
+	return queryWrites(reader, "ORDER BY position")
+}
+
+export async function getNextWrite(reader: Reader): Promise<PendingWrite | undefined> {
+	const [write] = await queryWrites(reader, "WHERE NOT is_failed ORDER BY position LIMIT 1")
+	return write
+}
+
+export async function insertWrite(transaction: Transaction, write: Write): Promise<void> {
+	const clientId = randomUUID()
+	const json = JSON.stringify({ ...write, clientId, createdAt: new Date().toISOString() })
+	await transaction.execute(
+		"INSERT OR REPLACE INTO write_queue (client_id, replacement_key, json) VALUES (?, ?, ?)",
+		[clientId, getReplacementKey(write), json],
+	)
+	transaction.markChanged("write_queue")
+}
+
+async function changeWrite(
+	transaction: Transaction,
+	statement: string,
+	clientId: string,
+): Promise<void> {
+	await transaction.execute(`${statement} WHERE client_id = ?`, [clientId])
+	transaction.markChanged("write_queue")
+}
+
+export function deleteWrite(transaction: Transaction, clientId: string): Promise<void> {
+	return changeWrite(transaction, "DELETE FROM write_queue", clientId)
+}
+
+export function countServerError(transaction: Transaction, clientId: string): Promise<void> {
+	const statement = "UPDATE write_queue SET server_error_count = server_error_count + 1"
+	return changeWrite(transaction, statement, clientId)
+}
+
+export function resetServerErrors(transaction: Transaction, clientId: string): Promise<void> {
+	return changeWrite(transaction, "UPDATE write_queue SET server_error_count = 0", clientId)
+}

@@ -1,0 +1,18 @@
+import { trimEnd } from "es-toolkit"
+import { NativeDatePicker } from "@/components/ui/NativeDatePicker"
+import type { AppServices } from "@/types/services"
+import { secureStorage } from "./secureStorage"
+import { sqlDriver } from "./sqlDriver"
+
+export function createDeviceServices({
+	apiUrl,
+	loadBundledRegister,
+}: Pick<AppServices, "apiUrl" | "loadBundledRegister">): AppServices {
+	return {
+		apiUrl: trimEnd(apiUrl, "/"),
+		loadBundledRegister,
+		secureStorage,
+		sqlDriver,
+		DatePicker: NativeDatePicker,
+	}
+}

@@ -1,0 +1,92 @@
+import { Backoff } from "@/helpers/backoff"
+import { Emitter } from "@/helpers/observable"
+import { ApiError } from "@/services/api/errors"
+import type { Database } from "@/services/database/database"
+import {
+	countServerError,
+	deleteWrite,
+	getNextWrite,
+	insertWrite,
+	resetServerErrors,
+} from "@/services/database/pendingWrites"
+import type { SyncEngine } from "@/services/sync/syncEngine"
+import type { PendingWrite, Write } from "@/types/writes"
+import { restoreTextDraft } from "./textDrafts"
+
+/** Sends stored writes one at a time, in order, until the server accepts or rejects each. */
+export class WriteQueue {
+	readonly rejections = new Emitter<ApiError>()
+
+	private readonly backoff = new Backoff()
+	private isFlushing = false
+	private isStopped = false
+
+	constructor(
+		private readonly database: Database,
+		private readonly sync: SyncEngine,
+		private readonly sendWrite: (write: PendingWrite) => Promise<unknown>,
+	) {}
+
+	/** Resolves when the write is stored on the device. */
+	async enqueueWrite(write: Write): Promise<void> {
+		await this.database.write((transaction) => insertWrite(transaction, write))
+		void this.flush()
+	}
+
+	async retryWrite(clientId: string): Promise<void> {
+		await this.database.write((transaction) => resetServerErrors(transaction, clientId))
+		this.backoff.resetDelay()
+		void this.flush()
+	}
+
+	discardWrite(clientId: string): Promise<void> {
+		return this.database.write((transaction) => deleteWrite(transaction, clientId))
+	}
+
+	/** Starts sending without waiting for the backoff, unless a write is in flight already. */
+	readonly flush = async (): Promise<void> => {
+		if (this.isFlushing) return
+		this.isFlushing = true
+		this.backoff.cancelRetry()
+		try {
+			while (!this.isStopped) {
+				const write = await this.database.read(getNextWrite)
+				if (!write) break
+				await this.processWrite(write)
+				this.backoff.resetDelay()
+				this.sync.scheduleSync()
+			}
+		} catch {
+			if (!this.isStopped) this.backoff.scheduleRetry(this.flush)
+		} finally {
+			this.isFlushing = false
+		}
+	}
+
+	stop(): void {
+		this.isStopped = true
+		this.backoff.cancelRetry()
+	}
+
+	/** Throws if the write stays in the queue. */
+	private async processWrite(write: PendingWrite): Promise<void> {
+		try {
+			await this.sync.storeResponse(
+				() => this.sendWrite(write),
+				(transaction) => deleteWrite(transaction, write.clientId),
+			)
+		} catch (error) {
+			if (!(error instanceof ApiError)) throw error
+			if (error.status === 500) {
+				await this.database.write((transaction) => countServerError(transaction, write.clientId))
+			}
+			if (error.isRetryable || error.status === 401) throw error
+
+			await this.database.write(async (transaction) => {
+				await restoreTextDraft(transaction, write)
+				await deleteWrite(transaction, write.clientId)
+			})
+			this.rejections.emit(error)
+		}
+	}
+}

@@ -1,0 +1,7 @@
+import type { RootStackParamList } from "./navigation"
+
+declare global {
+	namespace ReactNavigation {
+		interface RootParamList extends RootStackParamList {}
+	}
+}
