@@ -1,6 +1,24 @@
-import "./global.css"
-import { View } from "react-native"
+import { useEffect } from "react"
+import { UiProvider } from "@/components/ui/UiProvider"
+import { ServicesContext } from "@/contexts/ServicesContext"
+import { RootNavigator } from "@/navigation/RootNavigator"
+import { getSessionManager } from "@/services/session/sessionManager"
+import type { AppServices } from "@/types/services"
 
-export function App() {
-	return <View className="flex-1 bg-background" />
+interface AppProps {
+	services: AppServices
+}
+
+export function App({ services }: AppProps) {
+	useEffect(() => {
+		void getSessionManager(services).restoreSession()
+	}, [services])
+
+	return (
+		<ServicesContext value={services}>
+			<UiProvider>
+				<RootNavigator />
+			</UiProvider>
+		</ServicesContext>
+	)
 }

@@ -1,4 +1,26 @@
 import { registerRootComponent } from "expo"
+import { maybeCompleteAuthSession } from "expo-web-browser"
+import { createElement } from "react"
+import { Platform } from "react-native"
 import { App } from "@/App"
+import { createDeviceServices } from "@/services/device/deviceServices"
+import { getDevApiUrl } from "./apiUrl"
+import { browserServices } from "./browserServices"
+import { exposeTestControls } from "./testControls"
 
-registerRootComponent(App)
+const isBrowser = Platform.OS === "web"
+
+const services = {
+	// The register then comes from the dev server.
+	...createDeviceServices({ apiUrl: getDevApiUrl(), loadBundledRegister: async () => [] }),
+	...(isBrowser && browserServices),
+}
+
+// The sign-in popup loads this file too, and must not open the database that its opener holds.
+const isSignInPopup =
+	isBrowser && window.opener !== null && maybeCompleteAuthSession().type === "success"
+
+if (!isSignInPopup) {
+	exposeTestControls(services)
+	registerRootComponent(() => createElement(App, { services }))
+}

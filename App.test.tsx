@@ -1,0 +1,34 @@
+import { act, render, screen } from "@testing-library/react-native"
+import { buildProfile } from "@/test/factories/people"
+import { buildErrorResponse, mockRoute } from "@/test/support/mockApi"
+import { renderScreen } from "@/test/support/renderScreen"
+import { TestDevice } from "@/test/support/session"
+import { App } from "./App"
+
+test("opens on sign-in without a stored session", async () => {
+	render(<App services={new TestDevice().services} />)
+
+	expect(await screen.findByRole("button", { name: /Logg inn/ })).toBeOnTheScreen()
+})
+
+test("shows the five tabs to a signed-in user", async () => {
+	await renderScreen("More")
+
+	expect(screen.getAllByRole("tab")).toHaveLength(5)
+	expect(screen.getByRole("tab", { name: "Mer" })).toBeSelected()
+})
+
+test("withholds the tabs until the profile is complete", async () => {
+	await renderScreen("ProfileSetup", { profile: buildProfile({ isProfileComplete: false }) })
+
+	expect(screen.queryByRole("tab", { name: "Hjem" })).not.toBeOnTheScreen()
+})
+
+test("returns to sign-in after a 401", async () => {
+	const { session } = await renderScreen("Home")
+	mockRoute("get", "/sync", () => buildErrorResponse(401, "unauthorized"))
+
+	await act(session.refresh)
+
+	expect(await screen.findByRole("button", { name: /Logg inn/ })).toBeOnTheScreen()
+})

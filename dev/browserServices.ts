@@ -1,0 +1,12 @@
+import type { AppServices } from "@/types/services"
+import { BrowserDatePicker } from "./BrowserDatePicker"
+
+/** Replaces the device services that have no browser implementation. */
+export const browserServices: Partial<AppServices> = {
+	secureStorage: {
+		getItem: async (key) => localStorage.getItem(key),
+		setItem: async (key, value) => localStorage.setItem(key, value),
+		deleteItem: async (key) => localStorage.removeItem(key),
+	},
+	DatePicker: BrowserDatePicker,
+}

@@ -1,0 +1,57 @@
+import Ionicons from "@expo/vector-icons/Ionicons"
+import { createBottomTabNavigator } from "@react-navigation/bottom-tabs"
+import { useTranslation } from "react-i18next"
+import { TabBar } from "@/components/ui/TabBar"
+import { AnnouncementListScreen } from "@/screens/announcements/AnnouncementListScreen"
+import { ConversationListScreen } from "@/screens/conversations/ConversationListScreen"
+import { EventListScreen } from "@/screens/events/EventListScreen"
+import { HomeScreen } from "@/screens/home/HomeScreen"
+import { MoreScreen } from "@/screens/settings/MoreScreen"
+import type { TabParamList } from "@/types/navigation"
+
+const Tab = createBottomTabNavigator<TabParamList>()
+
+const ICONS = {
+	AnnouncementList: "megaphone",
+	EventList: "calendar",
+	Home: "home",
+	ConversationList: "chatbubbles",
+	More: "grid",
+} as const
+
+export function MainTabs() {
+	const { t } = useTranslation()
+
+	return (
+		<Tab.Navigator
+			initialRouteName="Home"
+			backBehavior="initialRoute"
+			tabBar={(props) => <TabBar {...props} />}
+			screenOptions={({ route }) => ({
+				headerShown: false,
+				tabBarIcon: ({ focused, color, size }) => {
+					const name = ICONS[route.name]
+					return <Ionicons name={focused ? name : `${name}-outline`} color={color} size={size} />
+				},
+			})}
+		>
+			<Tab.Screen
+				name="AnnouncementList"
+				component={AnnouncementListScreen}
+				options={{ title: t("tabs.announcements") }}
+			/>
+			<Tab.Screen
+				name="EventList"
+				component={EventListScreen}
+				options={{ title: t("tabs.events") }}
+			/>
+			<Tab.Screen name="Home" component={HomeScreen} options={{ title: t("tabs.home") }} />
+			<Tab.Screen
+				name="ConversationList"
+				component={ConversationListScreen}
+				options={{ title: t("tabs.conversations") }}
+			/>
+			<Tab.Screen name="More" component={MoreScreen} options={{ title: t("tabs.more") }} />
+		</Tab.Navigator>
+	)
+}

@@ -1,0 +1,21 @@
+import type { LinkingOptions } from "@react-navigation/native"
+import type { RootStackParamList } from "@/types/navigation"
+
+export const linking: LinkingOptions<RootStackParamList> = {
+	prefixes: ["ransel://"],
+	config: {
+		// A linked screen opens on top of the tabs, so that Back leads into the app.
+		initialRouteName: "Tabs",
+		screens: {
+			Tabs: {
+				screens: {
+					AnnouncementList: "announcements",
+					EventList: "events",
+					Home: "",
+					ConversationList: "conversations",
+					More: "more",
+				},
+			},
+		},
+	},
+}

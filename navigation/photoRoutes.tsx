@@ -1,0 +1,5 @@
+import { Stack } from "./stack"
+
+export type PhotoParamList = Record<never, never>
+
+export const photoRoutes = <Stack.Group>{null}</Stack.Group>

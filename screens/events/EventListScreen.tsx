@@ -1,0 +1,17 @@
+import { useTranslation } from "react-i18next"
+import { SyncBanner } from "@/components/sync/SyncBanner"
+import { Screen } from "@/components/ui/Screen"
+import { ScreenHeader } from "@/components/ui/ScreenHeader"
+
+export function EventListScreen() {
+	const { t } = useTranslation()
+
+	return (
+		<Screen
+			header={<ScreenHeader variant="large" title={t("tabs.events")} />}
+			banner={<SyncBanner />}
+		>
+			{null}
+		</Screen>
+	)
+}

@@ -1,0 +1,17 @@
+import { useTranslation } from "react-i18next"
+import { SyncBanner } from "@/components/sync/SyncBanner"
+import { Screen } from "@/components/ui/Screen"
+import { ScreenHeader } from "@/components/ui/ScreenHeader"
+
+export function ProfileSetupScreen() {
+	const { t } = useTranslation()
+
+	return (
+		<Screen
+			header={<ScreenHeader variant="large" title={t("session.profileSetup")} />}
+			banner={<SyncBanner />}
+		>
+			{null}
+		</Screen>
+	)
+}
