@@ -2,8 +2,8 @@
 
 from collections import defaultdict
 from collections.abc import Collection, Sequence
-from dataclasses import dataclass
 from datetime import datetime
+from typing import NamedTuple
 from uuid import UUID
 
 from sqlalchemy import func, select
@@ -14,22 +14,32 @@ from ransel.access.posts import PostAccess
 from ransel.access.viewer import Viewer
 from ransel.children.models import Child, Guardianship
 from ransel.classes.models import MEMBER_STATUSES, Placement, SchoolClass
-from ransel.events.models import Event, Rsvp
+from ransel.events.models import Event, Rsvp, RsvpAnswer
 from ransel.posts.models import Post
 from ransel.posts.recipients import IS_CLASS_IN_AUDIENCE
+from ransel.users.models import User
 
 
-@dataclass(frozen=True)
-class CountedInvitee:
+class RsvpRow(NamedTuple):
+    """A snapshot has thousands of RSVPs to school events, and tuples load faster than models."""
+
+    child_id: UUID
+    answer: RsvpAnswer
+    answered_at: datetime
+    responder_id: UUID
+    responder_first_name: str
+    responder_last_name: str
+
+
+class CountedInvitee(NamedTuple):
     child_id: UUID
     is_sibling: bool
     # False for a child outside the viewer's classes, whose id and name never go into a response.
     is_named: bool
-    rsvp: Rsvp | None
+    rsvp: RsvpRow | None
 
 
-@dataclass(frozen=True)
-class _ClassMember:
+class _ClassMember(NamedTuple):
     child_id: UUID
     class_id: UUID
     activated_at: datetime
@@ -65,7 +75,7 @@ def load_invitees(
 
         invitees_by_event_id[event.id] = [
             CountedInvitee(child_id, child_id in sibling_ids, child_id in named_ids, rsvps.get(child_id))
-            for child_id in sorted(child_ids | sibling_ids)
+            for child_id in child_ids | sibling_ids
         ]
     return invitees_by_event_id
 
@@ -109,10 +119,15 @@ def _load_members(
     return members_by_event_id
 
 
-def _load_rsvps(session: Session, event_ids: Collection[UUID]) -> defaultdict[UUID, list[Rsvp]]:
+def _load_rsvps(session: Session, event_ids: Collection[UUID]) -> defaultdict[UUID, list[RsvpRow]]:
+    query = (
+        select(Rsvp.event_id, Rsvp.child_id, Rsvp.answer, Rsvp.answered_at, User.id, User.first_name, User.last_name)
+        .join_from(Rsvp, User)
+        .where(Rsvp.event_id.in_(event_ids))
+    )
     rsvps_by_event_id = defaultdict(list)
-    for rsvp in session.scalars(select(Rsvp).where(Rsvp.event_id.in_(event_ids))):
-        rsvps_by_event_id[rsvp.event_id].append(rsvp)
+    for row in session.execute(query).all():
+        rsvps_by_event_id[row[0]].append(RsvpRow(*row[1:]))
     return rsvps_by_event_id
 
 

@@ -25,8 +25,6 @@ class Rsvp(Base):
     answer: Mapped[RsvpAnswer]
     answered_at: Mapped[datetime]
 
-    responder: Mapped[User] = relationship(lazy="joined", innerjoin=True)
-
 
 class TaskTaker(Base):
     __tablename__ = "task_takers"

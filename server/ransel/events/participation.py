@@ -24,7 +24,7 @@ def set_rsvp(session: Session, user: User, event_id: UUID, child_id: UUID, answe
     if rsvp.answer == answer:
         return
     rsvp.answer = answer
-    rsvp.responder = user
+    rsvp.responder_id = user.id
     rsvp.answered_at = get_now()
     session.add(rsvp)
     _store_affiliation(session, user, event)

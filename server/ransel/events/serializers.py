@@ -6,7 +6,7 @@ from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from ransel.access.events import is_invitee
-from ransel.access.invitees import CountedInvitee, load_invitees
+from ransel.access.invitees import CountedInvitee, RsvpRow, load_invitees
 from ransel.access.posts import PostAccess, list_readable_posts
 from ransel.access.viewer import Viewer
 from ransel.children.models import Child
@@ -75,9 +75,9 @@ def _serialize_invitees(invitees: list[CountedInvitee], children: dict[UUID, Inv
             child=children[invitee.child_id] if invitee.is_named else None,
             is_sibling=invitee.is_sibling,
             answer=invitee.rsvp.answer if invitee.rsvp else None,
-            responder=Person.from_user(invitee.rsvp.responder) if invitee.rsvp else None,
+            responder=_serialize_responder(invitee.rsvp),
         )
-        for invitee in invitees
+        for invitee in sorted(invitees, key=lambda invitee: invitee.child_id)
         if invitee.is_named or invitee.rsvp
     ]
 
@@ -89,10 +89,16 @@ def _serialize_own_rsvps(access: PostAccess, invitees: list[CountedInvitee]) -> 
             child_id=child_id,
             is_sibling=child_id in access.sibling_ids,
             answer=rsvps[child_id].answer if child_id in rsvps else None,
-            responder=Person.from_user(rsvps[child_id].responder) if child_id in rsvps else None,
+            responder=_serialize_responder(rsvps.get(child_id)),
         )
         for child_id in sorted(access.child_ids) + sorted(access.sibling_ids)
     ]
+
+
+def _serialize_responder(rsvp: RsvpRow | None) -> Person | None:
+    if rsvp is None:
+        return None
+    return Person(id=rsvp.responder_id, first_name=rsvp.responder_first_name, last_name=rsvp.responder_last_name)
 
 
 def _count_answers(invitees: list[CountedInvitee]) -> RsvpCounts:
