@@ -1,7 +1,12 @@
-from pydantic import ConfigDict
+from typing import Annotated
+
+from pydantic import AfterValidator, ConfigDict
 
 from ransel.core.schemas import Grade, Name, Schema, SchoolId
 from ransel.schools.models import SchoolKind
+
+# Search would miss a name that has a no-break space or a line break in place of a space.
+RegisterName = Annotated[Name, AfterValidator(lambda name: " ".join(name.split()))]
 
 
 class SchoolRecord(Schema):
@@ -11,10 +16,10 @@ class SchoolRecord(Schema):
     model_config = ConfigDict(extra="forbid", coerce_numbers_to_str=True)
 
     id: SchoolId
-    name: Name
+    name: RegisterName
     kind: SchoolKind
-    municipality: Name
-    departments: list[Name]
+    municipality: RegisterName
+    departments: list[RegisterName]
     min_grade: Grade | None = None
     max_grade: Grade | None = None
 

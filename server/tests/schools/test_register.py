@@ -28,6 +28,12 @@ def test_import_adds_a_school_and_deletes_none(import_records, get_schools, enco
     assert get_schools() == previous_schools | {RECORD["id"]: RECORD | {"minGrade": None, "maxGrade": None}}
 
 
+def test_import_normalizes_whitespace_in_names(import_records, get_schools):
+    import_records([RECORD | {"name": " Øyvika\N{NO-BREAK SPACE}\nskole"}])
+
+    assert get_schools()[RECORD["id"]]["name"] == "Øyvika skole"
+
+
 def test_export_writes_the_imported_record(import_records, run_command, tmp_path):
     record = RECORD | {"kind": "kindergarten", "departments": ["Blåbær"]}
     import_records([record])
