@@ -1,10 +1,13 @@
 import json
 
+from tests.support.announcements import create_announcement, create_comment
 from tests.support.conversations import get_class_conversation, send_message
 from tests.support.council import propose_matter
-from tests.support.events import create_event, get_class_id
+from tests.support.events import create_event
 from tests.support.factories import create_client_id
-from tests.support.guardian import Guardian, expect_success
+from tests.support.guardian import Guardian
+
+CONTENT_TYPES = ["event", "announcement", "comment", "message", "councilMatter"]
 
 
 def build_feedback_body(**fields):
@@ -25,18 +28,13 @@ def create_content(author, content_type, text):
         case "event":
             return create_event(author, title=text)
         case "announcement":
-            body = {"clientId": create_client_id(), "text": text, "audience": {"classIds": [get_class_id(author)]}}
-            return expect_success(author.post("/announcements", body))
+            return create_announcement(author, text=text, poll={"options": ["Ja", "Nei"]})
         case "comment":
-            body = {"clientId": create_client_id(), "text": text}
-            return expect_success(author.post(f"/posts/{create_event(author)['id']}/comments", body))
+            return create_comment(author, create_event(author), text=text)
         case "message":
             return send_message(author, get_class_conversation(author), text)
         case "councilMatter":
             return propose_matter(author, title=text)
-
-
-CONTENT_TYPES = ["event", "announcement", "comment", "message", "councilMatter"]
 
 
 def invoke_operator(*arguments):

@@ -69,13 +69,15 @@ def list_audit_entries(limit: int) -> None:
 @click.argument("text")
 @_limit_option
 def find_users(text: str, limit: int) -> None:
-    """Find users by part of a name, phone number, e-mail address or id."""
+    """Find users by id, or by part of a name, phone number or e-mail address."""
     name = func.concat(User.first_name, " ", User.last_name).label("name")
-    searched_columns = (name, User.verified_name, User.phone, User.email, User.id.cast(String))
-    query = select(User.id, name, User.verified_name, User.phone, User.email, User.suspended_at).where(
-        User.deleted_at.is_(None), or_(*(column.icontains(text, autoescape=True) for column in searched_columns))
+    is_match = or_(
+        User.id.cast(String) == text,
+        User.phone.contains(text.replace(" ", ""), autoescape=True),
+        *(column.icontains(text, autoescape=True) for column in (name, User.verified_name, User.email)),
     )
-    _print_rows(query.order_by(name).limit(limit))
+    query = select(User.id, name, User.verified_name, User.phone, User.email, User.suspended_at)
+    _print_rows(query.where(is_match, User.deleted_at.is_(None)).order_by(name).limit(limit))
 
 
 @group.command()
