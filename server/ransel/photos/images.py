@@ -53,18 +53,22 @@ def _convert_upload(content: bytes) -> EncodedPhoto | BusinessRuleError:
         message = f"The request body is not a complete image in one of the formats {', '.join(ACCEPTED_FORMATS)}."
         return BusinessRuleError("invalid_image", message, field="photo")
 
-    thumbnail = image.copy()
-    thumbnail.thumbnail((THUMBNAIL_LONG_EDGE, THUMBNAIL_LONG_EDGE))
+    thumbnail = _shrink_image(image, THUMBNAIL_LONG_EDGE)
     return EncodedPhoto(_encode_jpeg(image), _encode_jpeg(thumbnail), image.width, image.height)
 
 
 def _copy_upright_pixels(source: Image.Image) -> Image.Image:
-    source.thumbnail((IMAGE_LONG_EDGE, IMAGE_LONG_EDGE))
-    upright_image = ImageOps.exif_transpose(source).convert("RGBA")
+    upright_image = ImageOps.exif_transpose(_shrink_image(source, IMAGE_LONG_EDGE)).convert("RGBA")
     # A new image inherits no EXIF, XMP or comment from `source`.
     image = Image.new("RGB", upright_image.size, "white")
     image.paste(upright_image, mask=upright_image)
     return image
+
+
+def _shrink_image(image: Image.Image, long_edge: int) -> Image.Image:
+    """Keep at least one pixel of the short edge, which `Image.thumbnail` can round to zero."""
+    scale = min(1, long_edge / max(image.size))
+    return image.resize((max(1, round(image.width * scale)), max(1, round(image.height * scale))), reducing_gap=2)
 
 
 def _encode_jpeg(image: Image.Image) -> bytes:

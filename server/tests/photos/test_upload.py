@@ -46,6 +46,12 @@ def test_other_formats_are_converted_to_jpeg(guardian, image_format):
     assert (image.format, image.size) == ("JPEG", (40, 30))
 
 
+def test_narrow_image_keeps_one_pixel_of_its_short_edge(guardian):
+    photo_id = upload_photo(guardian, build_image((9000, 1)))
+
+    assert download_image(guardian, f"/photos/{photo_id}").size == (2000, 1)
+
+
 def test_transparent_pixels_become_white(guardian):
     photo_id = upload_photo(guardian, build_image(image_format="PNG", mode="RGBA"))
 
