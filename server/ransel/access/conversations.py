@@ -40,20 +40,20 @@ _HAS_BLOCKED_SENDER = exists().where(
 _RECIPIENT_QUERY = select(_RECIPIENTS.c.user_id, ~_IS_MUTED & ~_HAS_BLOCKED_SENDER)
 
 
-def _select_joined_conversation_ids(user: User) -> Select[UUID]:
+def select_joined_conversation_ids(user: User) -> Select[UUID]:
     return select(ConversationMember.conversation_id).where(
         ConversationMember.user_id == user.id, ConversationMember.left_at.is_(None)
     )
 
 
 def build_readable_conversation_condition(viewer: Viewer) -> ColumnElement[bool]:
-    joined_ids = _select_joined_conversation_ids(viewer.user)
+    joined_ids = select_joined_conversation_ids(viewer.user)
     return Conversation.class_id.in_(viewer.class_ids) | Conversation.id.in_(joined_ids)
 
 
 def select_readable_messages(viewer: Viewer) -> Select[Message]:
     """A group shows messages since the viewer joined, and a class all of them until the viewer's placement ended."""
-    joined_before_message = _select_joined_conversation_ids(viewer.user).where(
+    joined_before_message = select_joined_conversation_ids(viewer.user).where(
         ConversationMember.conversation_id == Message.conversation_id,
         ConversationMember.first_sequence_number <= Message.sequence_number,
     )

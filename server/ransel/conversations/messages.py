@@ -10,16 +10,13 @@ from ransel.conversations.serializers import serialize_message
 from ransel.conversations.service import store_members
 from ransel.core.clock import get_now
 from ransel.core.errors import InvalidInputError
-from ransel.notifications.kinds import NotificationKind
-from ransel.notifications.service import delete_notifications, notify_users
+from ransel.notifications.messages import notify_message_recipients
 from ransel.photos.service import claim_photo
 from ransel.realtime.publisher import publish_frame
 from ransel.realtime.schemas import MessageNewFrame
 from ransel.sync.changes import record_change
 from ransel.sync.models import EntityType
 from ransel.users.models import User
-
-EXCERPT_LENGTH = 120
 
 # One statement numbers and inserts the message. It returns no row for a repeated client_id.
 _INSERT_MESSAGE = select(Message).from_statement(
@@ -61,14 +58,7 @@ def send_message(session: Session, user: User, conversation_id: UUID, data: Mess
     entity = serialize_message(message)
     record_change(session, EntityType.MESSAGE, message.id, [conversation.scope_id], signal=False)
     publish_frame(session, recipients, MessageNewFrame(type="message.new", message=entity))
-    notify_users(
-        session,
-        [user_id for user_id, is_notified in recipients.items() if is_notified],
-        NotificationKind.MESSAGE,
-        target_id=conversation.id,
-        actor=user,
-        subject=data.text[:EXCERPT_LENGTH],
-    )
+    notify_message_recipients(session, [user_id for user_id, is_notified in recipients.items() if is_notified], entity)
     return entity
 
 
@@ -85,6 +75,3 @@ def erase_message(session: Session, message: Message) -> None:
     message.deleted_at = get_now()
     conversation = session.get_one(Conversation, message.conversation_id)
     record_change(session, EntityType.MESSAGE, message.id, [conversation.scope_id])
-    if message.sequence_number == conversation.last_sequence_number:
-        # A conversation's notification quotes its last message.
-        delete_notifications(session, conversation.id)

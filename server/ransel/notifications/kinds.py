@@ -23,6 +23,7 @@ class NotificationKind(StrEnum):
     GUARDIAN_INVITE = "guardianInvite"
     # A child
     GUARDIAN_JOINED = "guardianJoined"
+    # The class of the school year that ends
     SCHOOL_YEAR = "schoolYear"
     # A council matter
     COUNCIL_MATTER = "councilMatter"

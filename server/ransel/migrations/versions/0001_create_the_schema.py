@@ -190,6 +190,13 @@ def upgrade() -> None:
         sa.UniqueConstraint("proposer_id", "client_id", name=op.f("uq_council_matters_proposer_id_client_id")),
     )
     op.create_table(
+        "digest_states",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("covered_until", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_digest_states_user_id")),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_digest_states")),
+    )
+    op.create_table(
         "feedback",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -215,6 +222,46 @@ def upgrade() -> None:
         sa.UniqueConstraint("national_id_hash", name=op.f("uq_identities_national_id_hash")),
         sa.UniqueConstraint("user_id", "provider", name=op.f("uq_identities_user_id_provider")),
     )
+    op.create_table(
+        "notifications",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "MESSAGE",
+                "ANNOUNCEMENT",
+                "ANNOUNCEMENT_COMMENT",
+                "EVENT_INVITATION",
+                "EVENT_CHANGE",
+                "EVENT_CANCELLATION",
+                "EVENT_COMMENT",
+                "PLACEMENT_REQUEST",
+                "PLACEMENT_APPROVAL",
+                "PLACEMENT_REJECTION",
+                "PLACEMENT_REMOVAL",
+                "GUARDIAN_INVITE",
+                "GUARDIAN_JOINED",
+                "SCHOOL_YEAR",
+                "COUNCIL_MATTER",
+                "COUNCIL_MATTER_STATUS",
+                "BOARD_SEAT_CLAIM",
+                name="notificationkind",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("target_id", sa.Uuid(), nullable=False),
+        sa.Column("actor_id", sa.Uuid(), nullable=True),
+        sa.Column("subject", sa.Text(), nullable=False),
+        sa.Column("event_school_id", sa.Text(), nullable=True),
+        sa.Column("event_starts_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["actor_id"], ["users.id"], name=op.f("fk_notifications_actor_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_notifications")),
+    )
+    op.create_index(op.f("ix_notifications_actor_id"), "notifications", ["actor_id"], unique=False)
+    op.create_index(op.f("ix_notifications_target_id"), "notifications", ["target_id"], unique=False)
     op.create_table(
         "photos",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -455,6 +502,29 @@ def upgrade() -> None:
     op.create_index(op.f("ix_invites_invitee_id"), "invites", ["invitee_id"], unique=False)
     op.create_index(op.f("ix_invites_phone"), "invites", ["phone"], unique=False)
     op.create_table(
+        "notification_recipients",
+        sa.Column("notification_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("is_read", sa.Boolean(), nullable=False),
+        sa.Column("is_mail_pending", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["notification_id"],
+            ["notifications.id"],
+            name=op.f("fk_notification_recipients_notification_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_notification_recipients_user_id")),
+        sa.PrimaryKeyConstraint("notification_id", "user_id", name=op.f("pk_notification_recipients")),
+    )
+    op.create_index(
+        op.f("ix_notification_recipients_notification_id"),
+        "notification_recipients",
+        ["notification_id"],
+        unique=False,
+        postgresql_where=sa.text("is_mail_pending"),
+    )
+    op.create_index(op.f("ix_notification_recipients_user_id"), "notification_recipients", ["user_id"], unique=False)
+    op.create_table(
         "placements",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("child_id", sa.Uuid(), nullable=False),
@@ -508,6 +578,17 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("photo_id", name=op.f("pk_post_photos")),
     )
     op.create_index(op.f("ix_post_photos_post_id"), "post_photos", ["post_id"], unique=False)
+    op.create_table(
+        "push_devices",
+        sa.Column("auth_session_id", sa.Uuid(), nullable=False),
+        sa.Column("device_id", sa.Text(), nullable=False),
+        sa.Column("shown_ids", sa.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["auth_session_id"], ["auth_sessions.id"], name=op.f("fk_push_devices_auth_session_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("auth_session_id", name=op.f("pk_push_devices")),
+    )
     op.create_table(
         "reactions",
         sa.Column("post_id", sa.Uuid(), nullable=False),

@@ -1,0 +1,59 @@
+"""A recipient sees a notification only while they have access to its target."""
+
+from collections.abc import Collection
+from dataclasses import dataclass
+from uuid import UUID
+
+from sqlalchemy import select, union_all
+from sqlalchemy.orm import Session
+
+from ransel.access.invites import build_visible_invite_condition
+from ransel.access.posts import PostAccess, list_readable_posts
+from ransel.access.viewer import Viewer
+from ransel.classes.models import Placement, PlacementStatus
+from ransel.council.models import CouncilMatter, CouncilRole
+from ransel.invites.models import Invite
+from ransel.notifications.kinds import NotificationKind
+from ransel.notifications.models import Notification
+from ransel.posts.models import Post
+
+
+@dataclass(frozen=True)
+class NotificationAccess:
+    viewer: Viewer
+    access_by_post_id: dict[UUID, PostAccess]
+    other_target_ids: set[UUID]
+
+    def shows_notification(self, notification: Notification) -> bool:
+        if notification.kind == NotificationKind.EVENT_CANCELLATION:
+            return self._shows_cancellation(notification)
+        if access := self.access_by_post_id.get(notification.target_id):
+            return notification.kind != NotificationKind.EVENT_COMMENT or not access.is_sibling_only
+        return notification.target_id in self.other_target_ids
+
+    def shows_actor(self, notification: Notification) -> bool:
+        access = self.access_by_post_id.get(notification.target_id)
+        return access is None or not access.is_sibling_only
+
+    def _shows_cancellation(self, notification: Notification) -> bool:
+        """The audience is deleted with the event, so access follows its school."""
+        # Guardians who were invited through a sibling get no actor, and need not belong to the school.
+        if notification.actor_id is None:
+            return bool(self.viewer.child_ids)
+        return any(membership.school_id == notification.event_school_id for membership in self.viewer.memberships)
+
+
+def load_notification_access(session: Session, viewer: Viewer, target_ids: Collection[UUID]) -> NotificationAccess:
+    is_open_request = (Placement.status == PlacementStatus.PENDING) & Placement.class_id.in_(viewer.active_class_ids)
+    conditions = [
+        (Placement.id, Placement.child_id.in_(viewer.child_ids) | is_open_request),
+        (Invite.id, build_visible_invite_condition(viewer)),
+        (CouncilMatter.id, CouncilMatter.school_id.in_(viewer.active_school_ids)),
+        (CouncilRole.id, CouncilRole.school_id.in_(viewer.active_school_ids)),
+    ]
+    query = union_all(*(select(column).where(column.in_(target_ids), condition) for column, condition in conditions))
+    return NotificationAccess(
+        viewer,
+        access_by_post_id={post.id: access for post, access in list_readable_posts(session, viewer, Post, target_ids)},
+        other_target_ids={*session.scalars(query), *viewer.child_ids, *viewer.class_ids},
+    )

@@ -1,0 +1,53 @@
+import smtplib
+import ssl
+from email import policy
+from urllib.parse import unquote
+
+from flask import Flask
+from flask_mail import Connection, Mail, Message
+
+from ransel.mail.settings import get_mail_settings
+
+TIMEOUT_SECONDS = 20
+SUBMISSION_PORT = 587
+LOOPBACK_HOSTS = {"localhost", "127.0.0.1"}
+# RFC 5322, section 2.1.1
+MAX_LINE_LENGTH = 998
+
+_mail = Mail()
+
+
+class UnfoldedMessage(Message):
+    """Folding at the default 78 characters encodes the List-Unsubscribe URL, which mail clients then ignore."""
+
+    def as_bytes(self) -> bytes:
+        return self._message().as_bytes(policy=policy.SMTP.clone(max_line_length=MAX_LINE_LENGTH))
+
+
+class _VerifiedConnection(Connection):
+    """Flask-Mail's own connection has no timeout and does not verify the server's certificate."""
+
+    def configure_host(self) -> smtplib.SMTP:
+        url = get_mail_settings().smtp_url
+        host = str(url.host)
+        client: smtplib.SMTP
+        if url.scheme == "smtps":
+            port = url.port or smtplib.SMTP_SSL_PORT
+            client = smtplib.SMTP_SSL(host, port, timeout=TIMEOUT_SECONDS, context=ssl.create_default_context())
+        else:
+            client = smtplib.SMTP(host, url.port or SUBMISSION_PORT, timeout=TIMEOUT_SECONDS)
+            if host not in LOOPBACK_HOSTS:
+                client.starttls(context=ssl.create_default_context())
+        if url.username and url.password:
+            client.login(unquote(url.username), unquote(url.password))
+        return client
+
+
+def configure_mail(app: Flask) -> None:
+    app.config["MAIL_DEFAULT_SENDER"] = ("Ransel", get_mail_settings().mail_sender)
+    _mail.state = _mail.init_app(app)
+
+
+def send_message(message: Message) -> None:
+    with _VerifiedConnection(_mail) as connection:
+        connection.send(message)
