@@ -15,7 +15,9 @@ from ransel.council.models import CouncilMatter, MatterStatus
 from ransel.events.erasure import erase_user_events
 from ransel.feedback.models import Feedback
 from ransel.invites.models import InviteDecline
+from ransel.mail.models import DigestState
 from ransel.moderation.models import Block, Report
+from ransel.notifications.service import erase_user_notifications
 from ransel.photos.deletion import delete_user_photos
 from ransel.schools.models import SchoolAffiliation
 from ransel.sync.changes import record_change
@@ -35,6 +37,7 @@ _OWNER_COLUMNS = (
     Block.blocked_id,
     Report.target_user_id,
     Feedback.user_id,
+    DigestState.user_id,
     SchoolAffiliation.user_id,
 )
 
@@ -54,6 +57,7 @@ def delete_account(session: Session, user: User) -> None:
         session.execute(delete(column.class_).where(column == user.id))
     # The operator still has to act on what the user reported.
     session.execute(update(Report).where(Report.reporter_id == user.id).values(reason=""))
+    erase_user_notifications(session, user)
     delete_user_credentials(session, user)
     erase_personal_data(user)
 

@@ -13,6 +13,7 @@ from ransel.events.models import Event, Rsvp, Task, TaskTaker
 from ransel.feedback.models import Feedback
 from ransel.invites.models import Invite
 from ransel.moderation.models import Block, Report
+from ransel.notifications.models import Notification, NotificationRecipient, PushDevice
 from ransel.photos.models import Photo
 from ransel.schools.models import School, SchoolAffiliation
 
@@ -20,7 +21,9 @@ _USER_ID = bindparam("user_id", type_=Uuid)
 
 EXPORT_QUERIES: dict[str, Executable] = {
     "identities": select(Identity.provider, Identity.created_at).where(Identity.user_id == _USER_ID),
-    "devices": select(AuthSession.device_name, AuthSession.created_at).where(AuthSession.user_id == _USER_ID),
+    "devices": select(AuthSession.device_name, AuthSession.created_at, PushDevice.device_id)
+    .outerjoin_from(AuthSession, PushDevice)
+    .where(AuthSession.user_id == _USER_ID),
     "children": select(
         Child.id, Child.first_name, Child.last_name, Child.birth_date, Guardianship.created_at.label("guardian_since")
     )
@@ -86,6 +89,9 @@ EXPORT_QUERIES: dict[str, Executable] = {
     "councilRoles": select(CouncilRole.school_id, CouncilRole.kind, CouncilRole.class_id, CouncilRole.created_at).where(
         CouncilRole.user_id == _USER_ID
     ),
+    "notifications": select(Notification.kind, Notification.created_at, NotificationRecipient.is_read)
+    .join_from(Notification, NotificationRecipient)
+    .where(NotificationRecipient.user_id == _USER_ID),
     "blocks": select(Block.blocked_id, Block.created_at).where(Block.blocker_id == _USER_ID),
     "reports": select(Report.target_type, Report.target_id, Report.reason, Report.created_at).where(
         Report.reporter_id == _USER_ID

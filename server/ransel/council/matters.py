@@ -18,7 +18,7 @@ from ransel.council.changes import record_matter
 from ransel.council.models import CouncilMatter
 from ransel.council.schemas import MatterInput, MatterStatusUpdate, MatterUpdate
 from ransel.notifications.kinds import NotificationKind
-from ransel.notifications.service import delete_notifications, notify_users
+from ransel.notifications.service import delete_notifications, notify_users, update_notifications
 from ransel.users.models import User
 
 
@@ -49,6 +49,7 @@ def update_matter(session: Session, user: User, matter_id: UUID, update: MatterU
     if update.description is not None:
         matter.description = update.description
     record_matter(session, matter)
+    update_notifications(session, matter.id, matter.title)
 
 
 def withdraw_matter(session: Session, user: User, matter_id: UUID) -> None:

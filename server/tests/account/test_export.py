@@ -17,6 +17,8 @@ from tests.support.photos import upload_photo
 EXEMPT_TABLES = {
     # Holds only the id of another family's invite, until that invite expires.
     "invite_declines",
+    # Holds only the position of the digest job.
+    "digest_states",
 }
 
 

@@ -38,6 +38,16 @@ def test_proposer_edits_a_proposed_matter(guardian, classmate):
     assert (edited_matter["title"], edited_matter["description"]) == ("Lys ved gangfeltet", matter["description"])
 
 
+def test_edit_replaces_the_title_in_the_boards_notification(guardian, classmate):
+    claim_seat(classmate)
+    matter = propose_matter(guardian)
+    classmate.sync()
+
+    expect_success(guardian.patch(f"/council-matters/{matter['id']}", {"title": "Ny tittel"}))
+
+    assert classmate.get_entity("notification", kind="councilMatter")["subject"] == "Ny tittel"
+
+
 def test_withdrawal_removes_the_matter_and_its_notification(guardian, classmate):
     claim_seat(classmate)
     matter = propose_matter(guardian)
