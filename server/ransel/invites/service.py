@@ -19,7 +19,7 @@ from ransel.invites.changes import list_invite_recipients, record_invite
 from ransel.invites.models import Invite, InviteDecline
 from ransel.invites.schemas import InviteInput
 from ransel.notifications.kinds import NotificationKind
-from ransel.notifications.service import delete_notifications, notify_users
+from ransel.notifications.service import delete_notifications, dismiss_notifications, notify_users
 from ransel.sync.changes import record_change
 from ransel.sync.models import EntityType
 from ransel.users.models import User
@@ -115,6 +115,7 @@ def decline_invite(session: Session, user: User, invite_id: UUID) -> None:
         session.merge(InviteDecline(invite_id=invite.id, user_id=user.id))
         # Even an unchanged entity in the family's next delta would reveal that the number has an account.
         record_change(session, EntityType.INVITE, invite.id, [user.scope_id])
+        dismiss_notifications(session, user, invite.id)
 
 
 def revoke_invite(session: Session, user: User, invite_id: UUID) -> None:

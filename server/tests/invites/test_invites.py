@@ -140,6 +140,12 @@ def test_declining_an_invite_by_phone_is_invisible_to_the_family(guardian, outsi
     assert [(page["entities"], page["removedEntities"]) for page in guardian.sync()] == [([], [])]
 
 
+def test_declining_removes_the_notification(guardian, outsider):
+    outsider.post(f"/invites/{invite_by_phone(guardian, outsider)['id']}/decline")
+
+    assert outsider.list_entities("notification") == []
+
+
 def test_declining_an_invite_from_the_class_list_closes_it(guardian, classmate):
     invite = expect_success(post_invite(guardian, guardianId=classmate.id))
 
