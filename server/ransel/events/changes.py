@@ -6,6 +6,7 @@ from sqlalchemy.orm import Session
 
 from ransel.children.models import Child, Guardianship
 from ransel.classes.models import MEMBER_STATUSES, Placement, SchoolClass
+from ransel.notifications.service import record_notifications
 from ransel.posts.changes import record_posts
 from ransel.posts.models import Post, PostKind
 from ransel.posts.recipients import IS_CLASS_IN_AUDIENCE
@@ -35,10 +36,16 @@ def record_family_events(session: Session, child: Child, guardians: Sequence[Use
             (Child.id == child.id) | Post.include_siblings,
         )
     )
-    record_posts(session, session.scalars(select(Post).where(Post.id.in_(event_ids))).all())
+    _record_invitee_change(session, session.scalars(select(Post).where(Post.id.in_(event_ids))).all())
 
 
 def record_class_events(session: Session, class_ids: Collection[UUID]) -> None:
     """Record the events that invite any of `class_ids`, for a change to many placements at once."""
     has_class = exists().where(IS_CLASS_IN_AUDIENCE, SchoolClass.id.in_(class_ids))
-    record_posts(session, session.scalars(select(Post).where(Post.kind == PostKind.EVENT, has_class)).all())
+    _record_invitee_change(session, session.scalars(select(Post).where(Post.kind == PostKind.EVENT, has_class)).all())
+
+
+def _record_invitee_change(session: Session, events: Sequence[Post]) -> None:
+    record_posts(session, events)
+    # A sibling-only guardian who gains or loses an event also gains or loses its notifications.
+    record_notifications(session, [event.id for event in events if event.include_siblings])

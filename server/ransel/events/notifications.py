@@ -21,7 +21,9 @@ def notify_invitees(
     """Notify `user_ids` unless the event has ended. Those invited only through a sibling get no name of `actor`."""
     if not user_ids or event.ends_at <= get_now():
         return
+    # Without an actor, the operator removed the event, and its title can be what was reported.
+    subject = event.title if actor else ""
     recipient_ids = list_recipient_ids(session, event)
-    notify_users(session, user_ids & recipient_ids, kind, target_id=event.id, actor=actor, subject=event.title)
+    notify_users(session, user_ids & recipient_ids, kind, target_id=event.id, actor=actor, subject=subject)
     sibling_guardian_ids = user_ids - recipient_ids - {event.author_id}
-    notify_users(session, sibling_guardian_ids, kind, target_id=event.id, subject=event.title)
+    notify_users(session, sibling_guardian_ids, kind, target_id=event.id, subject=subject)

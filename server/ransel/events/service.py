@@ -10,7 +10,7 @@ from ransel.events.models import Event, Task
 from ransel.events.notifications import list_invited_user_ids, notify_invitees
 from ransel.events.schemas import EventInput, EventUpdate, TaskInput
 from ransel.notifications.kinds import NotificationKind
-from ransel.notifications.service import delete_notifications
+from ransel.notifications.service import delete_notifications, update_notifications
 from ransel.posts.audience import set_audience
 from ransel.posts.changes import record_posts_with_comments
 from ransel.users.models import User
@@ -34,6 +34,7 @@ def update_event(session: Session, user: User, event_id: UUID, data: EventUpdate
 
     record_posts_with_comments(session, [event])
     _store_event(session, event, data)
+    update_notifications(session, event.id, event.title)
 
     user_ids = list_invited_user_ids(session, event)
     notify_invitees(session, event, user_ids - previous_user_ids, NotificationKind.EVENT_INVITATION, user)

@@ -1,5 +1,9 @@
+from uuid import UUID
+
 import pytest
 
+from ransel.events.models import Event
+from ransel.events.service import remove_event
 from tests.support.database import SCHOOL_ID
 from tests.support.events import build_schedule, create_event, update_event
 from tests.support.factories import join_class
@@ -54,3 +58,28 @@ def test_deleting_only_an_upcoming_event_is_a_cancellation(guardian, classmate, 
     expect_success(guardian.delete(f"/events/{event['id']}"))
 
     assert list_notification_kinds(classmate, event) == expected_kinds
+
+
+def test_notification_follows_an_edited_title(guardian, classmate):
+    event = create_event(guardian)
+    classmate.sync()
+
+    expect_success(update_event(guardian, event, title="Skidag"))
+
+    assert classmate.get_entity("notification", kind="eventInvitation")["subject"] == "Skidag"
+
+
+def test_sibling_only_guardian_loses_the_notification_with_the_event(guardian, sibling_guardian):
+    event = create_event(guardian, includeSiblings=True)
+    assert list_notification_kinds(sibling_guardian, event) == ["eventInvitation"]
+
+    expect_success(guardian.patch(f"/children/{event['ownRsvps'][0]['childId']}", {"hidden": True}))
+
+    assert list_notification_kinds(sibling_guardian, event) == []
+
+
+def test_removal_by_the_operator_does_not_repeat_the_title(guardian, classmate, session):
+    remove_event(session, session.get(Event, UUID(create_event(guardian)["id"])))
+    session.commit()
+
+    assert classmate.get_entity("notification", kind="eventCancellation")["subject"] == ""
