@@ -11,7 +11,7 @@ from ransel.announcements.schemas import AnnouncementInput, AnnouncementUpdate
 from ransel.core.database import acquire_lock
 from ransel.core.errors import BusinessRuleError
 from ransel.notifications.kinds import NotificationKind
-from ransel.notifications.service import delete_notifications, notify_users
+from ransel.notifications.service import delete_notifications, notify_users, update_notifications
 from ransel.photos.galleries import list_post_photos, set_post_photos
 from ransel.posts.audience import set_audience
 from ransel.posts.changes import record_post, record_posts_with_comments
@@ -49,6 +49,7 @@ def update_announcement(session: Session, user: User, announcement_id: UUID, upd
     _check_content(session, announcement)
 
     record_posts_with_comments(session, [announcement])
+    update_notifications(session, announcement.id, announcement.text)
     _notify_recipients(session, announcement, list_recipient_ids(session, announcement) - previous_recipient_ids)
 
 

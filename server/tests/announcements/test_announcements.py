@@ -38,6 +38,15 @@ def test_audience_is_notified_once_despite_an_edit(guardian, classmate):
     assert guardian.list_entities("notification", kind="announcement") == []
 
 
+def test_edit_replaces_the_excerpt_in_notifications(guardian, classmate):
+    announcement = create_announcement(guardian)
+    classmate.sync()
+
+    expect_success(update_announcement(guardian, announcement, text="Ny tekst"))
+
+    assert classmate.get_entity("notification", kind="announcement")["subject"] == "Ny tekst"
+
+
 def test_repeated_request_creates_one_announcement(guardian):
     fields = {"clientId": "a", "photoIds": [upload_photo(guardian)]}
 
