@@ -1,5 +1,7 @@
 import type { AppServices } from "@/types/services"
 import { BrowserDatePicker } from "./BrowserDatePicker"
+import { browserFileSharing } from "./browserFileSharing"
+import { browserPhotoTransfer } from "./browserPhotoTransfer"
 
 /** Replaces the device services that have no browser implementation. */
 export const browserServices: Partial<AppServices> = {
@@ -9,4 +11,6 @@ export const browserServices: Partial<AppServices> = {
 		deleteItem: async (key) => localStorage.removeItem(key),
 	},
 	DatePicker: BrowserDatePicker,
+	fileSharing: browserFileSharing,
+	photoTransfer: browserPhotoTransfer,
 }

@@ -1,6 +1,8 @@
 import type { ComponentType } from "react"
 import type { DatePickerProps } from "@/components/ui/NativeDatePicker"
 import type { SchoolRecord } from "./api"
+import type { FileSharing } from "./fileSharing"
+import type { PhotoTransfer } from "./photoTransfer"
 
 export interface SecureStorage {
 	getItem: (key: string) => Promise<string | null>
@@ -32,4 +34,6 @@ export interface AppServices {
 	sqlDriver: SqlDriver
 	loadBundledRegister: () => Promise<BundledSchool[]>
 	DatePicker: ComponentType<DatePickerProps>
+	fileSharing: FileSharing
+	photoTransfer: PhotoTransfer
 }

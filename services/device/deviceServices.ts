@@ -1,6 +1,8 @@
 import { trimEnd } from "es-toolkit"
 import { NativeDatePicker } from "@/components/ui/NativeDatePicker"
 import type { AppServices } from "@/types/services"
+import { fileSharing } from "./fileSharing"
+import { photoTransfer } from "./photoTransfer"
 import { secureStorage } from "./secureStorage"
 import { sqlDriver } from "./sqlDriver"
 
@@ -14,5 +16,7 @@ export function createDeviceServices({
 		secureStorage,
 		sqlDriver,
 		DatePicker: NativeDatePicker,
+		fileSharing,
+		photoTransfer,
 	}
 }

@@ -1,0 +1,3 @@
+import type { FileSharing } from "@/types/fileSharing"
+
+export const fileSharing: FileSharing = {}

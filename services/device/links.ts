@@ -1,0 +1,13 @@
+import * as Linking from "expo-linking"
+import { Platform } from "react-native"
+import { i18n } from "@/lib/i18n"
+import { showToast } from "@/lib/toast"
+
+export function openLink(url: string): void {
+	Linking.openURL(url).catch(() => showToast(i18n.t("links.noApp"), "error"))
+}
+
+export function openMap(address: string): void {
+	const prefix = Platform.OS === "ios" ? "maps:?q=" : "geo:0,0?q="
+	openLink(prefix + encodeURIComponent(address))
+}

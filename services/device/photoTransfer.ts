@@ -1,0 +1,3 @@
+import type { PhotoTransfer } from "@/types/photoTransfer"
+
+export const photoTransfer: PhotoTransfer = {}
