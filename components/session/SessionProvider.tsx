@@ -7,8 +7,6 @@ import { SessionEffects } from "./SessionEffects"
 // Each session gets a cache of its own, so that nothing cached outlives it.
 const SWR_CONFIG: SWRConfiguration = {
 	provider: () => new Map(),
-	// Nothing uses onLoadingSlow, for which SWR would start a timer at every read.
-	loadingTimeout: 0,
 	revalidateOnFocus: false,
 	revalidateOnReconnect: false,
 }

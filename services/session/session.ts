@@ -100,10 +100,17 @@ export class Session {
 	}
 
 	private handleFrame(frame: ServerFrame): void {
-		if (frame.type === "message.new") {
-			this.sync.storeNewMessage(frame.message).catch(() => this.sync.scheduleSync())
-		} else if (frame.type === "sync.changed" || frame.type === "membership.changed") {
-			this.sync.scheduleSync()
+		switch (frame.type) {
+			case "message.new":
+				this.sync.storeNewMessage(frame.message).catch(() => this.sync.scheduleSync())
+				break
+			case "notification.new":
+				// No sync.changed follows this frame. Notifications of messages are not synced.
+				if (frame.notification.kind !== "message") this.sync.scheduleSync()
+				break
+			case "membership.changed":
+			case "sync.changed":
+				this.sync.scheduleSync()
 		}
 	}
 }
