@@ -33,6 +33,10 @@ module.exports = defineConfig(
 		extends: [typescript.configs.recommended],
 		rules: {
 			"@typescript-eslint/no-unused-vars": ["error", { ignoreRestSiblings: true }],
+			"@typescript-eslint/no-empty-object-type": [
+				"error",
+				{ allowInterfaces: "with-single-extends" },
+			],
 			// tsc checks imports.
 			"import/namespace": "off",
 			"import/no-named-as-default": "off",

@@ -8,8 +8,13 @@ interface PersonName {
 // Class lists keep the Norwegian alphabet's order in every app language.
 const collator = new Intl.Collator("nb", { numeric: true })
 
-export function getFullName({ firstName, lastName }: PersonName): string {
-	return `${firstName} ${lastName}`.trim()
+/** A deleted account has empty names. */
+export function getFirstName({ firstName }: PersonName): string {
+	return firstName || i18n.t("common.deletedUser")
+}
+
+export function getFullName(person: PersonName): string {
+	return `${getFirstName(person)} ${person.lastName}`.trim()
 }
 
 /** Returns "MH" for "Marte Lie Haugen" and "E" for "Emma". */

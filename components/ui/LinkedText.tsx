@@ -1,9 +1,7 @@
-import { openURL } from "expo-linking"
 import { tokenize } from "linkifyjs"
 import { useMemo } from "react"
-import { useTranslation } from "react-i18next"
 import { Text } from "react-native"
-import { showToast } from "@/lib/toast"
+import { openLink } from "@/services/device/links"
 import { AppText, type AppTextProps } from "./AppText"
 
 // Another user wrote the text, so it must not be able to open local files or other apps' schemes.
@@ -14,13 +12,8 @@ interface LinkedTextProps extends Omit<AppTextProps, "children"> {
 }
 
 export function LinkedText({ text, ...textProps }: LinkedTextProps) {
-	const { t } = useTranslation()
 	const tokens = useMemo(() => tokenize(text), [text])
 	const linkColor = textProps.color === "on-primary" ? "on-primary" : "primary"
-
-	function handleOpen(url: string) {
-		openURL(url).catch(() => showToast(t("common.linkFailed"), "error"))
-	}
 
 	return (
 		<AppText {...textProps}>
@@ -31,7 +24,7 @@ export function LinkedText({ text, ...textProps }: LinkedTextProps) {
 					<Text
 						key={index}
 						role="link"
-						onPress={() => handleOpen(url)}
+						onPress={() => openLink(url)}
 						className={`underline text-${linkColor}`}
 					>
 						{token.toString()}

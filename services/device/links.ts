@@ -4,7 +4,7 @@ import { i18n } from "@/lib/i18n"
 import { showToast } from "@/lib/toast"
 
 export function openLink(url: string): void {
-	Linking.openURL(url).catch(() => showToast(i18n.t("links.noApp"), "error"))
+	Linking.openURL(url).catch(() => showToast(i18n.t("common.linkFailed"), "error"))
 }
 
 export function openMap(address: string): void {
