@@ -1,5 +1,16 @@
+import { ConversationScreen } from "@/screens/conversations/ConversationScreen"
 import { Stack } from "./stack"
 
-export type ConversationParamList = Record<never, never>
+export type ConversationParamList = {
+	Conversation: { conversationId: string }
+}
 
-export const conversationRoutes = <Stack.Group>{null}</Stack.Group>
+export const conversationRoutes = (
+	<Stack.Group>
+		<Stack.Screen
+			name="Conversation"
+			component={ConversationScreen}
+			getId={({ params }) => params.conversationId}
+		/>
+	</Stack.Group>
+)
