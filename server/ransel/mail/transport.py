@@ -3,7 +3,7 @@ import ssl
 from email import policy
 from urllib.parse import unquote
 
-from flask import Flask
+from flask.sansio.app import App
 from flask_mail import Connection, Mail, Message
 
 from ransel.mail.settings import get_mail_settings
@@ -43,9 +43,9 @@ class _VerifiedConnection(Connection):
         return client
 
 
-def configure_mail(app: Flask) -> None:
+def configure_mail(app: App) -> None:
     app.config["MAIL_DEFAULT_SENDER"] = ("Ransel", get_mail_settings().mail_sender)
-    _mail.state = _mail.init_app(app)
+    app.extensions["mail"] = _mail.state = _mail.init_mail(app.config)
 
 
 def send_message(message: Message) -> None:

@@ -41,14 +41,14 @@ PREFERENCE_BY_KIND = {
     NotificationKind.BOARD_SEAT_CLAIM: Preference.COUNCIL,
 }
 
-_DEFAULTS: dict[str, bool] = NotificationPreferences().model_dump()
+PREFERENCE_DEFAULTS: dict[str, bool] = NotificationPreferences().model_dump()
 
 
 def is_enabled(user: User, preference: Preference) -> bool:
-    return user.notif_prefs.get(preference, _DEFAULTS[preference])
+    return user.notif_prefs.get(preference, PREFERENCE_DEFAULTS[preference])
 
 
 def build_enabled_condition(preference: Preference) -> ColumnElement[bool]:
     """Match the users who have `preference` on and have not deleted their account."""
-    is_on = func.coalesce(User.notif_prefs[preference.value].as_boolean(), _DEFAULTS[preference])
+    is_on = func.coalesce(User.notif_prefs[preference.value].as_boolean(), PREFERENCE_DEFAULTS[preference])
     return User.deleted_at.is_(None) & is_on

@@ -2,16 +2,16 @@ from collections.abc import Collection, Iterable
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import ARRAY, ColumnElement, Uuid, any_, delete, exists, false, insert, literal, select, update
+from sqlalchemy import ColumnElement, delete, select, update
 from sqlalchemy.orm import Session
 
 from ransel.core.clock import get_now
 from ransel.events.models import Event
-from ransel.moderation.models import Block
 from ransel.notifications.entities import build_notification_entity, truncate_subject
 from ransel.notifications.kinds import NotificationKind
 from ransel.notifications.models import Notification, NotificationRecipient
-from ransel.notifications.preferences import PREFERENCE_BY_KIND, Preference, build_enabled_condition
+from ransel.notifications.preferences import PREFERENCE_BY_KIND, Preference
+from ransel.notifications.recipients import store_recipients
 from ransel.notifications.schemas import NotificationReadInput
 from ransel.realtime.publisher import publish_frame
 from ransel.realtime.schemas import NotificationNewFrame
@@ -36,27 +36,21 @@ def notify_users(
     Recipients see the actor's name and `subject`: a title, an excerpt or a class label, never a child's name.
     The notification replaces a recipient's earlier one of the same kind and target.
     """
-    preference = PREFERENCE_BY_KIND[kind]
-    query = select(User.id, User.scope_id).where(_build_user_condition(user_ids), build_enabled_condition(preference))
-    if actor:
-        has_blocked_actor = exists().where(Block.blocker_id == User.id, Block.blocked_id == actor.id)
-        query = query.where(User.id != actor.id, ~has_blocked_actor)
-    scope_ids_by_user_id = dict(session.execute(query).all())
-    if not scope_ids_by_user_id:
+    candidate_ids = list(user_ids)
+    if not candidate_ids:
         return
 
     notification = Notification(kind=kind, target_id=target_id, actor=actor, subject=truncate_subject(subject))
-    if preference == Preference.EVENTS:
+    if PREFERENCE_BY_KIND[kind] == Preference.EVENTS:
         event = session.get_one(Event, target_id)
         notification.event_school_id = event.school_id
         notification.event_starts_at = event.starts_at
     session.add(notification)
     session.flush()
-    _store_recipients(session, notification, scope_ids_by_user_id)
 
-    record_change(session, EntityType.NOTIFICATION, notification.id, scope_ids_by_user_id.values(), signal=False)
+    recipient_ids = store_recipients(session, notification, candidate_ids)
     entity = build_notification_entity(notification, is_read=False)
-    publish_frame(session, scope_ids_by_user_id, NotificationNewFrame(type="notification.new", notification=entity))
+    publish_frame(session, recipient_ids, NotificationNewFrame(type="notification.new", notification=entity))
 
 
 def mark_notifications_read(session: Session, user: User, selection: NotificationReadInput) -> None:
@@ -103,22 +97,6 @@ def prune_notifications(session: Session) -> None:
     for notification_id in session.scalars(query).all():
         _delete_matching(session, Notification.id == notification_id)
         session.commit()
-
-
-def _build_user_condition(user_ids: Iterable[UUID]) -> ColumnElement[bool]:
-    # One array parameter is much faster than an IN list with a parameter per guardian of a school.
-    return User.id == any_(literal(list(user_ids), ARRAY(Uuid)))
-
-
-def _store_recipients(session: Session, notification: Notification, user_ids: Iterable[UUID]) -> None:
-    is_recipient = _build_user_condition(user_ids)
-    is_replaced = (Notification.target_id == notification.target_id) & (Notification.kind == notification.kind)
-    _delete_recipients(session, is_recipient & is_replaced)
-
-    is_mail_pending = PREFERENCE_BY_KIND[notification.kind] == Preference.EVENTS
-    rows = select(literal(notification.id), User.id, false(), literal(is_mail_pending)).where(is_recipient)
-    column_names = ["notification_id", "user_id", "is_read", "is_mail_pending"]
-    session.execute(insert(NotificationRecipient).from_select(column_names, rows))
 
 
 def _delete_recipients(session: Session, condition: ColumnElement[bool]) -> None:

@@ -1,6 +1,11 @@
+from uuid import UUID, uuid4
+
 import pytest
+from sqlalchemy import select
 
 from ransel.notifications.kinds import NotificationKind
+from ransel.notifications.models import NotificationRecipient
+from ransel.notifications.service import notify_users
 from tests.support.announcements import build_announcement_body, create_announcement, create_comment
 from tests.support.conversations import get_class_conversation, send_message
 from tests.support.council import claim_seat, create_family, propose_matter, put_matter_status, put_seat
@@ -90,3 +95,11 @@ def test_query_count_does_not_grow_with_recipients(guardian, classmate, count_qu
     add_families(guardian, 3)
 
     assert count_queries(post_announcement) == expected_count
+
+
+def test_deleted_user_is_not_notified(outsider, session):
+    expect_success(outsider.delete("/me"))
+
+    notify_users(session, [UUID(outsider.id)], NotificationKind.ANNOUNCEMENT, target_id=uuid4())
+
+    assert session.scalars(select(NotificationRecipient)).all() == []
