@@ -1,0 +1,3 @@
+import type { AnnouncementEntity, EventEntity } from "./api"
+
+export type Post = AnnouncementEntity | EventEntity
