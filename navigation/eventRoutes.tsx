@@ -1,5 +1,8 @@
 import { Stack } from "./stack"
 
-export type EventParamList = Record<never, never>
+export type EventParamList = {
+	EventDetail: { eventId: string }
+	EventEditor: { eventId?: string } | undefined
+}
 
 export const eventRoutes = <Stack.Group>{null}</Stack.Group>
