@@ -53,7 +53,8 @@ export function applyPendingRsvps(
 	return {
 		...event,
 		ownRsvps,
-		counts: event.counts && adjustCounts(adjustCounts(event.counts, event.ownRsvps, -1), ownRsvps, 1),
+		counts:
+			event.counts && adjustCounts(adjustCounts(event.counts, event.ownRsvps, -1), ownRsvps, 1),
 		invitees: event.invitees && mergeOwnRsvps(event.invitees, ownRsvps, ownChildren),
 	}
 }

@@ -1,0 +1,29 @@
+import { useNavigation } from "@react-navigation/native"
+import { compact } from "es-toolkit"
+import { ListItem } from "@/components/ui/ListItem"
+import { formatAudience } from "@/helpers/audience"
+import { formatWeekdayTime } from "@/helpers/dates"
+import type { EventEntity } from "@/types/api"
+import { EventDateTile } from "./EventDateTile"
+import { EventStatusTag } from "./EventStatusTag"
+
+interface EventRowProps {
+	event: EventEntity
+}
+
+/** A row for a ListCard, which opens the event. */
+export function EventRow({ event }: EventRowProps) {
+	const navigation = useNavigation()
+	const audienceLabel = event.audience && formatAudience(event.audience)
+
+	return (
+		<ListItem
+			title={event.title}
+			subtitle={compact([formatWeekdayTime(event.start), audienceLabel]).join(" · ")}
+			leading={<EventDateTile event={event} />}
+			onPress={() => navigation.navigate("EventDetail", { eventId: event.id })}
+		>
+			<EventStatusTag event={event} />
+		</ListItem>
+	)
+}

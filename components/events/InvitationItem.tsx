@@ -1,0 +1,52 @@
+import { useNavigation } from "@react-navigation/native"
+import { compact } from "es-toolkit"
+import { useTranslation } from "react-i18next"
+import { View } from "react-native"
+import { Button } from "@/components/ui/Button"
+import { IconTile } from "@/components/ui/IconTile"
+import { ListItem } from "@/components/ui/ListItem"
+import { formatAudience } from "@/helpers/audience"
+import { formatDateTime } from "@/helpers/dates"
+import type { Invitation } from "@/helpers/events"
+import { useOwnChildren } from "@/hooks/useOwnChildren"
+import { useSubmitRsvp } from "@/hooks/useSubmitRsvp"
+
+/** A row for a ListCard, which asks for one child's answer. */
+export function InvitationItem({ event, childId }: Invitation) {
+	const { t } = useTranslation()
+	const navigation = useNavigation()
+	const submitRsvp = useSubmitRsvp(event.id, childId)
+	const child = useOwnChildren()?.find(({ id }) => id === childId)
+	if (!child) return null
+
+	const question = t("events.rsvp.question", { name: child.firstName, title: event.title })
+	const audienceLabel = event.audience && formatAudience(event.audience)
+
+	return (
+		<View role="group" aria-label={question} className="pb-3">
+			<ListItem
+				title={question}
+				subtitle={compact([formatDateTime(event.start), audienceLabel]).join(" · ")}
+				leading={<IconTile icon="mail-open" />}
+				showChevron={false}
+				onPress={() => navigation.navigate("EventDetail", { eventId: event.id })}
+			/>
+			<View className="-mt-1 flex-row gap-2">
+				<Button
+					small
+					icon="checkmark"
+					label={t("events.rsvp.attending")}
+					className="flex-1"
+					onPress={() => submitRsvp("yes")}
+				/>
+				<Button
+					small
+					variant="secondary"
+					label={t("events.rsvp.notAttending")}
+					className="flex-1"
+					onPress={() => submitRsvp("no")}
+				/>
+			</View>
+		</View>
+	)
+}
