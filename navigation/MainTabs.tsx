@@ -2,6 +2,7 @@ import Ionicons from "@expo/vector-icons/Ionicons"
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs"
 import { useTranslation } from "react-i18next"
 import { TabBar } from "@/components/ui/TabBar"
+import { useUnreadMessageCount } from "@/hooks/useUnreadMessageCount"
 import { AnnouncementListScreen } from "@/screens/announcements/AnnouncementListScreen"
 import { ConversationListScreen } from "@/screens/conversations/ConversationListScreen"
 import { EventListScreen } from "@/screens/events/EventListScreen"
@@ -21,6 +22,7 @@ const ICONS = {
 
 export function MainTabs() {
 	const { t } = useTranslation()
+	const unreadMessageCount = useUnreadMessageCount()
 
 	return (
 		<Tab.Navigator
@@ -49,7 +51,7 @@ export function MainTabs() {
 			<Tab.Screen
 				name="ConversationList"
 				component={ConversationListScreen}
-				options={{ title: t("tabs.conversations") }}
+				options={{ title: t("tabs.conversations"), tabBarBadge: unreadMessageCount }}
 			/>
 			<Tab.Screen name="More" component={MoreScreen} options={{ title: t("tabs.more") }} />
 		</Tab.Navigator>
