@@ -5,6 +5,7 @@ import type { AppServices } from "@/types/services"
 const CLEANUP_STEPS: ((services: AppServices) => Promise<unknown>)[] = [
 	() => Image.clearMemoryCache(),
 	() => Image.clearDiskCache(),
+	({ photoTransfer }) => photoTransfer.deleteTemporaryFiles(),
 ]
 
 /** Runs whenever a session ends. A step that fails does not stop the others. */
