@@ -62,7 +62,7 @@ export function AudiencePicker({
 
 	return (
 		<Card className="gap-3">
-			{!savedAudience && schools.length > 1 && (
+			{!savedAudience && schools.some(({ schoolId }) => schoolId !== value.schoolId) && (
 				<ChipRow>
 					{schools.map(({ schoolId, schoolName }) => (
 						<Chip

@@ -1,0 +1,28 @@
+import { useNavigation } from "@react-navigation/native"
+import { useTranslation } from "react-i18next"
+import { EmptyState } from "@/components/ui/EmptyState"
+import { useOwnChildren } from "@/hooks/useOwnChildren"
+
+/** The empty state for a user who has no active class to read or post in. */
+export function NoClassState() {
+	const { t } = useTranslation()
+	const navigation = useNavigation()
+	const hasChild = !!useOwnChildren()?.length
+
+	return (
+		<EmptyState
+			illustration="satchel"
+			title={t("posts.noClassTitle")}
+			message={t("posts.noClassMessage")}
+			action={
+				hasChild
+					? { label: t("posts.seeChildren"), onPress: () => navigation.navigate("Children") }
+					: {
+							label: t("posts.addChild"),
+							icon: "add",
+							onPress: () => navigation.navigate("AddChild"),
+						}
+			}
+		/>
+	)
+}
