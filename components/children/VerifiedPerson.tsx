@@ -1,0 +1,27 @@
+import { useTranslation } from "react-i18next"
+import { View } from "react-native"
+import { AppText } from "@/components/ui/AppText"
+import { Avatar } from "@/components/ui/Avatar"
+import { Tag } from "@/components/ui/Tag"
+
+interface VerifiedPersonProps {
+	verifiedName: string
+	description: string
+}
+
+export function VerifiedPerson({ verifiedName, description }: VerifiedPersonProps) {
+	const { t } = useTranslation()
+
+	return (
+		<View className="items-center gap-1.5 pb-1">
+			<Avatar name={verifiedName} size={72} />
+			<AppText role="heading" variant="title" className="max-w-full text-center">
+				{verifiedName}
+			</AppText>
+			<AppText color="muted" className="max-w-full text-center">
+				{description}
+			</AppText>
+			<Tag tone="success" icon="shield-checkmark" label={t("children.verifiedName")} />
+		</View>
+	)
+}

@@ -1,0 +1,26 @@
+import { useState } from "react"
+import { useTranslation } from "react-i18next"
+import { BottomSheet } from "@/components/ui/BottomSheet"
+import { IconTile } from "@/components/ui/IconTile"
+import { ListItem } from "@/components/ui/ListItem"
+import { PlacementDecisionForm, type PlacementRequestProps } from "./PlacementDecisionForm"
+
+export function PlacementRequestItem({ request, schoolClass }: PlacementRequestProps) {
+	const { t } = useTranslation()
+	const [isSheetOpen, setIsSheetOpen] = useState(false)
+	const { childName, requesterVerifiedName: name } = request
+
+	return (
+		<>
+			<ListItem
+				title={t("children.request.title", { className: schoolClass.label })}
+				subtitle={childName ? t("children.request.subtitle", { childName, name }) : name}
+				leading={<IconTile icon="person-add" tone="warning" />}
+				onPress={() => setIsSheetOpen(true)}
+			/>
+			<BottomSheet visible={isSheetOpen} onClose={() => setIsSheetOpen(false)}>
+				<PlacementDecisionForm request={request} schoolClass={schoolClass} />
+			</BottomSheet>
+		</>
+	)
+}

@@ -1,0 +1,50 @@
+import type { TFunction } from "i18next"
+import { z } from "zod"
+import { dayjs } from "@/lib/dayjs"
+import type { ChildInput } from "@/types/api"
+import { formatIsoDate } from "./dates"
+import { MAX_NAME_LENGTH } from "./limits"
+import { buildRequiredTextSchema } from "./validation"
+
+const MAX_AGE_YEARS = 20
+const INVITE_CODE_LENGTH = 6
+
+export interface ChildFormValues {
+	firstName: string
+	lastName: string
+	birthDate: Date | null
+}
+
+export type ChildDetails = Pick<ChildInput, "firstName" | "lastName" | "birthDate">
+
+export function getEarliestBirthDate(): Date {
+	return dayjs().subtract(MAX_AGE_YEARS, "year").startOf("year").toDate()
+}
+
+export function buildChildSchema(t: TFunction): z.ZodType<ChildDetails, ChildFormValues> {
+	const birthDateSchema = z
+		.date(t("children.form.birthDateRequired"))
+		.refine((date) => !dayjs().isBefore(date, "day"), t("children.form.birthDateInFuture"))
+		.min(getEarliestBirthDate(), t("children.form.birthDateTooOld", { maxAge: MAX_AGE_YEARS }))
+
+	return z.object({
+		firstName: buildRequiredTextSchema(t, MAX_NAME_LENGTH),
+		lastName: buildRequiredTextSchema(t, MAX_NAME_LENGTH),
+		birthDate: z.date().nullable().pipe(birthDateSchema).transform(formatIsoDate),
+	})
+}
+
+export function buildInviteCodeSchema(
+	t: TFunction,
+	isRequired: boolean,
+): z.ZodType<{ code: string }, { code: string }> {
+	return z.object({
+		code: z
+			.string()
+			.transform((text) => text.replace(/\D/g, ""))
+			.refine(
+				(code) => !isRequired || code.length === INVITE_CODE_LENGTH,
+				t("children.received.codeLength", { length: INVITE_CODE_LENGTH }),
+			),
+	})
+}
