@@ -10,6 +10,7 @@ export function buildConversation(overrides: Partial<ConversationEntity> = {}): 
 		name: "Dugnad",
 		classId: null,
 		members: [],
+		firstSequenceNumber: 1,
 		lastReadSequenceNumber: 0,
 		isMuted: false,
 		isReadOnly: false,

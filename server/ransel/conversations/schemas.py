@@ -20,6 +20,7 @@ class ConversationEntity(Schema):
     name: str | None
     class_id: UUID | None
     members: list[Person]
+    first_sequence_number: int = Field(description="The viewer can read the messages from this one on.")
     last_read_sequence_number: int
     is_muted: bool
     is_read_only: bool

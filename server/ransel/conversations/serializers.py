@@ -2,7 +2,7 @@ from collections import defaultdict
 from collections.abc import Collection, Sequence
 from uuid import UUID
 
-from sqlalchemy import Select, and_, bindparam, func, select
+from sqlalchemy import Select, select
 from sqlalchemy.orm import Session, joinedload
 
 from ransel.access.conversations import (
@@ -12,69 +12,24 @@ from ransel.access.conversations import (
 )
 from ransel.access.people import load_roster
 from ransel.access.viewer import Viewer
-from ransel.children.models import Guardianship
-from ransel.classes.models import MEMBER_STATUSES, Placement
-from ransel.conversations.models import Conversation, ConversationMember, ConversationState, Message
+from ransel.conversations.models import Conversation, ConversationMember, Message
 from ransel.conversations.schemas import ConversationEntity, MessageEntity, MessagePage
+from ransel.conversations.viewer_state import VIEWER_STATE_QUERY
 from ransel.photos.schemas import PhotoReference
 from ransel.users.models import User
 from ransel.users.schemas import Person
 
 MESSAGES_PER_PAGE = 50
 
-_CLASS_JOIN_TIME = (
-    select(func.min(func.greatest(Placement.activated_at, Guardianship.created_at)))
-    .join_from(Placement, Guardianship, Guardianship.child_id == Placement.child_id)
-    .where(
-        Placement.class_id == Conversation.class_id,
-        Placement.status.in_(MEMBER_STATUSES),
-        Guardianship.user_id == bindparam("viewer_id"),
-    )
-    .correlate(Conversation)
-    .scalar_subquery()
-)
-
-_LAST_SEQUENCE_NUMBER_BEFORE_JOINING_CLASS = (
-    select(Message.sequence_number)
-    .where(Message.conversation_id == Conversation.id, Message.created_at < _CLASS_JOIN_TIME)
-    .order_by(Message.created_at.desc(), Message.sequence_number.desc())
-    .limit(1)
-    .scalar_subquery()
-)
-
-# Messages from before the viewer joined count as read. GREATEST ignores NULL.
-_READ_POSITION = func.greatest(
-    0,
-    ConversationState.last_read_sequence_number,
-    ConversationMember.first_sequence_number - 1,
-    _LAST_SEQUENCE_NUMBER_BEFORE_JOINING_CLASS,
-)
-
-_CONVERSATION_QUERY = (
-    select(Conversation, _READ_POSITION, ConversationState.is_muted.is_(True))
-    .select_from(Conversation)
-    .outerjoin(
-        ConversationState,
-        and_(ConversationState.conversation_id == Conversation.id, ConversationState.user_id == bindparam("viewer_id")),
-    )
-    .outerjoin(
-        ConversationMember,
-        and_(
-            ConversationMember.conversation_id == Conversation.id, ConversationMember.user_id == bindparam("viewer_id")
-        ),
-    )
-    .order_by(Conversation.id)
-)
-
 
 def serialize_conversations(
     session: Session, viewer: Viewer, conversation_ids: Collection[UUID]
 ) -> list[ConversationEntity]:
-    query = _CONVERSATION_QUERY.where(
+    query = VIEWER_STATE_QUERY.where(
         Conversation.id.in_(conversation_ids), build_readable_conversation_condition(viewer)
     )
-    rows = session.execute(query, {"viewer_id": viewer.user.id}).all()
-    members = _load_listed_members(session, viewer, [conversation for conversation, _, _ in rows])
+    rows = session.execute(query.order_by(Conversation.id), {"viewer_id": viewer.user.id}).all()
+    members = _load_listed_members(session, viewer, [conversation for conversation, _, _, _ in rows])
     return [
         ConversationEntity(
             type="conversation",
@@ -83,12 +38,13 @@ def serialize_conversations(
             name=conversation.name,
             class_id=conversation.class_id,
             members=[Person.from_user(member) for member in members[conversation.id]],
+            first_sequence_number=first_sequence_number,
             last_read_sequence_number=read_position,
             is_muted=is_muted,
             is_read_only=_is_read_only(viewer, conversation, members[conversation.id]),
             created_at=conversation.created_at,
         )
-        for conversation, read_position, is_muted in rows
+        for conversation, first_sequence_number, read_position, is_muted in rows
     ]
 
 

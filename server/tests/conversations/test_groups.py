@@ -93,3 +93,11 @@ def test_blocked_user_cannot_add_blocker(guardian, other_classmate, group):
     expect_success(other_classmate.put(f"/blocks/{guardian.id}"))
 
     assert get_error(post_members(guardian, group, [other_classmate])) == (422, "recipient_unavailable")
+
+
+def test_history_of_added_member_starts_at_next_message(guardian, other_classmate, group):
+    send_message(guardian, group)
+
+    post_members(guardian, group, [other_classmate])
+
+    assert other_classmate.get_entity("conversation", id=group["id"])["firstSequenceNumber"] == 2

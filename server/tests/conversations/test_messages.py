@@ -37,6 +37,16 @@ def test_snapshot_has_last_50_messages(guardian, classmate, class_conversation):
     assert list_message_texts(classmate, class_conversation) == texts[2:]
 
 
+def test_snapshot_has_older_messages_that_do_not_count_as_unread(guardian, classmate, class_conversation):
+    read_message = send_message(classmate, class_conversation, "Lest")
+    expect_success(classmate.post(f"/conversations/{read_message['conversationId']}/read", {}))
+    send_message(classmate, class_conversation, "Egen")
+    expect_success(guardian.delete(f"/messages/{send_message(guardian, class_conversation)['id']}"))
+    texts = [send_message(guardian, class_conversation, str(index))["text"] for index in range(52)]
+
+    assert list_message_texts(classmate.create_second_device(), class_conversation) == ["Egen", "", *texts[2:]]
+
+
 def test_older_messages_are_paged(guardian, classmate, class_conversation):
     messages = [send_message(guardian, class_conversation) for _ in range(53)]
     path = f"/conversations/{class_conversation['id']}/messages"
