@@ -1,5 +1,15 @@
+import { ClassListScreen } from "@/screens/classes/ClassListScreen"
+import { SearchScreen } from "@/screens/search/SearchScreen"
 import { Stack } from "./stack"
 
-export type ClassParamList = Record<never, never>
+export type ClassParamList = {
+	ClassList: { classId?: string; query?: string } | undefined
+	Search: { query?: string } | undefined
+}
 
-export const classRoutes = <Stack.Group>{null}</Stack.Group>
+export const classRoutes = (
+	<Stack.Group>
+		<Stack.Screen name="ClassList" component={ClassListScreen} />
+		<Stack.Screen name="Search" component={SearchScreen} />
+	</Stack.Group>
+)

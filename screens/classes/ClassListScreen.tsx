@@ -1,0 +1,106 @@
+import { useState } from "react"
+import { useTranslation } from "react-i18next"
+import { ClassSwitcherSheet } from "@/components/classes/ClassSwitcherSheet"
+import { LockedClassState } from "@/components/classes/LockedClassState"
+import { RosterList } from "@/components/classes/RosterList"
+import { FirstLoadFallback } from "@/components/sync/FirstLoadFallback"
+import { SyncBanner } from "@/components/sync/SyncBanner"
+import { EmptyState } from "@/components/ui/EmptyState"
+import { IconButton } from "@/components/ui/IconButton"
+import { Notice } from "@/components/ui/Notice"
+import { Screen } from "@/components/ui/Screen"
+import { ScreenHeader } from "@/components/ui/ScreenHeader"
+import { ScrollContent } from "@/components/ui/ScrollContent"
+import { SearchField } from "@/components/ui/SearchField"
+import { formatClassAndSchool } from "@/helpers/placements"
+import { useClassChoices } from "@/hooks/useClassChoices"
+import { useOwnChildren } from "@/hooks/useOwnChildren"
+import { useSyncStatus } from "@/hooks/useSyncStatus"
+import type { RootScreenProps } from "@/types/navigation"
+
+export function ClassListScreen({ navigation, route }: RootScreenProps<"ClassList">) {
+	const { t } = useTranslation()
+	const { refresh } = useSyncStatus()
+	const choices = useClassChoices()
+	const [query, setQuery] = useState(route.params?.query ?? "")
+	const [isSwitcherOpen, setIsSwitcherOpen] = useState(false)
+
+	const choice =
+		choices?.find(({ schoolClass }) => schoolClass.id === route.params?.classId) ?? choices?.[0]
+	const readableClass = choice?.status === "locked" ? undefined : choice?.schoolClass
+	const ownChild = useOwnChildren()?.find(
+		({ classIds }) => choice?.status === "active" && classIds.includes(choice.schoolClass.id),
+	)
+
+	function handleSelectClass(classId: string) {
+		setIsSwitcherOpen(false)
+		setQuery("")
+		navigation.setParams({ classId })
+	}
+
+	const header = (
+		<ScreenHeader
+			title={choice ? formatClassAndSchool(choice.schoolClass) : t("classList.title")}
+			onTitlePress={choices && choices.length > 1 ? () => setIsSwitcherOpen(true) : undefined}
+			actions={
+				ownChild && (
+					<IconButton
+						icon="person-add-outline"
+						label={t("classList.inviteCoGuardian")}
+						onPress={() => navigation.navigate("InviteGuardian", { childId: ownChild.id })}
+					/>
+				)
+			}
+		>
+			{readableClass && (
+				<SearchField placeholder={t("search.placeholder")} value={query} onChangeText={setQuery} />
+			)}
+		</ScreenHeader>
+	)
+	const banner = (
+		<>
+			<SyncBanner />
+			{choice?.status === "past" && (
+				<Notice
+					variant="strip"
+					icon="time"
+					title={t("classList.past.title")}
+					message={t("classList.past.message")}
+				/>
+			)}
+		</>
+	)
+
+	return (
+		<Screen header={header} banner={banner}>
+			{readableClass ? (
+				<RosterList key={readableClass.id} schoolClass={readableClass} query={query.trim()} />
+			) : (
+				<ScrollContent onRefresh={refresh}>
+					<FirstLoadFallback isReading={!choices} skeleton="rows">
+						{choice?.status === "locked" ? (
+							<LockedClassState placement={choice.placement} />
+						) : (
+							<EmptyState
+								illustration="people"
+								title={t("classList.empty.title")}
+								message={t("classList.empty.message")}
+								action={{
+									label: t("classList.empty.action"),
+									onPress: () => navigation.navigate("AddChild"),
+								}}
+							/>
+						)}
+					</FirstLoadFallback>
+				</ScrollContent>
+			)}
+			<ClassSwitcherSheet
+				visible={isSwitcherOpen}
+				choices={choices ?? []}
+				selectedClassId={choice?.schoolClass.id}
+				onSelect={handleSelectClass}
+				onClose={() => setIsSwitcherOpen(false)}
+			/>
+		</Screen>
+	)
+}

@@ -1,0 +1,59 @@
+import { useDeferredValue, useState } from "react"
+import { useTranslation } from "react-i18next"
+import { GuardianSheet } from "@/components/classes/GuardianSheet"
+import { SearchResultList } from "@/components/search/SearchResultList"
+import { FirstLoadFallback } from "@/components/sync/FirstLoadFallback"
+import { SyncBanner } from "@/components/sync/SyncBanner"
+import { EmptyState } from "@/components/ui/EmptyState"
+import { Screen } from "@/components/ui/Screen"
+import { ScreenHeader } from "@/components/ui/ScreenHeader"
+import { ScrollContent } from "@/components/ui/ScrollContent"
+import { SearchField } from "@/components/ui/SearchField"
+import { getFullName } from "@/helpers/names"
+import { usePeopleSearch, type PersonResult } from "@/hooks/usePeopleSearch"
+import type { RootScreenProps } from "@/types/navigation"
+
+export function SearchScreen({ navigation, route }: RootScreenProps<"Search">) {
+	const { t } = useTranslation()
+	const [query, setQuery] = useState(route.params?.query ?? "")
+	const [guardianId, setGuardianId] = useState<string | null>(null)
+	const deferredQuery = useDeferredValue(query.trim())
+	const results = usePeopleSearch(deferredQuery)
+	const emptyStateKey = deferredQuery === "" ? "prompt" : "noResults"
+
+	function handleSelect(result: PersonResult) {
+		if (result.type === "guardian") setGuardianId(result.id)
+		else navigation.push("ClassList", { classId: result.classId, query: getFullName(result) })
+	}
+
+	return (
+		<Screen
+			header={
+				<ScreenHeader title={t("common.search")}>
+					<SearchField
+						autoFocus
+						placeholder={t("search.placeholder")}
+						value={query}
+						onChangeText={setQuery}
+					/>
+				</ScreenHeader>
+			}
+			banner={<SyncBanner />}
+		>
+			{results?.length ? (
+				<SearchResultList results={results} onSelect={handleSelect} />
+			) : (
+				<ScrollContent>
+					<FirstLoadFallback isReading={!results} skeleton="rows">
+						<EmptyState
+							illustration={emptyStateKey === "prompt" ? "people" : "search"}
+							title={t(`search.${emptyStateKey}.title`)}
+							message={t(`search.${emptyStateKey}.message`)}
+						/>
+					</FirstLoadFallback>
+				</ScrollContent>
+			)}
+			<GuardianSheet guardianId={guardianId} onClose={() => setGuardianId(null)} />
+		</Screen>
+	)
+}
