@@ -7,6 +7,8 @@ import { MAX_NAME_LENGTH } from "./limits"
 import { buildRequiredTextSchema } from "./validation"
 
 const MAX_AGE_YEARS = 20
+const SCHOOL_STARTING_AGE = 6
+const TYPICAL_KINDERGARTEN_AGE = 3
 const INVITE_CODE_LENGTH = 6
 
 export interface ChildFormValues {
@@ -19,6 +21,12 @@ export type ChildDetails = Pick<ChildInput, "firstName" | "lastName" | "birthDat
 
 export function getEarliestBirthDate(): Date {
 	return dayjs().subtract(MAX_AGE_YEARS, "year").startOf("year").toDate()
+}
+
+/** Returns a birth date that is typical for `grade`, which is null in a kindergarten. */
+export function estimateBirthDate(grade: number | null): Date {
+	const age = grade === null ? TYPICAL_KINDERGARTEN_AGE : SCHOOL_STARTING_AGE + grade - 1
+	return dayjs().subtract(age, "year").startOf("month").toDate()
 }
 
 export function buildChildSchema(t: TFunction): z.ZodType<ChildDetails, ChildFormValues> {

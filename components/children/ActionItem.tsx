@@ -37,7 +37,7 @@ export function ActionItem({
 			)}
 			{!!content && <View className="pb-2">{content}</View>}
 			<View className="flex-row flex-wrap gap-2">
-				{Children.map(children, (button) => (
+				{Children.map(Children.toArray(children), (button) => (
 					<View className="min-w-[45%] max-w-full grow">{button}</View>
 				))}
 			</View>

@@ -1,0 +1,18 @@
+import type { ReactNode } from "react"
+import { SchoolSearch } from "@/components/schools/SchoolSearch"
+import { OfflineNotice } from "@/components/sync/OfflineNotice"
+import { Screen } from "@/components/ui/Screen"
+import type { SchoolRecord } from "@/types/api"
+
+interface SchoolStepProps {
+	header: ReactNode
+	onSelect: (school: SchoolRecord) => void
+}
+
+export function SchoolStep({ header, onSelect }: SchoolStepProps) {
+	return (
+		<Screen header={header} banner={<OfflineNotice variant="strip" />}>
+			<SchoolSearch onSelect={onSelect} />
+		</Screen>
+	)
+}
