@@ -18,7 +18,7 @@
 				<table style="width: 100%; border-collapse: collapse">
 					{% for label_key, value in rows %}
 					<tr style="border-top: 1px solid #e0e5f4">
-						<td style="padding: 12px 0">{{ t(label_key) }}</td>
+						<td style="padding: 12px 0; padding-inline-end: 12px">{{ t(label_key) }}</td>
 						<td style="padding: 12px 0; font-weight: 800; text-align: end; white-space: nowrap"><span dir="ltr">{{ value }}</span></td>
 					</tr>
 					{% endfor %}
