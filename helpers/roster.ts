@@ -11,7 +11,7 @@ export interface RosterEntry {
 export interface DuplicateChild {
 	/** The user's record. Of two that are both the user's, it is the one with fewer guardians. */
 	ownChild: ChildEntity
-	/** A guardian of the other record, unless the two records already share one. */
+	/** A guardian of the other record, unless both records are the user's. */
 	guardianToInvite: GuardianEntity | undefined
 }
 
@@ -49,7 +49,9 @@ export function findDuplicateChild(roster: RosterEntry[]): DuplicateChild | null
 		const other = roster.find(({ child }) => isSameChild(ownChild, child))
 		if (!other) continue
 		const isShared = intersection(ownChild.guardianIds, other.child.guardianIds).length > 0
-		return { ownChild, guardianToInvite: isShared ? undefined : other.guardians[0] }
+		if (!isShared) return { ownChild, guardianToInvite: other.guardians[0] }
+		// Only the guardian who has both records can delete the redundant one.
+		if (other.child.isOwn) return { ownChild, guardianToInvite: undefined }
 	}
 	return null
 }

@@ -17,6 +17,7 @@ export function ContactAction({ label, icon, tone, disabled, onPress }: ContactA
 	return (
 		<Pressable
 			role="button"
+			aria-label={label}
 			disabled={disabled}
 			onPress={() => onPress()}
 			className={clsx("min-w-[25%] items-center gap-1 active:opacity-60", disabled && "opacity-40")}

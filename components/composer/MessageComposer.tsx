@@ -1,5 +1,5 @@
 import * as Haptics from "expo-haptics"
-import { useRef } from "react"
+import { useEffect, useRef } from "react"
 import { useTranslation } from "react-i18next"
 import { TextInput, View } from "react-native"
 import { PhotoUploadList } from "@/components/photos/PhotoUploadList"
@@ -36,6 +36,11 @@ export function MessageComposer({ draftId, placeholder, onSend }: MessageCompose
 	const { openPicker, pickerSheet } = usePhotoPicker(uploads)
 	// State would not stop a second tap that comes before the next render.
 	const isSending = useRef(false)
+	const latestDraft = useRef(draft)
+
+	useEffect(() => {
+		latestDraft.current = draft
+	}, [draft])
 
 	const text = draft.trim()
 	const isTooLong = text.length > MAX_MESSAGE_LENGTH
@@ -46,7 +51,8 @@ export function MessageComposer({ draftId, placeholder, onSend }: MessageCompose
 		isSending.current = true
 		try {
 			if (!(await onSend({ text, photo: photo ?? undefined }))) return
-			setDraft("")
+			// Queueing can wait behind a sync, and the user may have typed more by then.
+			setDraft(latestDraft.current.replace(draft, ""))
 			setPhoto(null)
 			void Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Light)
 		} finally {
