@@ -1,17 +1,104 @@
+import { uniq } from "es-toolkit"
+import { useState } from "react"
 import { useTranslation } from "react-i18next"
+import { AnnouncementListItem } from "@/components/announcements/AnnouncementListItem"
+import { EventRow } from "@/components/events/EventRow"
+import { AttentionSection } from "@/components/home/AttentionSection"
+import { HomeHeader } from "@/components/home/HomeHeader"
+import { HomeSection } from "@/components/home/HomeSection"
+import { NoChildState } from "@/components/home/NoChildState"
+import { ShortcutCard } from "@/components/home/ShortcutCard"
+import { NoClassState } from "@/components/posts/NoClassState"
+import { FirstLoadFallback } from "@/components/sync/FirstLoadFallback"
 import { SyncBanner } from "@/components/sync/SyncBanner"
+import { ListCard } from "@/components/ui/ListCard"
 import { Screen } from "@/components/ui/Screen"
-import { ScreenHeader } from "@/components/ui/ScreenHeader"
+import { ScrollContent } from "@/components/ui/ScrollContent"
+import { selectHomeContent } from "@/helpers/home"
+import { useActiveClasses } from "@/hooks/useActiveClasses"
+import { useEntities } from "@/hooks/useEntities"
+import { useEvents } from "@/hooks/useEvents"
+import { useFamilyAttentionItems } from "@/hooks/useFamilyAttentionItems"
+import { useOwnChildren } from "@/hooks/useOwnChildren"
+import { useSyncStatus } from "@/hooks/useSyncStatus"
+import type { TabScreenProps } from "@/types/navigation"
 
-export function HomeScreen() {
+export function HomeScreen({ navigation }: TabScreenProps<"Home">) {
 	const { t } = useTranslation()
+	const { refresh } = useSyncStatus()
+	const children = useOwnChildren()
+	const activeClasses = useActiveClasses()
+	const events = useEvents()
+	const announcements = useEntities("announcement")
+	const familyItems = useFamilyAttentionItems()
+	// Not stored, so that a forgotten filter cannot hide the other child's invitations for long.
+	const [selectedChildId, setSelectedChildId] = useState<string | null>(null)
+
+	const isReading = !children || !activeClasses || !events || !announcements || !familyItems
+	const selectedChild = children?.find((child) => child.id === selectedChildId)
+	const classes = uniq(
+		(selectedChild ? [selectedChild] : (children ?? [])).flatMap(
+			(child) => activeClasses?.filter(({ id }) => child.classIds.includes(id)) ?? [],
+		),
+	)
+	const content = selectHomeContent(
+		events ?? [],
+		announcements ?? [],
+		selectedChild && { childId: selectedChild.id, classes },
+	)
+	const attentionSection = (
+		<AttentionSection invitations={content.invitations} familyItems={familyItems ?? []} />
+	)
 
 	return (
 		<Screen
-			header={<ScreenHeader variant="large" title={t("tabs.home")} />}
+			header={
+				<HomeHeader
+					ownChildren={children ?? []}
+					selectedChild={selectedChild}
+					classes={classes}
+					onSelectChild={setSelectedChildId}
+				/>
+			}
 			banner={<SyncBanner />}
 		>
-			{null}
+			<ScrollContent onRefresh={refresh}>
+				{isReading || activeClasses.length === 0 ? (
+					<FirstLoadFallback isReading={isReading} skeleton="cards">
+						{attentionSection}
+						{children?.length ? <NoClassState /> : <NoChildState />}
+					</FirstLoadFallback>
+				) : (
+					<>
+						<ShortcutCard />
+						{attentionSection}
+						<HomeSection
+							title={t("home.events")}
+							isEmpty={content.events.length === 0}
+							emptyIllustration="calendar"
+							emptyMessage={t("home.noEvents")}
+							onSeeAll={() => navigation.navigate("EventList")}
+						>
+							<ListCard>
+								{content.events.map((event) => (
+									<EventRow key={event.id} event={event} />
+								))}
+							</ListCard>
+						</HomeSection>
+						<HomeSection
+							title={t("home.announcements")}
+							isEmpty={content.announcements.length === 0}
+							emptyIllustration="announcements"
+							emptyMessage={t("home.noAnnouncements")}
+							onSeeAll={() => navigation.navigate("AnnouncementList")}
+						>
+							{content.announcements.map((announcement) => (
+								<AnnouncementListItem key={announcement.id} announcement={announcement} />
+							))}
+						</HomeSection>
+					</>
+				)}
+			</ScrollContent>
 		</Screen>
 	)
 }

@@ -2,7 +2,7 @@ import { AuthRequest, makeRedirectUri } from "expo-auth-session"
 import { i18n } from "@/lib/i18n"
 import type { CodeExchange, Provider } from "@/types/api"
 
-/** Runs the identity provider's login in the system browser. Returns null if the user cancels. */
+/** Runs the identity provider's login in the system browser. Returns null if it is closed. */
 export async function requestAuthorization(
 	apiUrl: string,
 	provider?: Provider,
@@ -21,7 +21,8 @@ export async function requestAuthorization(
 	if (result.type === "success" && result.params.code && request.codeVerifier) {
 		return { code: result.params.code, codeVerifier: request.codeVerifier }
 	}
-	if (result.type === "error" && result.error?.code !== "access_denied") {
+	// `access_denied` is an error too, because BankID reports most failures with it.
+	if (result.type === "error") {
 		throw new Error(`Authorization failed with error=${result.error?.code}.`)
 	}
 	return null

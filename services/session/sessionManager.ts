@@ -52,6 +52,13 @@ export class SessionManager {
 		})
 	}
 
+	/** For a deleted account, whose session a 401 may have ended without deleting its database. */
+	readonly eraseUser = async (userId: string): Promise<void> => {
+		await this.signOut()
+		await this.cleanup.catch(noop)
+		await deleteUserDatabase(this.services, userId)
+	}
+
 	/** Keeps the user's queued writes, drafts and reminders until the same user signs in again. */
 	private expireSession(session: Session): Promise<void> {
 		return this.endSession(session, () =>

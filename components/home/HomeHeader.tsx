@@ -1,0 +1,67 @@
+import { useNavigation } from "@react-navigation/native"
+import { useState } from "react"
+import { useTranslation } from "react-i18next"
+import { AvatarStack } from "@/components/ui/AvatarStack"
+import { IconButton } from "@/components/ui/IconButton"
+import { ScreenHeader } from "@/components/ui/ScreenHeader"
+import { formatNames } from "@/helpers/names"
+import type { OwnChild } from "@/hooks/useOwnChildren"
+import { useProfile } from "@/hooks/useProfile"
+import type { ClassEntity } from "@/types/api"
+import { ChildFilterSheet } from "./ChildFilterSheet"
+
+interface HomeHeaderProps {
+	ownChildren: OwnChild[]
+	selectedChild: OwnChild | undefined
+	/** The classes of the selected child, or of all children. */
+	classes: ClassEntity[]
+	onSelectChild: (childId: string | null) => void
+}
+
+export function HomeHeader({
+	ownChildren,
+	selectedChild,
+	classes,
+	onSelectChild,
+}: HomeHeaderProps) {
+	const { t } = useTranslation()
+	const navigation = useNavigation()
+	const profile = useProfile()
+	const [isFilterOpen, setIsFilterOpen] = useState(false)
+	const children = selectedChild ? [selectedChild] : ownChildren
+
+	if (children.length === 0) {
+		return <ScreenHeader variant="large" title={t("home.greeting", { name: profile.firstName })} />
+	}
+
+	return (
+		<>
+			<ScreenHeader
+				variant="plain"
+				title={formatNames(children.map((child) => child.firstName))}
+				subtitle={classes.map(({ label }) => label).join(" · ")}
+				leading={
+					<AvatarStack
+						people={children.map(({ firstName, tone }) => ({ name: firstName, tone }))}
+						size={36}
+					/>
+				}
+				onTitlePress={ownChildren.length > 1 ? () => setIsFilterOpen(true) : undefined}
+				actions={
+					<IconButton
+						icon="search"
+						label={t("common.search")}
+						onPress={() => navigation.navigate("Search")}
+					/>
+				}
+			/>
+			<ChildFilterSheet
+				visible={isFilterOpen}
+				ownChildren={ownChildren}
+				selectedChildId={selectedChild?.id ?? null}
+				onSelect={onSelectChild}
+				onClose={() => setIsFilterOpen(false)}
+			/>
+		</>
+	)
+}
