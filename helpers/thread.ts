@@ -8,13 +8,15 @@ const MAX_GROUP_GAP_MS = 5 * 60_000
 export interface ThreadMessage {
 	/** Stays the same when a queued message is delivered. */
 	key: string
+	/** The client id until the message is delivered. */
+	id: string
 	sender: Person
 	text: string
 	photo: PhotoReference | null
 	sentAt: string
 	isOwn: boolean
 	isDeleted: boolean
-	entity?: MessageEntity
+	sequenceNumber?: number
 	pendingWrite?: PendingWrite<"message">
 }
 
@@ -42,10 +44,10 @@ export function mergeMessages(
 		...entity,
 		key: `${entity.sender.id}:${entity.clientId}`,
 		isOwn: entity.sender.id === user.id,
-		entity,
 	}))
 	const pendingMessages = pendingWrites.map((pendingWrite) => ({
 		key: `${user.id}:${pendingWrite.clientId}`,
+		id: pendingWrite.clientId,
 		sender: user,
 		text: pendingWrite.text,
 		photo: pendingWrite.photo ?? null,
@@ -72,8 +74,8 @@ function findFirstUnread(
 	{ readPosition, timestamp }: ReadSnapshot,
 ): ThreadMessage | undefined {
 	const message = messages.find(
-		({ entity, isOwn, isDeleted }) =>
-			entity && entity.sequenceNumber > readPosition && !isOwn && !isDeleted,
+		({ sequenceNumber = 0, isOwn, isDeleted }) =>
+			sequenceNumber > readPosition && !isOwn && !isDeleted,
 	)
 	return message && Date.parse(message.sentAt) <= timestamp ? message : undefined
 }

@@ -1,17 +1,114 @@
+import { FlashList } from "@shopify/flash-list"
+import { useState } from "react"
 import { useTranslation } from "react-i18next"
+import { ConversationListItem } from "@/components/conversations/list/ConversationListItem"
+import { FirstLoadFallback } from "@/components/sync/FirstLoadFallback"
 import { SyncBanner } from "@/components/sync/SyncBanner"
+import { Button } from "@/components/ui/Button"
+import { EmptyState } from "@/components/ui/EmptyState"
+import { ListCardRow } from "@/components/ui/ListCardRow"
 import { Screen } from "@/components/ui/Screen"
 import { ScreenHeader } from "@/components/ui/ScreenHeader"
+import { ScrollContent } from "@/components/ui/ScrollContent"
+import { SearchField } from "@/components/ui/SearchField"
+import { SectionTitle } from "@/components/ui/SectionTitle"
+import { buildConversationRows, matchesConversation } from "@/helpers/conversationList"
+import { useActiveClasses } from "@/hooks/useActiveClasses"
+import { useConversationSummaries } from "@/hooks/useConversations"
+import { useDescribeGuardian } from "@/hooks/useDescribeGuardian"
+import { useRefreshControl } from "@/hooks/useRefreshControl"
+import { useSyncStatus } from "@/hooks/useSyncStatus"
+import type { TabScreenProps } from "@/types/navigation"
 
-export function ConversationListScreen() {
+export function ConversationListScreen({ navigation }: TabScreenProps<"ConversationList">) {
 	const { t } = useTranslation()
+	const conversations = useConversationSummaries()
+	const activeClasses = useActiveClasses() ?? []
+	const describeGuardian = useDescribeGuardian()
+	const { refresh } = useSyncStatus()
+	const refreshControl = useRefreshControl(refresh)
+	const [query, setQuery] = useState("")
+
+	const hasConversations = !!conversations?.length
+	const rows = buildConversationRows(
+		conversations?.filter((item) => matchesConversation(item, query, describeGuardian)) ?? [],
+		activeClasses.map(({ id }) => id),
+	)
+
+	const header = (
+		<ScreenHeader
+			variant="large"
+			title={t("tabs.conversations")}
+			actions={
+				activeClasses.length > 0 && (
+					<Button
+						small
+						icon="create-outline"
+						label={t("conversations.list.new")}
+						aria-label={t("conversations.picker.newTitle")}
+						onPress={() => navigation.navigate("NewConversation")}
+					/>
+				)
+			}
+		>
+			{hasConversations && <SearchField value={query} onChangeText={setQuery} />}
+		</ScreenHeader>
+	)
+
+	const emptyState = hasConversations ? (
+		<EmptyState
+			illustration="search"
+			title={t("conversations.list.noResultsTitle")}
+			message={t("conversations.list.noResultsMessage", { query: query.trim() })}
+		/>
+	) : (
+		<EmptyState
+			illustration="messages"
+			title={t("conversations.list.emptyTitle")}
+			message={t("conversations.list.emptyMessage")}
+			action={{
+				label: t("conversations.list.emptyAction"),
+				onPress: () => navigation.navigate("Children"),
+			}}
+		/>
+	)
 
 	return (
-		<Screen
-			header={<ScreenHeader variant="large" title={t("tabs.conversations")} />}
-			banner={<SyncBanner />}
-		>
-			{null}
+		<Screen header={header} banner={<SyncBanner />}>
+			{rows.length === 0 ? (
+				<ScrollContent onRefresh={refresh}>
+					<FirstLoadFallback isReading={!conversations}>{emptyState}</FirstLoadFallback>
+				</ScrollContent>
+			) : (
+				<FlashList
+					data={rows}
+					keyExtractor={({ conversation }) => conversation.id}
+					refreshControl={refreshControl}
+					// The list would otherwise scroll along with a row that a new message moves to the top.
+					maintainVisibleContentPosition={{ disabled: true }}
+					keyboardShouldPersistTaps="handled"
+					keyboardDismissMode="on-drag"
+					contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: 16 }}
+					renderItem={({ item: { conversation, section, isFirst, isLast } }) => (
+						<>
+							{isFirst && (
+								<SectionTitle
+									title={t(`conversations.list.sections.${section}`)}
+									className="mb-2 mt-3"
+								/>
+							)}
+							<ListCardRow first={isFirst} last={isLast}>
+								<ConversationListItem
+									conversation={conversation}
+									onPress={() =>
+										navigation.navigate("Conversation", { conversationId: conversation.id })
+									}
+								/>
+							</ListCardRow>
+						</>
+					)}
+				/>
+			)}
 		</Screen>
 	)
 }

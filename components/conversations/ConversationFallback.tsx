@@ -1,0 +1,40 @@
+import { useTranslation } from "react-i18next"
+import useSWR from "swr"
+import { FirstLoadFallback } from "@/components/sync/FirstLoadFallback"
+import { SyncBanner } from "@/components/sync/SyncBanner"
+import { EmptyState } from "@/components/ui/EmptyState"
+import { ErrorState } from "@/components/ui/ErrorState"
+import { Screen } from "@/components/ui/Screen"
+import { ScreenHeader } from "@/components/ui/ScreenHeader"
+import { ScrollContent } from "@/components/ui/ScrollContent"
+import { useSyncStatus } from "@/hooks/useSyncStatus"
+
+interface ConversationFallbackProps {
+	isReading: boolean
+}
+
+/** Takes the place of a screen whose conversation is not stored. */
+export function ConversationFallback({ isReading }: ConversationFallbackProps) {
+	const { t } = useTranslation()
+	const { errorMessage, refresh } = useSyncStatus()
+	// A notification can open a new conversation before sync has delivered it.
+	const { isValidating: isSyncing } = useSWR(isReading ? null : "missingConversation", refresh)
+
+	return (
+		<Screen header={<ScreenHeader />} banner={<SyncBanner />}>
+			<ScrollContent>
+				<FirstLoadFallback isReading={isReading || isSyncing}>
+					{errorMessage ? (
+						<ErrorState message={errorMessage} onRetry={refresh} />
+					) : (
+						<EmptyState
+							illustration="locked"
+							title={t("conversations.missingTitle")}
+							message={t("conversations.missingMessage")}
+						/>
+					)}
+				</FirstLoadFallback>
+			</ScrollContent>
+		</Screen>
+	)
+}

@@ -1,0 +1,122 @@
+import { useState, type ReactNode } from "react"
+import { useTranslation } from "react-i18next"
+import { FirstLoadFallback } from "@/components/sync/FirstLoadFallback"
+import { Chip } from "@/components/ui/Chip"
+import { ChipRow } from "@/components/ui/ChipRow"
+import { EmptyState } from "@/components/ui/EmptyState"
+import { Screen } from "@/components/ui/Screen"
+import { ScreenHeader } from "@/components/ui/ScreenHeader"
+import { ScrollContent } from "@/components/ui/ScrollContent"
+import { SearchField } from "@/components/ui/SearchField"
+import { getFullName } from "@/helpers/names"
+import { matchesSearch } from "@/helpers/search"
+import { useRecipients } from "@/hooks/useRecipients"
+import type { Person } from "@/types/api"
+import { RecipientList } from "./RecipientList"
+import { SelectedPeople } from "./SelectedPeople"
+
+interface PeoplePickerProps {
+	title: string
+	/** People who are in the conversation already. */
+	excludedPeople?: Person[]
+	selection: Person[]
+	banner: ReactNode
+	onChange: (selection: Person[]) => void
+	/** The controls under the selection. */
+	children: ReactNode
+}
+
+/** A whole screen for choosing guardians from the user's classes and schools. */
+export function PeoplePicker({
+	title,
+	excludedPeople = [],
+	selection,
+	banner,
+	onChange,
+	children,
+}: PeoplePickerProps) {
+	const { t } = useTranslation()
+	const { recipients, filters } = useRecipients()
+	const [query, setQuery] = useState("")
+	const [filterId, setFilterId] = useState<string | null>(null)
+
+	const excludedIds = new Set(excludedPeople.map(({ id }) => id))
+	const candidates = recipients?.filter(({ id }) => !excludedIds.has(id)) ?? []
+	const hasCandidates = candidates.length > 0
+	const filter = filters.find(({ id }) => id === filterId)
+	const matches = candidates
+		.filter(({ id }) => !filter || filter.guardianIds.has(id))
+		.filter((person) => matchesSearch(`${getFullName(person)} ${person.childNames}`, query))
+
+	function handleChange(nextSelection: Person[]) {
+		onChange(nextSelection)
+		// The only match has been chosen, so the field is ready for the next name.
+		if (matches.length === 1) setQuery("")
+	}
+
+	const header = (
+		<ScreenHeader variant="close" title={title}>
+			{hasCandidates && (
+				<>
+					<SearchField
+						placeholder={t("conversations.picker.search")}
+						value={query}
+						onChangeText={setQuery}
+					/>
+					<ChipRow>
+						<Chip
+							label={t("conversations.picker.everyone")}
+							selected={!filter}
+							onPress={() => setFilterId(null)}
+						/>
+						{filters.map(({ id, label }) => (
+							<Chip
+								key={id}
+								label={label}
+								selected={id === filterId}
+								onPress={() => setFilterId(id)}
+							/>
+						))}
+					</ChipRow>
+				</>
+			)}
+		</ScreenHeader>
+	)
+	const footer = hasCandidates && (
+		<>
+			<SelectedPeople selection={selection} onChange={onChange} />
+			{children}
+		</>
+	)
+
+	return (
+		<Screen header={header} banner={banner} footer={footer}>
+			{matches.length > 0 ? (
+				<RecipientList
+					key={filterId}
+					recipients={matches}
+					selection={selection}
+					onChange={handleChange}
+				/>
+			) : (
+				<ScrollContent>
+					<FirstLoadFallback isReading={!recipients}>
+						{hasCandidates ? (
+							<EmptyState
+								illustration="search"
+								title={t("conversations.list.noResultsTitle")}
+								message={t("conversations.picker.noResultsMessage")}
+							/>
+						) : (
+							<EmptyState
+								illustration="people"
+								title={t("conversations.picker.emptyTitle")}
+								message={t("conversations.picker.emptyMessage")}
+							/>
+						)}
+					</FirstLoadFallback>
+				</ScrollContent>
+			)}
+		</Screen>
+	)
+}

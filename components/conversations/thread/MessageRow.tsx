@@ -1,0 +1,63 @@
+import { clsx } from "clsx"
+import { useTranslation } from "react-i18next"
+import { View } from "react-native"
+import { BlockedContent } from "@/components/safety/BlockedContent"
+import { PendingMark } from "@/components/sync/PendingMark"
+import { AppText } from "@/components/ui/AppText"
+import { Avatar } from "@/components/ui/Avatar"
+import { formatDay } from "@/helpers/dates"
+import { getFullName } from "@/helpers/names"
+import type { ThreadRow } from "@/helpers/thread"
+import { DeletedMessage } from "./DeletedMessage"
+import { MessageContent } from "./MessageContent"
+import { UnreadMarker } from "./UnreadMarker"
+
+interface MessageRowProps {
+	row: ThreadRow
+	/** "Marte · Sofie". Without it the row has no avatar either. */
+	senderLabel: string | undefined
+	isBlocked: boolean
+	onLongPress: () => void
+}
+
+export function MessageRow({ row, senderLabel, isBlocked, onLongPress }: MessageRowProps) {
+	const { t } = useTranslation()
+	const { message, isGroupEnd } = row
+	const { sender, pendingWrite } = message
+
+	return (
+		<View className="px-4">
+			{row.isFirstOfDay && (
+				<AppText role="heading" variant="smallStrong" color="muted" className="pt-4 text-center">
+					{formatDay(message.sentAt)}
+				</AppText>
+			)}
+			{row.isFirstUnread && <UnreadMarker />}
+			<View
+				className={clsx(
+					"flex-row items-end gap-2",
+					message.isOwn ? "justify-end ps-14" : "pe-8",
+					row.isGroupStart ? "pt-2" : "pt-0.5",
+				)}
+			>
+				{!!senderLabel && (
+					<View className="w-8">
+						{isGroupEnd && <Avatar name={getFullName(sender)} id={sender.id} size={32} />}
+					</View>
+				)}
+				{message.isDeleted ? (
+					<DeletedMessage />
+				) : (
+					<BlockedContent kind="message" contentId={message.id} isBlocked={isBlocked}>
+						<MessageContent row={row} senderLabel={senderLabel} onLongPress={onLongPress} />
+					</BlockedContent>
+				)}
+			</View>
+			{pendingWrite && isGroupEnd && (
+				<View className="items-end pt-1">
+					<PendingMark write={pendingWrite} />
+				</View>
+			)}
+		</View>
+	)
+}

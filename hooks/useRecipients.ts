@@ -1,0 +1,37 @@
+import { useMemo } from "react"
+import { useSession } from "@/contexts/SessionContext"
+import type { GuardianDescription } from "@/helpers/guardianDescription"
+import { getFullName, sortByName } from "@/helpers/names"
+import { buildRecipientFilters, type RecipientFilter } from "@/helpers/recipients"
+import type { Person } from "@/types/api"
+import { useActiveClasses } from "./useActiveClasses"
+import { useDescribeGuardian } from "./useDescribeGuardian"
+import { useEntities } from "./useEntities"
+
+export type Recipient = Person & GuardianDescription
+
+interface Recipients {
+	/** Sorted by name, or undefined while reading. */
+	recipients: Recipient[] | undefined
+	filters: RecipientFilter[]
+}
+
+/** Returns the guardians with whom the user can start a conversation. */
+export function useRecipients(): Recipients {
+	const { userId } = useSession()
+	const guardians = useEntities("guardian")
+	const children = useEntities("child")
+	const classes = useActiveClasses()
+	const describeGuardian = useDescribeGuardian()
+
+	return useMemo(() => {
+		if (!guardians || !children || !classes) return { recipients: undefined, filters: [] }
+		const recipients = guardians
+			.filter(({ id, canMessage }) => canMessage && id !== userId)
+			.map((guardian) => ({ ...guardian, ...describeGuardian(guardian.id) }))
+		return {
+			recipients: sortByName(recipients, getFullName),
+			filters: buildRecipientFilters(classes, children, guardians),
+		}
+	}, [guardians, children, classes, describeGuardian, userId])
+}
