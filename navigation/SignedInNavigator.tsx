@@ -1,3 +1,4 @@
+import { useEffect, useState } from "react"
 import { useProfile } from "@/hooks/useProfile"
 import { announcementRoutes } from "./announcementRoutes"
 import { childRoutes } from "./childRoutes"
@@ -12,10 +13,21 @@ import { profileSetupRoutes } from "./onboardingRoutes"
 import { photoRoutes } from "./photoRoutes"
 import { RootStack } from "./RootStack"
 import { settingsRoutes } from "./settingsRoutes"
-import { Stack } from "./stack"
+import { navigationRef, Stack } from "./stack"
 
 export function SignedInNavigator() {
 	const { isProfileComplete } = useProfile()
+	const [isNewUser] = useState(!isProfileComplete)
+
+	useEffect(() => {
+		if (isNewUser && isProfileComplete) {
+			navigationRef.reset({
+				index: 1,
+				routes: [{ name: "Tabs" }, { name: "AddChild", params: { isOnboarding: true } }],
+			})
+		}
+	}, [isNewUser, isProfileComplete])
+
 	if (!isProfileComplete) return <RootStack linking={linking}>{profileSetupRoutes}</RootStack>
 
 	return (

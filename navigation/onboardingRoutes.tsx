@@ -1,5 +1,6 @@
 import { ProfileSetupScreen } from "@/screens/onboarding/ProfileSetupScreen"
 import { SignInScreen } from "@/screens/onboarding/SignInScreen"
+import { legalRoute } from "./settingsRoutes"
 import { Stack } from "./stack"
 
 export type OnboardingParamList = {
@@ -7,8 +8,16 @@ export type OnboardingParamList = {
 	ProfileSetup: undefined
 }
 
-export const signedOutRoutes = <Stack.Screen name="SignIn" component={SignInScreen} />
+export const signedOutRoutes = (
+	<Stack.Group>
+		<Stack.Screen name="SignIn" component={SignInScreen} />
+		{legalRoute}
+	</Stack.Group>
+)
 
 export const profileSetupRoutes = (
-	<Stack.Screen name="ProfileSetup" component={ProfileSetupScreen} />
+	<Stack.Group navigationKey="profileSetup">
+		<Stack.Screen name="ProfileSetup" component={ProfileSetupScreen} />
+		{legalRoute}
+	</Stack.Group>
 )

@@ -1,20 +1,112 @@
 import { useTranslation } from "react-i18next"
+import { View } from "react-native"
+import { AreaTile } from "@/components/settings/AreaTile"
+import { LanguageRow } from "@/components/settings/LanguageRow"
+import { SettingsRow } from "@/components/settings/SettingsRow"
+import { SignOutButton } from "@/components/settings/SignOutButton"
+import { ThemeRow } from "@/components/settings/ThemeRow"
 import { SyncBanner } from "@/components/sync/SyncBanner"
-import { Button } from "@/components/ui/Button"
+import { Avatar } from "@/components/ui/Avatar"
+import { IconButton } from "@/components/ui/IconButton"
+import { ListCard } from "@/components/ui/ListCard"
+import { ListItem } from "@/components/ui/ListItem"
 import { Screen } from "@/components/ui/Screen"
 import { ScreenHeader } from "@/components/ui/ScreenHeader"
-import { useSessionManager } from "@/contexts/SessionContext"
+import { ScrollContent } from "@/components/ui/ScrollContent"
+import { SectionTitle } from "@/components/ui/SectionTitle"
+import { getFullName } from "@/helpers/names"
+import { useProfile } from "@/hooks/useProfile"
+import { useSyncStatus } from "@/hooks/useSyncStatus"
+import type { TabScreenProps } from "@/types/navigation"
 
-export function MoreScreen() {
+export function MoreScreen({ navigation }: TabScreenProps<"More">) {
 	const { t } = useTranslation()
-	const { signOut } = useSessionManager()
+	const profile = useProfile()
+	const { refresh } = useSyncStatus()
+	const name = getFullName(profile)
+
+	const searchButton = (
+		<IconButton
+			icon="search"
+			label={t("common.search")}
+			onPress={() => navigation.navigate("Search")}
+		/>
+	)
 
 	return (
 		<Screen
-			header={<ScreenHeader variant="large" title={t("tabs.more")} />}
+			header={<ScreenHeader variant="large" title={t("tabs.more")} actions={searchButton} />}
 			banner={<SyncBanner />}
 		>
-			<Button variant="dangerText" label={t("session.signOut")} onPress={signOut} />
+			<ScrollContent onRefresh={refresh}>
+				<ListCard>
+					<ListItem
+						title={name}
+						subtitle={t(`shareLevel.${profile.shareLevel}.summary`)}
+						leading={<Avatar id={profile.id} name={name} size={52} />}
+						onPress={() => navigation.navigate("Profile")}
+					/>
+				</ListCard>
+				<View className="flex-row flex-wrap gap-2.5">
+					<AreaTile
+						icon="people"
+						tone="success"
+						label={t("settings.classList")}
+						onPress={() => navigation.navigate("ClassList")}
+					/>
+					<AreaTile
+						icon="happy"
+						tone="warning"
+						label={t("settings.children")}
+						onPress={() => navigation.navigate("Children")}
+					/>
+					<AreaTile
+						icon="school"
+						tone="accent"
+						label={t("settings.council")}
+						onPress={() => navigation.navigate("Council")}
+					/>
+				</View>
+				<SectionTitle title={t("settings.title")} />
+				<ListCard>
+					<SettingsRow
+						icon="shield-checkmark"
+						tone="success"
+						title={t("settings.privacy")}
+						value={t(`shareLevel.${profile.shareLevel}.label`)}
+						onPress={() => navigation.navigate("PrivacySettings")}
+					/>
+					<SettingsRow
+						icon="notifications"
+						tone="primary"
+						title={t("settings.notifications")}
+						onPress={() => navigation.navigate("NotificationSettings")}
+					/>
+					<ThemeRow />
+					<LanguageRow />
+					<SettingsRow
+						icon="key"
+						tone="success"
+						title={t("account.title")}
+						onPress={() => navigation.navigate("Account")}
+					/>
+				</ListCard>
+				<ListCard>
+					<SettingsRow
+						icon="bulb"
+						tone="warning"
+						title={t("feedback.title")}
+						onPress={() => navigation.navigate("Feedback")}
+					/>
+					<SettingsRow
+						icon="information-circle"
+						tone="info"
+						title={t("about.title")}
+						onPress={() => navigation.navigate("About")}
+					/>
+				</ListCard>
+				<SignOutButton />
+			</ScrollContent>
 		</Screen>
 	)
 }

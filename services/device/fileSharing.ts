@@ -1,3 +1,23 @@
+import { Directory, File, Paths } from "expo-file-system"
+import { shareAsync } from "expo-sharing"
 import type { FileSharing } from "@/types/fileSharing"
 
-export const fileSharing: FileSharing = {}
+const getDownloadDirectory = (): Directory => new Directory(Paths.cache, "FileSharing")
+
+export const fileSharing: FileSharing = {
+	async shareRemoteFile({ url, headers, name, mimeType }) {
+		const directory = getDownloadDirectory()
+		directory.create({ overwrite: true })
+		try {
+			const file = await File.downloadFileAsync(url, new File(directory, name), { headers })
+			await shareAsync(file.uri, { mimeType })
+		} finally {
+			await fileSharing.deleteTemporaryFiles()
+		}
+	},
+
+	async deleteTemporaryFiles() {
+		const directory = getDownloadDirectory()
+		if (directory.exists) directory.delete()
+	},
+}
