@@ -9,6 +9,7 @@ from ransel.core.errors import BusinessRuleError
 from ransel.events.models import Event, Task
 from ransel.events.notifications import list_invited_user_ids, notify_invitees
 from ransel.events.schemas import EventInput, EventUpdate, TaskInput
+from ransel.events.task_release import release_event_tasks
 from ransel.notifications.kinds import NotificationKind
 from ransel.notifications.service import delete_notifications, update_notifications
 from ransel.posts.audience import set_audience
@@ -34,6 +35,7 @@ def update_event(session: Session, user: User, event_id: UUID, data: EventUpdate
 
     record_posts_with_comments(session, [event])
     _store_event(session, event, data)
+    release_event_tasks(session, event)
     update_notifications(session, event.id, event.title)
 
     user_ids = list_invited_user_ids(session, event)
