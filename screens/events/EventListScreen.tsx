@@ -1,17 +1,90 @@
+import { useIsFocused } from "@react-navigation/native"
+import { FlashList } from "@shopify/flash-list"
+import { useState } from "react"
 import { useTranslation } from "react-i18next"
+import { View } from "react-native"
+import { EventFilterChips } from "@/components/events/EventFilterChips"
+import { EventListEmptyState } from "@/components/events/EventListEmptyState"
+import { EventListItem } from "@/components/events/EventListItem"
+import { FirstLoadFallback } from "@/components/sync/FirstLoadFallback"
 import { SyncBanner } from "@/components/sync/SyncBanner"
+import { Button } from "@/components/ui/Button"
 import { Screen } from "@/components/ui/Screen"
 import { ScreenHeader } from "@/components/ui/ScreenHeader"
+import { ScrollContent } from "@/components/ui/ScrollContent"
+import { SectionTitle } from "@/components/ui/SectionTitle"
+import { filterEvents, groupEventsByDate, type EventFilter } from "@/helpers/eventList"
+import { useDefaultAudience } from "@/hooks/useDefaultAudience"
+import { useEvents } from "@/hooks/useEvents"
+import { useRefreshControl } from "@/hooks/useRefreshControl"
+import { useSyncStatus } from "@/hooks/useSyncStatus"
+import type { TabScreenProps } from "@/types/navigation"
 
-export function EventListScreen() {
+export function EventListScreen({ navigation }: TabScreenProps<"EventList">) {
 	const { t } = useTranslation()
+	const [filter, setFilter] = useState<EventFilter>("upcoming")
+	const events = useEvents()
+	const defaultAudience = useDefaultAudience()
+	const { refresh } = useSyncStatus()
+	const refreshControl = useRefreshControl(refresh)
+	// The groups depend on the clock, so the tab renders again whenever it is opened.
+	useIsFocused()
+	const entries = groupEventsByDate(t, filterEvents(events ?? [], filter))
+
+	function handleCreate() {
+		navigation.navigate("EventEditor")
+	}
+
+	const header = (
+		<ScreenHeader
+			variant="large"
+			title={t("tabs.events")}
+			actions={
+				defaultAudience && (
+					<Button small icon="add" label={t("events.list.new")} onPress={handleCreate} />
+				)
+			}
+		>
+			<EventFilterChips
+				value={filter}
+				unansweredCount={filterEvents(events ?? [], "unanswered").length}
+				onChange={setFilter}
+			/>
+		</ScreenHeader>
+	)
 
 	return (
-		<Screen
-			header={<ScreenHeader variant="large" title={t("tabs.events")} />}
-			banner={<SyncBanner />}
-		>
-			{null}
+		<Screen header={header} banner={<SyncBanner />}>
+			{entries.length === 0 ? (
+				<ScrollContent onRefresh={refresh}>
+					<FirstLoadFallback isReading={!events || defaultAudience === undefined} skeleton="cards">
+						<EventListEmptyState
+							filter={filter}
+							hasClass={!!defaultAudience}
+							onCreate={handleCreate}
+							onShowUpcoming={() => setFilter("upcoming")}
+						/>
+					</FirstLoadFallback>
+				</ScrollContent>
+			) : (
+				<FlashList
+					key={filter}
+					data={entries}
+					keyExtractor={({ event }) => event.id}
+					refreshControl={refreshControl}
+					maintainVisibleContentPosition={{ disabled: true }}
+					contentContainerStyle={{ paddingTop: 16, paddingBottom: 4 }}
+					renderItem={({ item: { event, groupTitle } }) => (
+						<View className="gap-2 px-4 pb-3">
+							{groupTitle && <SectionTitle title={groupTitle} />}
+							<EventListItem
+								event={event}
+								onPress={() => navigation.navigate("EventDetail", { eventId: event.id })}
+							/>
+						</View>
+					)}
+				/>
+			)}
 		</Screen>
 	)
 }
