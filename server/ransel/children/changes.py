@@ -13,6 +13,7 @@ from ransel.classes.models import MEMBER_STATUSES, Placement, SchoolClass
 from ransel.conversations.changes import record_class_conversation_members
 from ransel.council.changes import record_family_roles
 from ransel.events.changes import record_family_events
+from ransel.events.task_release import release_family_tasks
 from ransel.photos.changes import record_family_photos
 from ransel.schools.models import SchoolAffiliation
 from ransel.sync.changes import record_change, reset_scopes
@@ -32,6 +33,7 @@ def track_family_change(session: Session, child: Child) -> Iterator[None]:
     record_family(session, child)
     yield
     session.flush()
+    release_family_tasks(session, previous_guardians)
     record_family(session, child, previous_guardians)
 
 

@@ -11,6 +11,7 @@ from ransel.classes.models import Placement, PlacementStatus, SchoolClass
 from ransel.core.clock import get_now
 from ransel.council.changes import record_family_roles
 from ransel.events.changes import record_class_events
+from ransel.events.task_release import release_family_tasks
 from ransel.schools.models import School
 from ransel.sync.changes import reset_scopes
 
@@ -38,3 +39,4 @@ def end_placements(session: Session, placement_ids: Collection[UUID]) -> None:
     # A family that has left the school gets no signal from its scope.
     reset_scopes(session, [guardian.scope_id for guardian in guardians])
     record_family_roles(session, guardians)
+    release_family_tasks(session, guardians)
