@@ -8,7 +8,7 @@ export interface AnnouncementFilter {
 	matches: (announcement: AnnouncementEntity) => boolean
 }
 
-function includesClass(audience: Audience, { id, schoolId, grade }: ClassSummary): boolean {
+export function includesClass(audience: Audience, { id, schoolId, grade }: ClassSummary): boolean {
 	const includesGrade =
 		audience.schoolId === schoolId && grade !== null && audience.grades.includes(grade)
 	return includesGrade || audience.classIds.includes(id)

@@ -1,3 +1,5 @@
+import { AnnouncementDetailScreen } from "@/screens/announcements/AnnouncementDetailScreen"
+import { AnnouncementEditorScreen } from "@/screens/announcements/AnnouncementEditorScreen"
 import { Stack } from "./stack"
 
 export type AnnouncementParamList = {
@@ -5,4 +7,13 @@ export type AnnouncementParamList = {
 	AnnouncementEditor: { announcementId?: string } | undefined
 }
 
-export const announcementRoutes = <Stack.Group>{null}</Stack.Group>
+export const announcementRoutes = (
+	<Stack.Group>
+		<Stack.Screen name="AnnouncementDetail" component={AnnouncementDetailScreen} />
+		<Stack.Screen
+			name="AnnouncementEditor"
+			component={AnnouncementEditorScreen}
+			options={{ presentation: "modal" }}
+		/>
+	</Stack.Group>
+)

@@ -1,17 +1,120 @@
+import { FlashList, type ListRenderItemInfo } from "@shopify/flash-list"
+import { useState } from "react"
 import { useTranslation } from "react-i18next"
+import { View } from "react-native"
+import { AnnouncementListItem } from "@/components/announcements/AnnouncementListItem"
+import { NoClassState } from "@/components/posts/NoClassState"
+import { FirstLoadFallback } from "@/components/sync/FirstLoadFallback"
 import { SyncBanner } from "@/components/sync/SyncBanner"
+import { Button } from "@/components/ui/Button"
+import { Chip } from "@/components/ui/Chip"
+import { ChipRow } from "@/components/ui/ChipRow"
+import { EmptyState } from "@/components/ui/EmptyState"
 import { Screen } from "@/components/ui/Screen"
 import { ScreenHeader } from "@/components/ui/ScreenHeader"
+import { ScrollContent } from "@/components/ui/ScrollContent"
+import { listAnnouncementFilters } from "@/helpers/announcementFilters"
+import { useActiveClasses } from "@/hooks/useActiveClasses"
+import { useEntities } from "@/hooks/useEntities"
+import { useRefreshControl } from "@/hooks/useRefreshControl"
+import { useSyncStatus } from "@/hooks/useSyncStatus"
+import type { AnnouncementEntity } from "@/types/api"
+import type { TabScreenProps } from "@/types/navigation"
 
-export function AnnouncementListScreen() {
+// Within this offset from the top, the list scrolls to show a new announcement.
+const AUTOSCROLL_THRESHOLD = 100
+
+function renderItem({ item }: ListRenderItemInfo<AnnouncementEntity>) {
+	return (
+		<View className="pb-3">
+			<AnnouncementListItem announcement={item} />
+		</View>
+	)
+}
+
+export function AnnouncementListScreen({ navigation }: TabScreenProps<"AnnouncementList">) {
 	const { t } = useTranslation()
+	const announcements = useEntities("announcement")
+	const classes = useActiveClasses()
+	const { refresh } = useSyncStatus()
+	const refreshControl = useRefreshControl(refresh)
+	const [filterId, setFilterId] = useState<string | null>(null)
+
+	const filters = listAnnouncementFilters(announcements ?? [], classes ?? [])
+	const filter = filters.find(({ id }) => id === filterId)
+	const items = (announcements ?? []).filter((item) => !filter || filter.matches(item)).reverse()
+	const canPost = !!classes?.length
+	const handleCreate = () => navigation.navigate("AnnouncementEditor")
+
+	const header = (
+		<ScreenHeader
+			variant="large"
+			title={t("tabs.announcements")}
+			actions={
+				canPost && (
+					<Button
+						small
+						icon="add"
+						label={t("announcements.new")}
+						aria-label={t("announcements.newTitle")}
+						onPress={handleCreate}
+					/>
+				)
+			}
+		>
+			{filters.length > 1 && (
+				<ChipRow>
+					<Chip
+						label={t("announcements.filterAll")}
+						selected={!filter}
+						onPress={() => setFilterId(null)}
+					/>
+					{filters.map(({ id, label }) => (
+						<Chip
+							key={id}
+							label={label}
+							selected={id === filterId}
+							onPress={() => setFilterId(id)}
+						/>
+					))}
+				</ChipRow>
+			)}
+		</ScreenHeader>
+	)
 
 	return (
-		<Screen
-			header={<ScreenHeader variant="large" title={t("tabs.announcements")} />}
-			banner={<SyncBanner />}
-		>
-			{null}
+		<Screen header={header} banner={<SyncBanner />}>
+			{items.length > 0 ? (
+				<FlashList
+					key={filter?.id}
+					data={items}
+					renderItem={renderItem}
+					keyExtractor={({ id }) => id}
+					getItemType={({ poll }) => (poll ? "poll" : "text")}
+					maintainVisibleContentPosition={{ autoscrollToTopThreshold: AUTOSCROLL_THRESHOLD }}
+					refreshControl={refreshControl}
+					contentContainerStyle={{ padding: 16, paddingBottom: 4 }}
+				/>
+			) : (
+				<ScrollContent onRefresh={refresh}>
+					<FirstLoadFallback isReading={!announcements || !classes} skeleton="cards">
+						{canPost ? (
+							<EmptyState
+								illustration="announcements"
+								title={t("announcements.emptyTitle")}
+								message={t("announcements.emptyMessage")}
+								action={{
+									label: t("announcements.emptyAction"),
+									icon: "add",
+									onPress: handleCreate,
+								}}
+							/>
+						) : (
+							<NoClassState />
+						)}
+					</FirstLoadFallback>
+				</ScrollContent>
+			)}
 		</Screen>
 	)
 }

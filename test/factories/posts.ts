@@ -1,5 +1,15 @@
-import type { Audience, ClassSummary, PostEngagement } from "@/types/api"
+import { randomUUID } from "node:crypto"
+import { sum } from "es-toolkit"
+import type {
+	AnnouncementEntity,
+	Audience,
+	ClassSummary,
+	CommentEntity,
+	PollResult,
+	PostEngagement,
+} from "@/types/api"
 import { buildClassSummary } from "./classes"
+import { buildPerson } from "./people"
 
 export function buildAudience(schoolClass: ClassSummary = buildClassSummary()): Audience {
 	return {
@@ -20,6 +30,61 @@ export function buildEngagement(overrides: Partial<PostEngagement> = {}): PostEn
 		commentCount: 0,
 		photos: [],
 		arePhotosWithheld: false,
+		...overrides,
+	}
+}
+
+/** Builds a poll with an option for each entry of `voteCounts`. */
+export function buildPoll(
+	voteCounts: Record<string, number>,
+	overrides: Partial<PollResult> = {},
+): PollResult {
+	return {
+		options: Object.entries(voteCounts).map(([text, voteCount]) => ({
+			text,
+			voteCount,
+			voters: [],
+		})),
+		multi: false,
+		myOptionIndexes: [],
+		voterCount: sum(Object.values(voteCounts)),
+		...overrides,
+	}
+}
+
+export function buildAnnouncement(overrides: Partial<AnnouncementEntity> = {}): AnnouncementEntity {
+	return {
+		type: "announcement",
+		id: randomUUID(),
+		author: buildPerson(),
+		text: "Hvor skal vi ha avslutningen?",
+		audience: buildAudience(),
+		poll: null,
+		engagement: buildEngagement(),
+		createdAt: "2026-08-17T08:00:00Z",
+		isEdited: false,
+		isReadOnly: false,
+		canEdit: false,
+		canDelete: false,
+		...overrides,
+	}
+}
+
+export function buildComment(overrides: Partial<CommentEntity> = {}): CommentEntity {
+	return {
+		type: "comment",
+		id: randomUUID(),
+		clientId: randomUUID(),
+		parentType: "announcement",
+		parentId: randomUUID(),
+		author: buildPerson(),
+		text: "Vi kommer!",
+		photo: null,
+		isPhotoWithheld: false,
+		createdAt: "2026-08-17T09:00:00Z",
+		isEdited: false,
+		canEdit: false,
+		canDelete: false,
 		...overrides,
 	}
 }

@@ -1,0 +1,41 @@
+import { PhotoGrid } from "@/components/photos/PhotoGrid"
+import { PhotoStrip } from "@/components/photos/PhotoStrip"
+import { CommentSection } from "@/components/posts/CommentSection"
+import { ReactionBar } from "@/components/posts/ReactionBar"
+import { WithheldPhotosNotice } from "@/components/posts/WithheldPhotosNotice"
+import { Card } from "@/components/ui/Card"
+import { LinkedText } from "@/components/ui/LinkedText"
+import type { AnnouncementEntity } from "@/types/api"
+import { AnnouncementByline } from "./AnnouncementByline"
+import { Poll } from "./Poll"
+import { PollVoterSection } from "./PollVoterSection"
+
+const MIN_GRID_PHOTO_COUNT = 4
+
+interface AnnouncementContentProps {
+	announcement: AnnouncementEntity
+}
+
+export function AnnouncementContent({ announcement }: AnnouncementContentProps) {
+	const { text, poll } = announcement
+	const { photos, arePhotosWithheld } = announcement.engagement
+
+	return (
+		<>
+			<Card className="gap-3">
+				<AnnouncementByline announcement={announcement} />
+				{!!text && <LinkedText selectable text={text} />}
+				{photos.length < MIN_GRID_PHOTO_COUNT ? (
+					<PhotoStrip photos={photos} />
+				) : (
+					<PhotoGrid photos={photos} />
+				)}
+				{arePhotosWithheld && <WithheldPhotosNotice />}
+				{poll && <Poll announcement={announcement} storedPoll={poll} />}
+				<ReactionBar post={announcement} />
+			</Card>
+			{poll && <PollVoterSection announcement={announcement} storedPoll={poll} />}
+			<CommentSection post={announcement} />
+		</>
+	)
+}

@@ -1,0 +1,50 @@
+import { clsx } from "clsx"
+import { View } from "react-native"
+import { PhotoStrip } from "@/components/photos/PhotoStrip"
+import { PendingMark } from "@/components/sync/PendingMark"
+import { AppText } from "@/components/ui/AppText"
+import { Avatar } from "@/components/ui/Avatar"
+import { LinkedText } from "@/components/ui/LinkedText"
+import type { PostComment } from "@/helpers/comments"
+import { getFullName } from "@/helpers/names"
+import { formatPostTime } from "@/helpers/posts"
+import { getToneById } from "@/helpers/theme"
+import { CommentMenuButton } from "./CommentMenuButton"
+import { WithheldPhotosNotice } from "./WithheldPhotosNotice"
+
+interface CommentRowProps {
+	comment: PostComment
+}
+
+export function CommentRow({ comment }: CommentRowProps) {
+	const { author, text, photo, write } = comment
+
+	return (
+		<View className="flex-row items-start gap-2">
+			<Avatar name={getFullName(author)} id={author.id} size={36} />
+			<View
+				className={clsx(
+					"shrink gap-1 rounded-button border border-border bg-surface px-3.5 py-2.5",
+					photo && "grow",
+				)}
+			>
+				<AppText variant="captionStrong" color={getToneById(author.id)} className="pe-9">
+					{getFullName(author)}
+				</AppText>
+				{!!text && <LinkedText selectable text={text} />}
+				{photo && <PhotoStrip photos={[photo]} />}
+				{comment.isPhotoWithheld && <WithheldPhotosNotice />}
+				{write ? (
+					<PendingMark write={write} />
+				) : (
+					<>
+						<AppText variant="caption" color="muted">
+							{formatPostTime(comment)}
+						</AppText>
+						<CommentMenuButton comment={comment} />
+					</>
+				)}
+			</View>
+		</View>
+	)
+}

@@ -1,0 +1,81 @@
+import { useRef } from "react"
+import { useTranslation } from "react-i18next"
+import type { ScrollView } from "react-native"
+import { AnnouncementContent } from "@/components/announcements/AnnouncementContent"
+import { MissingAnnouncementState } from "@/components/announcements/MissingAnnouncementState"
+import { CommentComposer } from "@/components/posts/CommentComposer"
+import { PostMenuButton } from "@/components/posts/PostMenuButton"
+import { FirstLoadFallback } from "@/components/sync/FirstLoadFallback"
+import { SyncBanner } from "@/components/sync/SyncBanner"
+import { Screen } from "@/components/ui/Screen"
+import { ScreenHeader } from "@/components/ui/ScreenHeader"
+import { ScrollContent } from "@/components/ui/ScrollContent"
+import { useConfirmedMutation } from "@/hooks/useConfirmedMutation"
+import { useEntity } from "@/hooks/useEntities"
+import { useSyncStatus } from "@/hooks/useSyncStatus"
+import type { RootScreenProps } from "@/types/navigation"
+
+export function AnnouncementDetailScreen({
+	route,
+	navigation,
+}: RootScreenProps<"AnnouncementDetail">) {
+	const { t } = useTranslation()
+	const { announcementId } = route.params
+	const announcement = useEntity("announcement", announcementId)
+	const { refresh } = useSyncStatus()
+	const scrollViewRef = useRef<ScrollView>(null)
+	const deletion = useConfirmedMutation(
+		{
+			title: t("announcements.deleteTitle"),
+			message: t("announcements.deleteMessage"),
+			confirmLabel: t("common.delete"),
+		},
+		(api) =>
+			api.DELETE("/announcements/{announcement_id}", {
+				params: { path: { announcement_id: announcementId } },
+			}),
+		{
+			removedEntity: { type: "announcement", id: announcementId },
+			onSuccess: () => navigation.goBack(),
+		},
+	)
+
+	const menuButton = announcement && (
+		<PostMenuButton
+			post={announcement}
+			onEdit={() => navigation.navigate("AnnouncementEditor", { announcementId })}
+			onDelete={deletion.mutate}
+		/>
+	)
+
+	return (
+		<Screen
+			header={
+				<ScreenHeader
+					title={t("announcements.detailTitle")}
+					subtitle={announcement?.audience.schoolName}
+					actions={menuButton}
+				/>
+			}
+			banner={<SyncBanner />}
+			footer={
+				announcement && (
+					<CommentComposer
+						post={announcement}
+						onSent={() => scrollViewRef.current?.scrollToEnd()}
+					/>
+				)
+			}
+		>
+			<ScrollContent ref={scrollViewRef} onRefresh={refresh}>
+				{announcement ? (
+					<AnnouncementContent announcement={announcement} />
+				) : (
+					<FirstLoadFallback isReading={announcement === undefined} skeleton="cards">
+						<MissingAnnouncementState />
+					</FirstLoadFallback>
+				)}
+			</ScrollContent>
+		</Screen>
+	)
+}
