@@ -1,3 +1,5 @@
+import { EventDetailScreen } from "@/screens/events/EventDetailScreen"
+import { EventEditorScreen } from "@/screens/events/EventEditorScreen"
 import { Stack } from "./stack"
 
 export type EventParamList = {
@@ -5,4 +7,13 @@ export type EventParamList = {
 	EventEditor: { eventId?: string } | undefined
 }
 
-export const eventRoutes = <Stack.Group>{null}</Stack.Group>
+export const eventRoutes = (
+	<Stack.Group>
+		<Stack.Screen name="EventDetail" component={EventDetailScreen} />
+		<Stack.Screen
+			name="EventEditor"
+			component={EventEditorScreen}
+			options={{ presentation: "modal" }}
+		/>
+	</Stack.Group>
+)

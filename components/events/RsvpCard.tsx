@@ -1,0 +1,23 @@
+import { Card } from "@/components/ui/Card"
+import { useOwnChildren } from "@/hooks/useOwnChildren"
+import type { EventEntity } from "@/types/api"
+import { InviteeSummary } from "./InviteeSummary"
+import { RsvpRow } from "./RsvpRow"
+
+interface RsvpCardProps {
+	event: EventEntity
+}
+
+export function RsvpCard({ event }: RsvpCardProps) {
+	const children = useOwnChildren()
+
+	return (
+		<Card className="gap-3">
+			{event.ownRsvps.map((rsvp) => {
+				const child = children?.find(({ id }) => id === rsvp.childId)
+				return child && <RsvpRow key={child.id} event={event} rsvp={rsvp} child={child} />
+			})}
+			{event.counts && <InviteeSummary event={event} counts={event.counts} />}
+		</Card>
+	)
+}

@@ -1,0 +1,54 @@
+import { useTranslation } from "react-i18next"
+import { View } from "react-native"
+import { PendingMark } from "@/components/sync/PendingMark"
+import { AppText } from "@/components/ui/AppText"
+import { Avatar } from "@/components/ui/Avatar"
+import type { OwnChild } from "@/hooks/useOwnChildren"
+import { usePendingWrites } from "@/hooks/usePendingWrites"
+import { useSubmitRsvp } from "@/hooks/useSubmitRsvp"
+import type { EventEntity, OwnRsvp } from "@/types/api"
+import { RsvpButtons } from "./RsvpButtons"
+import { RsvpTag } from "./RsvpTag"
+
+interface RsvpRowProps {
+	event: EventEntity
+	rsvp: OwnRsvp
+	child: OwnChild
+}
+
+export function RsvpRow({ event, rsvp, child }: RsvpRowProps) {
+	const { t } = useTranslation()
+	const submitRsvp = useSubmitRsvp(event.id, child.id)
+	const pendingWrite = usePendingWrites("rsvp").find(
+		(write) => write.eventId === event.id && write.childId === child.id,
+	)
+
+	return (
+		<View className="gap-1">
+			<View className="flex-row flex-wrap items-center justify-end gap-2">
+				<View className="max-w-full grow flex-row items-center gap-2">
+					<Avatar name={child.firstName} tone={child.tone} size={36} />
+					<View className="shrink">
+						<AppText variant="bodyStrong">{child.firstName}</AppText>
+						{rsvp.isSibling && (
+							<AppText variant="small" color="muted">
+								{t("events.rsvp.sibling")}
+							</AppText>
+						)}
+					</View>
+				</View>
+				{event.isReadOnly ? (
+					<RsvpTag answer={rsvp.answer} />
+				) : (
+					<RsvpButtons childName={child.firstName} value={rsvp.answer} onChange={submitRsvp} />
+				)}
+			</View>
+			{child.hidden && (
+				<AppText variant="caption" color="muted">
+					{t("events.rsvp.hiddenChild")}
+				</AppText>
+			)}
+			{pendingWrite && <PendingMark write={pendingWrite} />}
+		</View>
+	)
+}

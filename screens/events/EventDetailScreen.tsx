@@ -1,0 +1,71 @@
+import { useRef } from "react"
+import { useTranslation } from "react-i18next"
+import { View, type ScrollView } from "react-native"
+import { EventContent } from "@/components/events/EventContent"
+import { MissingEventState } from "@/components/events/MissingEventState"
+import { CommentComposer } from "@/components/posts/CommentComposer"
+import { PostMenuButton } from "@/components/posts/PostMenuButton"
+import { FirstLoadFallback } from "@/components/sync/FirstLoadFallback"
+import { SyncBanner } from "@/components/sync/SyncBanner"
+import { Screen } from "@/components/ui/Screen"
+import { ScreenHeader } from "@/components/ui/ScreenHeader"
+import { ScrollContent } from "@/components/ui/ScrollContent"
+import { useConfirmedMutation } from "@/hooks/useConfirmedMutation"
+import { useEvent } from "@/hooks/useEvents"
+import { useSyncStatus } from "@/hooks/useSyncStatus"
+import { showToast } from "@/lib/toast"
+import type { RootScreenProps } from "@/types/navigation"
+
+export function EventDetailScreen({ navigation, route }: RootScreenProps<"EventDetail">) {
+	const { t } = useTranslation()
+	const { eventId } = route.params
+	const event = useEvent(eventId)
+	const { refresh } = useSyncStatus()
+	const scrollViewRef = useRef<ScrollView>(null)
+	const { mutate: deleteEvent } = useConfirmedMutation(
+		{
+			title: t("events.detail.deleteTitle", { title: event?.title }),
+			message: t("events.detail.deleteMessage"),
+			confirmLabel: t("common.delete"),
+		},
+		(api) => api.DELETE("/events/{event_id}", { params: { path: { event_id: eventId } } }),
+		{ removedEntity: { type: "event", id: eventId }, onSuccess: handleDeleted },
+	)
+
+	function handleDeleted() {
+		showToast(t("events.detail.deleted"), "success")
+		if (navigation.isFocused()) navigation.goBack()
+	}
+
+	const menuButton = event && (
+		<PostMenuButton
+			post={event}
+			onEdit={() => navigation.navigate("EventEditor", { eventId })}
+			onDelete={deleteEvent}
+		/>
+	)
+	const composer = event && !event.isSiblingOnly && (
+		<CommentComposer post={event} onSent={() => scrollViewRef.current?.scrollToEnd()} />
+	)
+
+	return (
+		<Screen
+			header={<ScreenHeader actions={menuButton} />}
+			banner={<SyncBanner />}
+			footer={composer}
+		>
+			{/* The margin lets EventSummary cover the header's border until it scrolls away. */}
+			<View className="-mt-px flex-1">
+				<ScrollContent ref={scrollViewRef} onRefresh={refresh}>
+					{event ? (
+						<EventContent key={event.id} event={event} />
+					) : (
+						<FirstLoadFallback isReading={event === undefined} skeleton="cards">
+							<MissingEventState />
+						</FirstLoadFallback>
+					)}
+				</ScrollContent>
+			</View>
+		</Screen>
+	)
+}
