@@ -28,7 +28,7 @@ export function SharePreview({ shareLevel }: SharePreviewProps) {
 
 	const { id, phone, email, address } = profile
 	const name = getFullName(profile)
-	const visibleChildren = children.filter((child) => !child.isHidden)
+	const visibleChildren = children.filter((child) => !child.hidden)
 	const { summary } = createGuardianDescriber([], visibleChildren, classes)(id)
 	const isFamilyHidden = children.length > 0 && visibleChildren.length === 0
 

@@ -51,7 +51,7 @@ export function PrivacySettingsScreen({ navigation }: RootScreenProps<"PrivacySe
 					<SettingsRow
 						icon="ban"
 						tone="danger"
-						title={t("privacy.blockedUsers")}
+						title={t("safety.blockedUsers.title")}
 						onPress={() => navigation.navigate("BlockedUsers")}
 					/>
 				</ListCard>
