@@ -1,3 +1,4 @@
+import { NavigationBar } from "expo-navigation-bar"
 import { StatusBar } from "expo-status-bar"
 import { setBackgroundColorAsync } from "expo-system-ui"
 import { colorScheme as nativeColorScheme } from "nativewind"
@@ -39,6 +40,7 @@ export function ThemeProvider({ children }: ThemeProviderProps) {
 	return (
 		<ThemeContext value={value}>
 			<StatusBar style={colorScheme === "dark" ? "light" : "dark"} />
+			<NavigationBar style="auto" />
 			{children}
 		</ThemeContext>
 	)
