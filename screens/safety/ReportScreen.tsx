@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next"
 import { OfflineNotice } from "@/components/sync/OfflineNotice"
 import { AppText } from "@/components/ui/AppText"
 import { Button } from "@/components/ui/Button"
+import { Card } from "@/components/ui/Card"
 import { FormScreen } from "@/components/ui/FormScreen"
 import { Notice } from "@/components/ui/Notice"
 import { ScreenHeader } from "@/components/ui/ScreenHeader"
@@ -31,7 +32,7 @@ export function ReportScreen({ navigation, route }: RootScreenProps<"Report">) {
 			onSuccess: () => {
 				setDraft(null)
 				showToast(t("safety.report.sent"), "success")
-				navigation.goBack()
+				if (navigation.isFocused()) navigation.goBack()
 			},
 		},
 	)
@@ -45,20 +46,22 @@ export function ReportScreen({ navigation, route }: RootScreenProps<"Report">) {
 					label={t("safety.report.submit")}
 					loading={isMutating}
 					disabled={!isOnline || !validation.success}
-					onPress={() => sendReport()}
+					onPress={sendReport}
 				/>
 			}
 		>
-			<AppText color="muted">{t("safety.report.explanation")}</AppText>
-			<TextField
-				multiline
-				label={t("safety.report.reason")}
-				placeholder={t("safety.report.reasonPlaceholder")}
-				value={reason}
-				error={validation.error?.issues[0]?.message}
-				onChangeText={(text) => setDraft(text || null)}
-			/>
-			<Notice tone="info" icon="call" message={t("safety.report.emergency")} />
+			<Card className="gap-4">
+				<AppText color="muted">{t("safety.report.explanation")}</AppText>
+				<TextField
+					multiline
+					label={t("safety.report.reason")}
+					placeholder={t("safety.report.reasonPlaceholder")}
+					value={reason}
+					error={validation.error?.issues[0]?.message}
+					onChangeText={(text) => setDraft(text || null)}
+				/>
+			</Card>
+			<Notice icon="call" message={t("safety.report.emergency")} />
 		</FormScreen>
 	)
 }
