@@ -3,9 +3,9 @@ import { useTranslation } from "react-i18next"
 import { ClassSwitcherSheet } from "@/components/classes/ClassSwitcherSheet"
 import { LockedClassState } from "@/components/classes/LockedClassState"
 import { RosterList } from "@/components/classes/RosterList"
+import { NoClassState } from "@/components/posts/NoClassState"
 import { FirstLoadFallback } from "@/components/sync/FirstLoadFallback"
 import { SyncBanner } from "@/components/sync/SyncBanner"
-import { EmptyState } from "@/components/ui/EmptyState"
 import { IconButton } from "@/components/ui/IconButton"
 import { Notice } from "@/components/ui/Notice"
 import { Screen } from "@/components/ui/Screen"
@@ -81,15 +81,7 @@ export function ClassListScreen({ navigation, route }: RootScreenProps<"ClassLis
 						{choice?.status === "locked" ? (
 							<LockedClassState placement={choice.placement} />
 						) : (
-							<EmptyState
-								illustration="people"
-								title={t("classList.empty.title")}
-								message={t("classList.empty.message")}
-								action={{
-									label: t("classList.empty.action"),
-									onPress: () => navigation.navigate("AddChild"),
-								}}
-							/>
+							<NoClassState />
 						)}
 					</FirstLoadFallback>
 				</ScrollContent>
