@@ -24,7 +24,7 @@ export async function postDevRoute<Result>(path: string, body: object): Promise<
 		body: JSON.stringify(body),
 	})
 	await assertSuccess(response)
-	return response.json()
+	return JSON.parse((await response.text()) || "null")
 }
 
 export async function getData<Data>(request: Promise<{ data?: Data }>): Promise<Data> {
