@@ -30,6 +30,7 @@ export default defineConfig({
 			env: { API_PORT: String(API_PORT) },
 			url: `${API_URL}/health`,
 			timeout: 180_000,
+			reuseExistingServer: !process.env.CI,
 			gracefulShutdown: { signal: "SIGTERM", timeout: 15_000 },
 		},
 		{
