@@ -1,6 +1,7 @@
 import { registerRootComponent } from "expo"
 import { createElement } from "react"
 import { createDeviceServices } from "@/services/device/deviceServices"
+import { defineBackgroundTask } from "@/services/notifications/backgroundTask"
 import { App } from "./App"
 
 const apiUrl = process.env.EXPO_PUBLIC_API_URL
@@ -11,4 +12,5 @@ const services = createDeviceServices({
 	loadBundledRegister: async () => (await import("@/assets/register.json")).default,
 })
 
+defineBackgroundTask(services)
 registerRootComponent(() => createElement(App, { services }))

@@ -1,6 +1,7 @@
 import type { AppServices } from "@/types/services"
 import { BrowserDatePicker } from "./BrowserDatePicker"
 import { browserFileSharing } from "./browserFileSharing"
+import { browserNotificationScheduler } from "./browserNotificationScheduler"
 import { browserPhotoTransfer } from "./browserPhotoTransfer"
 
 /** Replaces the device services that have no browser implementation. */
@@ -13,4 +14,5 @@ export const browserServices: Partial<AppServices> = {
 	DatePicker: BrowserDatePicker,
 	fileSharing: browserFileSharing,
 	photoTransfer: browserPhotoTransfer,
+	notificationScheduler: browserNotificationScheduler,
 }

@@ -4,8 +4,10 @@ import { createElement } from "react"
 import { Platform } from "react-native"
 import { App } from "@/App"
 import { createDeviceServices } from "@/services/device/deviceServices"
+import { defineBackgroundTask } from "@/services/notifications/backgroundTask"
 import { getDevApiUrl } from "./apiUrl"
 import { browserServices } from "./browserServices"
+import { createScriptedPushGateway } from "./scriptedPushGateway"
 import { exposeTestControls } from "./testControls"
 
 const isBrowser = Platform.OS === "web"
@@ -14,6 +16,7 @@ const services = {
 	// The register then comes from the dev server.
 	...createDeviceServices({ apiUrl: getDevApiUrl(), loadBundledRegister: async () => [] }),
 	...(isBrowser && browserServices),
+	...(!!process.env.EXPO_PUBLIC_PUSH_SCRIPT && { createPushGateway: createScriptedPushGateway }),
 }
 
 // The sign-in popup loads this file too, and must not open the database that its opener holds.
@@ -22,5 +25,6 @@ const isSignInPopup =
 
 if (!isSignInPopup) {
 	exposeTestControls(services)
+	defineBackgroundTask(services)
 	registerRootComponent(() => createElement(App, { services }))
 }

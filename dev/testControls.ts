@@ -4,12 +4,15 @@ import { createApiClient } from "@/services/api/client"
 import { unwrap } from "@/services/api/unwrap"
 import { getSessionManager } from "@/services/session/sessionManager"
 import type { AppServices } from "@/types/services"
+import { listShownNotifications, tapNotification } from "./browserNotificationScheduler"
 
 interface TestControls {
 	signInWithToken: (token: string) => Promise<void>
 	/** Whether the navigator is mounted and the first snapshot is stored. */
 	isReady: () => boolean
 	openScreen: (name: string, params?: object) => void
+	listShownNotifications: typeof listShownNotifications
+	tapNotification: typeof tapNotification
 }
 
 declare global {
@@ -30,5 +33,7 @@ export function exposeTestControls(services: AppServices): void {
 		isReady: () =>
 			navigationRef.isReady() && manager.session.getValue()?.sync.isFirstLoad.getValue() === false,
 		openScreen: (name, params) => navigationRef.dispatch(CommonActions.navigate(name, params)),
+		listShownNotifications,
+		tapNotification,
 	}
 }

@@ -1,8 +1,10 @@
 import { NavigationContainer, type LinkingOptions } from "@react-navigation/native"
-import type { ReactNode } from "react"
+import { useEffect, type ReactNode } from "react"
+import { AppState } from "react-native"
 import { useNavigationTheme } from "@/hooks/useNavigationTheme"
 import type { RootStackParamList } from "@/types/navigation"
 import { navigationRef, Stack } from "./stack"
+import { updateVisibleTarget } from "./visibleTarget"
 
 interface RootStackProps {
 	linking?: LinkingOptions<RootStackParamList>
@@ -12,11 +14,21 @@ interface RootStackProps {
 export function RootStack({ linking, children }: RootStackProps) {
 	const theme = useNavigationTheme()
 
+	useEffect(() => {
+		const subscription = AppState.addEventListener("change", updateVisibleTarget)
+		return () => {
+			subscription.remove()
+			updateVisibleTarget()
+		}
+	}, [])
+
 	return (
 		<NavigationContainer
 			ref={navigationRef}
 			theme={theme}
 			linking={linking}
+			onReady={updateVisibleTarget}
+			onStateChange={updateVisibleTarget}
 			documentTitle={{ enabled: false }}
 		>
 			<Stack.Navigator screenOptions={{ headerShown: false }}>{children}</Stack.Navigator>

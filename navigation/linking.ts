@@ -16,6 +16,12 @@ export const linking: LinkingOptions<RootStackParamList> = {
 					More: "more",
 				},
 			},
+			AnnouncementDetail: "announcements/:announcementId",
+			EventDetail: "events/:eventId",
+			Conversation: "conversations/:conversationId",
+			ChildDetail: "children/:childId",
+			CouncilMatter: "council/matters/:matterId",
+			Notifications: "notifications",
 		},
 	},
 }

@@ -40,24 +40,9 @@ jest.mock("expo-crypto", () => ({
 	randomUUID: () => require("node:crypto").randomUUID(),
 }))
 
-jest.mock("expo-notifications", () => {
-	const permission = { status: "granted", granted: true, canAskAgain: true }
-	return {
-		AndroidImportance: { DEFAULT: 5, HIGH: 6 },
-		SchedulableTriggerInputTypes: { DATE: "date" },
-		addNotificationReceivedListener: jest.fn(() => ({ remove: jest.fn() })),
-		addNotificationResponseReceivedListener: jest.fn(() => ({ remove: jest.fn() })),
-		cancelAllScheduledNotificationsAsync: jest.fn(async () => {}),
-		cancelScheduledNotificationAsync: jest.fn(async () => {}),
-		clearLastNotificationResponse: jest.fn(),
-		dismissAllNotificationsAsync: jest.fn(async () => {}),
-		getAllScheduledNotificationsAsync: jest.fn(async () => []),
-		getLastNotificationResponse: jest.fn(() => null),
-		getPermissionsAsync: jest.fn(async () => permission),
-		requestPermissionsAsync: jest.fn(async () => permission),
-		scheduleNotificationAsync: jest.fn(async () => require("node:crypto").randomUUID()),
-		setBadgeCountAsync: jest.fn(async () => true),
-		setNotificationChannelAsync: jest.fn(async () => null),
-		setNotificationHandler: jest.fn(),
-	}
-})
+jest.mock("expo-notifications", () => require("./support/expoNotifications").expoNotifications)
+jest.mock("expo-task-manager", () => ({ defineTask: jest.fn() }))
+jest.mock("expo-background-task", () => ({
+	BackgroundTaskResult: { Success: 1, Failed: 2 },
+	registerTaskAsync: jest.fn(async () => {}),
+}))

@@ -1,7 +1,9 @@
 import type { ComponentType } from "react"
 import type { DatePickerProps } from "@/components/ui/NativeDatePicker"
+import type { Session } from "@/services/session/session"
 import type { SchoolRecord } from "./api"
 import type { FileSharing } from "./fileSharing"
+import type { NotificationScheduler, PushGateway } from "./notifications"
 import type { PhotoTransfer } from "./photoTransfer"
 
 export interface SecureStorage {
@@ -36,4 +38,6 @@ export interface AppServices {
 	DatePicker: ComponentType<DatePickerProps>
 	fileSharing: FileSharing
 	photoTransfer: PhotoTransfer
+	notificationScheduler: NotificationScheduler
+	createPushGateway: (session: Session) => PushGateway
 }

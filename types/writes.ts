@@ -3,6 +3,7 @@ import type { PhotoReference, ProfileEntity, ReactionEmoji, RsvpInput } from "./
 export type Write =
 	| { kind: "message"; conversationId: string; text: string; photo?: PhotoReference }
 	| { kind: "read"; conversationId: string; sequenceNumber: number }
+	| { kind: "notificationRead"; ids: string[] }
 	| { kind: "rsvp"; eventId: string; childId: string; answer: RsvpInput["answer"] }
 	| { kind: "comment"; postId: string; text: string; photo?: PhotoReference }
 	| { kind: "vote"; announcementId: string; optionIndexes: number[] }

@@ -2,6 +2,10 @@ import { useEffect } from "react"
 import { useSession } from "@/contexts/SessionContext"
 import { useAppliedPreferences } from "@/hooks/useAppliedPreferences"
 import { useQueryInvalidation } from "@/hooks/useDatabaseQuery"
+import { useNotificationReadTracking } from "@/hooks/useNotificationReadTracking"
+import { useNotificationTaps } from "@/hooks/useNotificationTaps"
+import { usePushDelivery } from "@/hooks/usePushDelivery"
+import { useReminderScheduling } from "@/hooks/useReminderScheduling"
 import { showErrorToast } from "@/services/api/errors"
 
 /** Runs the hooks that are active for as long as a user is signed in, whatever the screen. */
@@ -10,6 +14,10 @@ export function SessionEffects() {
 
 	useQueryInvalidation()
 	useAppliedPreferences()
+	useReminderScheduling()
+	usePushDelivery()
+	useNotificationTaps()
+	useNotificationReadTracking()
 	useEffect(() => session.queue.rejections.subscribe(showErrorToast), [session])
 	useEffect(() => session.start(), [session])
 

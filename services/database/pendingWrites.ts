@@ -12,6 +12,8 @@ function getReplacementKey(write: Write): string | null {
 			return null
 		case "read":
 			return `read:${write.conversationId}`
+		case "notificationRead":
+			return `notificationRead:${write.ids.join()}`
 		case "rsvp":
 			return `rsvp:${write.eventId}:${write.childId}`
 		case "vote":

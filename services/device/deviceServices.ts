@@ -1,7 +1,9 @@
 import { trimEnd } from "es-toolkit"
 import { NativeDatePicker } from "@/components/ui/NativeDatePicker"
+import { createServerPushGateway } from "@/services/notifications/serverPushGateway"
 import type { AppServices } from "@/types/services"
 import { fileSharing } from "./fileSharing"
+import { notificationScheduler } from "./notificationScheduler"
 import { photoTransfer } from "./photoTransfer"
 import { secureStorage } from "./secureStorage"
 import { sqlDriver } from "./sqlDriver"
@@ -18,5 +20,7 @@ export function createDeviceServices({
 		DatePicker: NativeDatePicker,
 		fileSharing,
 		photoTransfer,
+		notificationScheduler,
+		createPushGateway: createServerPushGateway,
 	}
 }

@@ -24,6 +24,8 @@ function sendOverHttp(api: ApiClient, write: PendingWrite): Promise<ApiResult<un
 				params: { path: { conversation_id: write.conversationId } },
 				body: { sequenceNumber: write.sequenceNumber },
 			})
+		case "notificationRead":
+			return api.POST("/notifications/read", { body: { ids: write.ids } })
 		case "rsvp":
 			return api.PUT("/events/{event_id}/rsvps/{child_id}", {
 				params: { path: { event_id: write.eventId, child_id: write.childId } },

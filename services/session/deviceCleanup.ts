@@ -6,6 +6,8 @@ const CLEANUP_STEPS: ((services: AppServices) => Promise<unknown>)[] = [
 	() => Image.clearMemoryCache(),
 	() => Image.clearDiskCache(),
 	({ photoTransfer }) => photoTransfer.deleteTemporaryFiles(),
+	({ fileSharing }) => fileSharing.deleteTemporaryFiles(),
+	({ notificationScheduler }) => notificationScheduler.clearNotifications(),
 ]
 
 /** Runs whenever a session ends. A step that fails does not stop the others. */

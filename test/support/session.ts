@@ -6,7 +6,8 @@ import { buildProfile } from "@/test/factories/people"
 import type { ProfileEntity } from "@/types/api"
 import type { Entity } from "@/types/entities"
 import type { AppServices } from "@/types/services"
-import { API_URL, setSnapshot } from "./mockApi"
+import { resetNotifications } from "./expoNotifications"
+import { API_URL, mockRoute, setSnapshot } from "./mockApi"
 import { createSqlJsDriver } from "./sqlJsDriver"
 
 export interface SessionOptions {
@@ -72,6 +73,11 @@ export class TestDevice {
 		await this.manager.restoreSession()
 	}
 }
+
+beforeEach(() => {
+	mockRoute("put", "/push/device", () => ({ token: "push-token" }))
+	resetNotifications()
+})
 
 afterEach(() => {
 	for (const device of devices.splice(0)) device.stopApp()

@@ -40,5 +40,5 @@ class PushFetchInput(Schema):
     shown_ids: list[UUID] = Field(description="What the device has shown since its last successful fetch, or more.")
 
 
-class PushBatch(Schema):
+class NotificationList(Schema):
     notifications: list[NotificationEntity]

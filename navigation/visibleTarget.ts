@@ -1,0 +1,29 @@
+import { AppState } from "react-native"
+import { Store } from "@/helpers/observable"
+import { navigationRef } from "./stack"
+
+const TARGET_PARAM_BY_ROUTE: Record<string, string> = {
+	AnnouncementDetail: "announcementId",
+	ChildDetail: "childId",
+	Conversation: "conversationId",
+	CouncilMatter: "matterId",
+	EventDetail: "eventId",
+}
+
+export const isNavigatorReady = new Store(false)
+
+/** The id of the item that is on screen. Null on other screens and in the background. */
+export const visibleTargetId = new Store<string | null>(null)
+
+function getVisibleTargetId(): string | null {
+	if (!navigationRef.isReady() || AppState.currentState === "background") return null
+	const route = navigationRef.getCurrentRoute()
+	const paramName = route && TARGET_PARAM_BY_ROUTE[route.name]
+	const params: Record<string, unknown> = { ...route?.params }
+	return paramName ? String(params[paramName]) : null
+}
+
+export function updateVisibleTarget(): void {
+	isNavigatorReady.setValue(navigationRef.isReady())
+	visibleTargetId.setValue(getVisibleTargetId())
+}
