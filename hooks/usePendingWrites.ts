@@ -15,5 +15,6 @@ export function usePendingWrites<Kind extends WriteKind>(kind?: Kind): PendingWr
 
 /** Returns the number of the user's changes that signing out would discard. */
 export function useUnsentWriteCount(): number {
-	return usePendingWrites().filter((write) => write.kind !== "read").length
+	return usePendingWrites().filter(({ kind }) => kind !== "read" && kind !== "notificationRead")
+		.length
 }

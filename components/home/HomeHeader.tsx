@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native"
 import { useState } from "react"
 import { useTranslation } from "react-i18next"
+import { NotificationBell } from "@/components/notifications/NotificationBell"
 import { AvatarStack } from "@/components/ui/AvatarStack"
 import { IconButton } from "@/components/ui/IconButton"
 import { ScreenHeader } from "@/components/ui/ScreenHeader"
@@ -31,7 +32,8 @@ export function HomeHeader({
 	const children = selectedChild ? [selectedChild] : ownChildren
 
 	if (children.length === 0) {
-		return <ScreenHeader variant="large" title={t("home.greeting", { name: profile.firstName })} />
+		const title = t("home.greeting", { name: profile.firstName })
+		return <ScreenHeader variant="large" title={title} actions={<NotificationBell />} />
 	}
 
 	return (
@@ -48,11 +50,14 @@ export function HomeHeader({
 				}
 				onTitlePress={ownChildren.length > 1 ? () => setIsFilterOpen(true) : undefined}
 				actions={
-					<IconButton
-						icon="search"
-						label={t("common.search")}
-						onPress={() => navigation.navigate("Search")}
-					/>
+					<>
+						<IconButton
+							icon="search"
+							label={t("common.search")}
+							onPress={() => navigation.navigate("Search")}
+						/>
+						<NotificationBell />
+					</>
 				}
 			/>
 			<ChildFilterSheet

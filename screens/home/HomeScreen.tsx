@@ -8,6 +8,7 @@ import { HomeHeader } from "@/components/home/HomeHeader"
 import { HomeSection } from "@/components/home/HomeSection"
 import { NoChildState } from "@/components/home/NoChildState"
 import { ShortcutCard } from "@/components/home/ShortcutCard"
+import { PermissionPrompt } from "@/components/notifications/PermissionPrompt"
 import { NoClassState } from "@/components/posts/NoClassState"
 import { FirstLoadFallback } from "@/components/sync/FirstLoadFallback"
 import { SyncBanner } from "@/components/sync/SyncBanner"
@@ -71,6 +72,7 @@ export function HomeScreen({ navigation }: TabScreenProps<"Home">) {
 				) : (
 					<>
 						<ShortcutCard />
+						<PermissionPrompt />
 						{attentionSection}
 						<HomeSection
 							title={t("home.events")}
