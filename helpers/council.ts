@@ -81,8 +81,9 @@ export function listEligiblePeople(
 	target: RoleTarget,
 ): Person[] {
 	const classId = target.classId ?? null
+	// A person has one seat, so granting "member" to a board member would demote them.
 	const holderIds = roles
-		.filter((role) => role.role === target.role && role.classId === classId)
+		.filter((role) => role.classId === classId && [target.role, "board"].includes(role.role))
 		.map(({ person }) => person.id)
 	const people = candidates
 		.filter(({ classIds }) => classId === null || classIds.includes(classId))

@@ -22,10 +22,13 @@ export function CouncilClassesScreen({ route }: RootScreenProps<"CouncilClasses"
 		data,
 		errorMessage,
 		retry: refetch,
-	} = useStoredResource(`classVerifications:${schoolId}`, (api) =>
-		api.GET("/schools/{school_id}/class-verifications", {
-			params: { path: { school_id: schoolId } },
-		}),
+	} = useStoredResource(
+		`classVerifications:${schoolId}`,
+		(api) =>
+			api.GET("/schools/{school_id}/class-verifications", {
+				params: { path: { school_id: schoolId } },
+			}),
+		{ version: council },
 	)
 	if (!council) return <CouncilFallback isReading={council === undefined} />
 
