@@ -9,7 +9,11 @@ export type EventParamList = {
 
 export const eventRoutes = (
 	<Stack.Group>
-		<Stack.Screen name="EventDetail" component={EventDetailScreen} />
+		<Stack.Screen
+			name="EventDetail"
+			component={EventDetailScreen}
+			getId={({ params }) => params.eventId}
+		/>
 		<Stack.Screen
 			name="EventEditor"
 			component={EventEditorScreen}

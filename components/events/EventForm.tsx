@@ -18,6 +18,7 @@ import { useAudienceSize } from "@/hooks/useAudienceSize"
 import { useFormDraft } from "@/hooks/useFormDraft"
 import { useIsOnline } from "@/hooks/useIsOnline"
 import { useMutation } from "@/hooks/useMutation"
+import { useNameDisclosure } from "@/hooks/useNameDisclosure"
 import { getErrorMessage } from "@/services/api/errors"
 import type { EventEntity, EventUpdate } from "@/types/api"
 import { EventAudienceFields } from "./EventAudienceFields"
@@ -46,6 +47,7 @@ export function EventForm({
 }: EventFormProps) {
 	const { t } = useTranslation()
 	const isOnline = useIsOnline()
+	const confirmDisclosure = useNameDisclosure()
 	const [isDraftRestored] = useState(!!draft)
 	const [clientId] = useState(() => draft?.clientId ?? randomUUID())
 	const form = useForm({
@@ -66,6 +68,10 @@ export function EventForm({
 		},
 	)
 
+	async function saveEvent(values: EventFormValues) {
+		if (await confirmDisclosure(values.audience)) await mutate(toEventUpdate(values))
+	}
+
 	const { root: serverError, ...fieldErrors } = form.formState.errors
 	const hasFieldErrors = form.formState.isSubmitted && Object.keys(fieldErrors).length > 0
 	const inviteLabel = familyCount
@@ -85,7 +91,7 @@ export function EventForm({
 						label={event ? t("common.save") : inviteLabel}
 						loading={isMutating}
 						disabled={!isOnline}
-						onPress={form.handleSubmit((values) => mutate(toEventUpdate(values)))}
+						onPress={form.handleSubmit(saveEvent)}
 					/>
 				</>
 			}

@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 import { AudienceTag } from "@/components/posts/AudienceTag"
+import { ReminderRow } from "@/components/reminders/ReminderRow"
 import { AppText } from "@/components/ui/AppText"
 import { Tag } from "@/components/ui/Tag"
 import { formatDateTimeRange } from "@/helpers/dates"
@@ -21,7 +22,7 @@ export function EventSummary({ event }: EventSummaryProps) {
 
 	return (
 		<View className="-mx-4 -mt-4 mb-1 border-b border-border bg-surface px-4 pb-1">
-			<View className="flex-row items-center gap-3 pb-1 pt-2">
+			<View className="flex-row items-start gap-3 pb-1 pt-2">
 				<EventDateTile event={event} />
 				<View className="flex-1 gap-0.5">
 					<AppText role="heading" variant="title">
@@ -44,6 +45,7 @@ export function EventSummary({ event }: EventSummaryProps) {
 					action={{ label: t("events.detail.map"), onPress: () => openMap(place) }}
 				/>
 			)}
+			<ReminderRow event={event} />
 		</View>
 	)
 }

@@ -20,7 +20,7 @@ export function InviteeSummary({ event, counts }: InviteeSummaryProps) {
 	return (
 		<>
 			<RsvpBar counts={counts} />
-			<View className="-my-2.5">
+			<View className="-mb-2.5 -mt-1.5">
 				{groupInvitees(invitees ?? [], counts, ownChildIds).map((group) => (
 					<InviteeGroupSection key={group.status} group={group} />
 				))}

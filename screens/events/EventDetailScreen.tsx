@@ -1,4 +1,4 @@
-import { useRef } from "react"
+import { useRef, useState } from "react"
 import { useTranslation } from "react-i18next"
 import { View, type ScrollView } from "react-native"
 import { EventContent } from "@/components/events/EventContent"
@@ -16,12 +16,16 @@ import { useSyncStatus } from "@/hooks/useSyncStatus"
 import { showToast } from "@/lib/toast"
 import type { RootScreenProps } from "@/types/navigation"
 
+// The scroll offset at which the title in the content has left the screen.
+const TITLE_OFFSET = 40
+
 export function EventDetailScreen({ navigation, route }: RootScreenProps<"EventDetail">) {
 	const { t } = useTranslation()
 	const { eventId } = route.params
 	const event = useEvent(eventId)
 	const { refresh } = useSyncStatus()
 	const scrollViewRef = useRef<ScrollView>(null)
+	const [isTitleHidden, setIsTitleHidden] = useState(false)
 	const { mutate: deleteEvent } = useConfirmedMutation(
 		{
 			title: t("events.detail.deleteTitle", { title: event?.title }),
@@ -50,13 +54,19 @@ export function EventDetailScreen({ navigation, route }: RootScreenProps<"EventD
 
 	return (
 		<Screen
-			header={<ScreenHeader actions={menuButton} />}
+			header={
+				<ScreenHeader title={isTitleHidden ? event?.title : undefined} actions={menuButton} />
+			}
 			banner={<SyncBanner />}
 			footer={composer}
 		>
 			{/* The margin lets EventSummary cover the header's border until it scrolls away. */}
 			<View className="-mt-px flex-1">
-				<ScrollContent ref={scrollViewRef} onRefresh={refresh}>
+				<ScrollContent
+					ref={scrollViewRef}
+					onRefresh={refresh}
+					onScroll={(offset) => setIsTitleHidden(offset > TITLE_OFFSET)}
+				>
 					{event ? (
 						<EventContent key={event.id} event={event} />
 					) : (

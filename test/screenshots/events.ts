@@ -1,0 +1,86 @@
+import type { Locator, Page } from "@playwright/test"
+import { goOffline, openScreen, restartApp } from "@/test/e2e/support/app"
+import { createEvent } from "@/test/e2e/support/events"
+import { expect, test } from "@/test/e2e/support/fixtures"
+import { captureState } from "@/test/e2e/support/screenshots"
+import { createTwoFamilies, getUser } from "@/test/e2e/support/users"
+
+async function captureWhenVisible(locator: Locator, name: string) {
+	await expect(locator).toBeVisible()
+	await captureState(locator.page(), `events/${name}`)
+}
+
+async function openEventByPlace(page: Page, place: string) {
+	await openScreen(page, "EventList")
+	await page.getByRole("button", { name: `· ${place}` }).click()
+}
+
+test("event list", async ({ openApp }) => {
+	const page = await openApp(await getUser("Ingrid Solheim"))
+	await openScreen(page, "EventList")
+	await captureWhenVisible(page.getByText("19 kommer"), "list")
+
+	await page.getByRole("button", { name: "Tidligere" }).click()
+	await captureWhenVisible(page.getByText("Spillkveld for 3A"), "list-past")
+})
+
+test("event detail", async ({ openApp }) => {
+	const page = await openApp(await getUser("Ingrid Solheim"))
+	await openEventByPlace(page, "Solbakkjordet")
+	await captureWhenVisible(page.getByText("3 kommer ikke"), "detail")
+
+	await page.getByRole("heading", { name: "Bilder" }).scrollIntoViewIfNeeded()
+	await captureWhenVisible(page.getByText("Fullt"), "detail-tasks")
+
+	await goOffline(page)
+	await page.getByRole("radio", { name: "Nei, Emma kommer ikke" }).click()
+	await page.getByText("4 kommer ikke").click()
+	await captureWhenVisible(page.getByText("Venter på å bli sendt"), "detail-offline")
+})
+
+test("school event", async ({ openApp }) => {
+	const page = await openApp(await getUser("Ingrid Solheim"))
+	await openEventByPlace(page, "Gymsalen")
+	await page.getByRole("button", { name: "1 kommer ikke" }).click()
+	await captureWhenVisible(page.getByText(", for "), "detail-school")
+})
+
+test("event editor", async ({ openApp }) => {
+	const page = await openApp(await getUser("Ingrid Solheim"))
+	await openScreen(page, "EventEditor")
+	await captureWhenVisible(page.getByText(/Inviter \d+ familier/), "editor")
+
+	await page.getByLabel("Slutt, klokkeslett").fill("10:00")
+	await page.getByLabel("Tittel").fill("Skitur for 3A")
+	await captureWhenVisible(page.getByText("Slutt må være etter start."), "editor-error")
+
+	await page.getByRole("button", { name: "Legg til oppgave" }).click()
+	await page.getByRole("textbox", { name: "Oppgave 1" }).fill("Koke kakao")
+	await page.getByRole("button", { name: "Legg til oppgave" }).click()
+	await captureWhenVisible(page.getByRole("textbox", { name: "Oppgave 2" }), "editor-tasks")
+
+	await goOffline(page)
+	await restartApp(page)
+	await openScreen(page, "EventEditor")
+	await captureWhenVisible(page.getByText("Utkastet er lagret."), "editor-offline-draft")
+})
+
+test("empty, read-only and deleted states", async ({ openApp }) => {
+	const { kari, per, nora, classId } = await createTwoFamilies()
+	const page = await openApp(kari)
+	await openScreen(page, "EventList")
+	await captureWhenVisible(page.getByText("Ingenting i kalenderen"), "list-empty")
+
+	const event = await createEvent(per, classId, {
+		title: "Sommeravslutning med natursti, grilling og fotballturnering for hele familien",
+		tasks: [{ title: "Ta med grill", slots: 2 }],
+	})
+	await kari.api.POST("/placements/{placement_id}/leave", {
+		params: { path: { placement_id: nora.placementId } },
+	})
+	await openScreen(page, "EventDetail", { eventId: event.id })
+	await captureWhenVisible(page.getByText("du kan bare lese"), "detail-read-only")
+
+	await per.api.DELETE("/events/{event_id}", { params: { path: { event_id: event.id } } })
+	await captureWhenVisible(page.getByText("Arrangementet er borte"), "detail-deleted")
+})
