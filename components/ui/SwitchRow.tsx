@@ -16,16 +16,20 @@ interface SwitchRowProps {
 }
 
 export function SwitchRow({ value, onChange, ...rowProps }: SwitchRowProps) {
-	const thumbStyle = useAnimatedStyle(() => ({
-		marginStart: withTiming(value ? THUMB_TRAVEL : 0, { duration: 150 }),
+	const spacerStyle = useAnimatedStyle(() => ({
+		width: withTiming(value ? THUMB_TRAVEL : 0, { duration: 150 }),
 	}))
 
 	return (
 		<ListItem role="switch" aria-checked={value} onPress={() => onChange(!value)} {...rowProps}>
-			<View className={clsx("w-[50px] rounded-full p-[3px]", value ? "bg-primary" : "bg-muted/70")}>
-				<Animated.View style={thumbStyle}>
-					<View className="h-6 w-6 rounded-full bg-surface" />
-				</Animated.View>
+			<View
+				className={clsx(
+					"w-[50px] flex-row rounded-full p-[3px]",
+					value ? "bg-primary" : "bg-muted/70",
+				)}
+			>
+				<Animated.View style={spacerStyle} />
+				<View className="h-6 w-6 rounded-full bg-surface" />
 			</View>
 		</ListItem>
 	)
