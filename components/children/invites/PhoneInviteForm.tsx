@@ -6,14 +6,21 @@ import { OfflineNotice } from "@/components/sync/OfflineNotice"
 import { Card } from "@/components/ui/Card"
 import { FormScreen } from "@/components/ui/FormScreen"
 import { FormTextField } from "@/components/ui/FormTextField"
+import { normalizePhoneNumber } from "@/helpers/phone"
 import { buildPhoneSchema } from "@/helpers/validation"
+import { useProfile } from "@/hooks/useProfile"
 import { InviteFooter } from "./InviteFooter"
 import type { InviteFormProps } from "./types"
 
 export function PhoneInviteForm({ header, child, isSubmitting, onSubmit }: InviteFormProps) {
 	const { t } = useTranslation()
+	const profile = useProfile()
+	const phoneSchema = buildPhoneSchema(t).refine(
+		(text) => !profile.phone || normalizePhoneNumber(text) !== profile.phone,
+		t("errors.invite_to_self"),
+	)
 	const { control, handleSubmit } = useForm({
-		resolver: zodResolver(z.object({ phone: buildPhoneSchema(t) })),
+		resolver: zodResolver(z.object({ phone: phoneSchema })),
 		defaultValues: { phone: "" },
 	})
 

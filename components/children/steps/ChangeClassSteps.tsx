@@ -57,11 +57,15 @@ export function ChangeClassSteps({ child, placements, initialSchool }: ChangeCla
 	const header = <StepHeader title={title} step={school ? 2 : 1} stepCount={2} />
 	if (!school) return <SchoolStep header={header} onSelect={setSchool} />
 
+	const latestClass = placements.findLast(
+		({ schoolClass }) => schoolClass.schoolId === school.id,
+	)?.schoolClass
 	return (
 		<ClassStep
 			header={header}
 			school={school}
 			fixedYear={rolloverYear}
+			initialChoice={{ grade: latestClass?.grade ?? null }}
 			submitLabel={t("children.change.submit")}
 			isSubmitting={isMutating}
 			onChangeSchool={() => setSchool(null)}

@@ -16,6 +16,7 @@ import {
 	listClassNameOptions,
 	listSchoolGrades,
 	type ClassChoice,
+	type ClassChoiceValues,
 } from "@/helpers/classChoice"
 import { useIsOnline } from "@/hooks/useIsOnline"
 import { useStoredResource } from "@/hooks/useStoredResource"
@@ -29,7 +30,7 @@ interface ClassStepProps {
 	school: SchoolRecord
 	/** The only school year that the child can be placed in. */
 	fixedYear?: number | null
-	initialChoice?: ClassChoice | null
+	initialChoice: Partial<ClassChoiceValues> | null
 	submitLabel: string
 	isSubmitting?: boolean
 	onChangeSchool: () => void
@@ -52,13 +53,18 @@ export function ClassStep({
 	const { t } = useTranslation()
 	const isOnline = useIsOnline()
 	const upcomingYear = fixedYear === null ? getUpcomingSchoolYear() : null
-	const { control, handleSubmit, resetField, formState } = useForm({
+	const { control, handleSubmit, resetField, formState } = useForm<
+		ClassChoiceValues,
+		unknown,
+		ClassChoice
+	>({
 		resolver: zodResolver(buildClassChoiceSchema(t, school.kind, upcomingYear !== null)),
-		defaultValues: initialChoice ?? { schoolYear: fixedYear, grade: null, className: null },
+		defaultValues: { schoolYear: fixedYear, grade: null, className: null, ...initialChoice },
 	})
 	const schoolYear = useController({ control, name: "schoolYear" }).field
 	const grade = useController({ control, name: "grade" }).field
 	const className = useController({ control, name: "className" }).field
+	const hasYear = upcomingYear === null || schoolYear.value !== null
 
 	const query = { schoolId: school.id, schoolYear: schoolYear.value }
 	const { data, errorMessage, retry } = useStoredResource(
@@ -100,7 +106,7 @@ export function ClassStep({
 					onChange={schoolYear.onChange}
 				/>
 			)}
-			{school.kind === "school" && (
+			{hasYear && school.kind === "school" && (
 				<GradeField
 					schoolGrades={listSchoolGrades(school)}
 					value={grade.value}
@@ -108,7 +114,7 @@ export function ClassStep({
 					onChange={handleGradeChange}
 				/>
 			)}
-			{(school.kind === "kindergarten" || grade.value !== null) && (
+			{hasYear && (school.kind === "kindergarten" || grade.value !== null) && (
 				<>
 					<SectionTitle title={t(`children.steps.class.${school.kind}`)} />
 					{data && (

@@ -40,8 +40,9 @@ export function GradeField({ schoolGrades, value, error, onChange }: GradeFieldP
 							aria-checked={grade === value}
 							onPress={() => onChange(grade)}
 							className={clsx(
-								"min-w-11 p-0.5 active:opacity-70",
-								grades.length > MAX_GRADES_PER_ROW ? "w-1/5" : "w-[14.28%]",
+								"w-1/5 p-0.5 active:opacity-70",
+								// Seven 44-point targets fit in a row from a screen width of 375.
+								grades.length <= MAX_GRADES_PER_ROW && "min-[375px]:w-[14.28%]",
 							)}
 						>
 							<View
