@@ -66,3 +66,7 @@ export function resetNotifications() {
 	expoNotifications.requestPermissionsAsync.mockClear()
 	expoNotifications.scheduleNotificationAsync.mockClear()
 }
+
+export function listShownTexts() {
+	return [...shownRequests.values()].map(({ content }) => `${content.title}: ${content.body}`)
+}

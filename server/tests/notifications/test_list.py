@@ -36,6 +36,15 @@ def test_selection_is_marked_read(guardian, classmate, build_selection, expected
     assert list_subjects(guardian, isRead=False) == expected_subjects
 
 
+def test_reading_returns_only_own_notifications(guardian, classmate):
+    create_announcement(classmate)
+    notification = guardian.get_entity("notification", kind="announcement")
+    selection = {"ids": [notification["id"]]}
+
+    assert guardian.post("/notifications/read", selection).json == {"notifications": [notification | {"isRead": True}]}
+    assert classmate.post("/notifications/read", selection).json == {"notifications": []}
+
+
 def test_reading_changes_nothing_for_other_recipients(guardian, classmate):
     create_announcement(create_family(guardian))
 
