@@ -1,4 +1,5 @@
 import { useTranslation } from "react-i18next"
+import { View } from "react-native"
 import { AppText } from "@/components/ui/AppText"
 import { DividedList } from "@/components/ui/DividedList"
 import { formatPhoneNumber } from "@/helpers/phone"
@@ -20,19 +21,21 @@ export function ContactDetails({ guardian }: ContactDetailsProps) {
 
 	if (phone || email || address) {
 		return (
-			<DividedList>
-				{!!phone && (
-					<ContactRow
-						icon="call-outline"
-						label={t("guardians.phone")}
-						value={formatPhoneNumber(phone)}
-					/>
-				)}
-				{!!email && <ContactRow icon="mail-outline" label={t("guardians.email")} value={email} />}
-				{!!address && (
-					<ContactRow icon="location-outline" label={t("guardians.address")} value={address} />
-				)}
-			</DividedList>
+			<View>
+				<DividedList>
+					{!!phone && (
+						<ContactRow
+							icon="call-outline"
+							label={t("guardians.phone")}
+							value={formatPhoneNumber(phone)}
+						/>
+					)}
+					{!!email && <ContactRow icon="mail-outline" label={t("guardians.email")} value={email} />}
+					{!!address && (
+						<ContactRow icon="location-outline" label={t("guardians.address")} value={address} />
+					)}
+				</DividedList>
+			</View>
 		)
 	}
 	if (isWithheld) return <RestrictedClassNotice />

@@ -29,9 +29,11 @@ export function RosterCard({ entry, showBirthday, onGuardianPress }: RosterCardP
 					<AppText variant="bodyStrong" className="max-w-full grow">
 						{getFullName(child)}
 					</AppText>
-					{showBirthday && <BirthdayTag birthday={child.birthday} />}
-					{child.isOwn && <Tag tone="accent" label={t("classList.ownChild")} />}
-					{child.hidden && <Tag icon="eye-off" label={t("classList.hiddenChild")} />}
+					<View className="max-w-full flex-row flex-wrap gap-1">
+						{showBirthday && <BirthdayTag birthday={child.birthday} />}
+						{child.isOwn && <Tag tone="accent" label={t("classList.ownChild")} />}
+						{child.hidden && <Tag icon="eye-off" label={t("classList.hiddenChild")} />}
+					</View>
 				</View>
 				<View className="flex-row flex-wrap gap-x-1.5">
 					{guardians.map((guardian) => (

@@ -9,7 +9,7 @@ import {
 	buildPlacement,
 } from "@/test/factories/classes"
 import { buildChild, buildGuardian } from "@/test/factories/people"
-import { publishChanges } from "@/test/support/mockApi"
+import { mockRoute, publishChanges } from "@/test/support/mockApi"
 import { renderScreen } from "@/test/support/renderScreen"
 import type { ChildEntity, ClassEntity, GuardianEntity } from "@/types/api"
 import type { Entity } from "@/types/entities"
@@ -138,6 +138,18 @@ describe("guardian details", () => {
 
 		expect(await screen.findByLabelText("Melding")).toBeOnTheScreen()
 		expect(screen.queryByLabelText(/^(Ring|E-post|Kart)$/)).toBeNull()
+	})
+
+	test("blocks the guardian after a confirmation", async () => {
+		const requests = mockRoute("put", "/blocks/{user_id}", () => Response.json({}))
+		const { guardian } = await renderClassList()
+		await pressButton("Kari Hansen")
+		await pressButton("Flere valg")
+
+		await pressButton("Blokker Kari")
+		await pressButton("Blokker")
+
+		await waitFor(() => expect(requests).toMatchObject([{ params: { user_id: guardian.id } }]))
 	})
 
 	test("offers invite, report and block in the menu", async () => {

@@ -1,8 +1,8 @@
 import { StatusBar } from "expo-status-bar"
 import { useCallback, useState } from "react"
 import { useTranslation } from "react-i18next"
-import { FlatList, Text, View, type ViewToken } from "react-native"
-import { useSafeAreaFrame, useSafeAreaInsets } from "react-native-safe-area-context"
+import { FlatList, Text, useWindowDimensions, View, type ViewToken } from "react-native"
+import { useSafeAreaInsets } from "react-native-safe-area-context"
 import { GalleryPage } from "@/components/photos/GalleryPage"
 import { IconButton } from "@/components/ui/IconButton"
 import type { RootScreenProps } from "@/types/navigation"
@@ -12,7 +12,7 @@ const VIEWABILITY_CONFIG = { itemVisiblePercentThreshold: 51 }
 export function GalleryScreen({ navigation, route }: RootScreenProps<"Gallery">) {
 	const { photos, initialIndex = 0 } = route.params
 	const { t } = useTranslation()
-	const { width, height } = useSafeAreaFrame()
+	const { width, height } = useWindowDimensions()
 	const insets = useSafeAreaInsets()
 	const [currentIndex, setCurrentIndex] = useState(initialIndex)
 	const [isZoomed, setIsZoomed] = useState(false)
