@@ -1,0 +1,19 @@
+import type { Locator, Page } from "@playwright/test"
+
+export async function openPopup(button: Locator): Promise<Page> {
+	const popupPromise = button.page().waitForEvent("popup")
+	await button.click()
+	return popupPromise
+}
+
+/** Presses the sign-in or retry button, and returns the popup with the provider's page. */
+export async function openProviderPage(page: Page, provider: "Vipps" | "BankID"): Promise<Page> {
+	const popup = await openPopup(page.getByRole("button", { name: /BankID|Prøv igjen/ }))
+	await popup.getByRole("link", { name: provider }).click()
+	return popup
+}
+
+export async function submitLogin(providerPage: Page, name: string) {
+	await providerPage.getByLabel("Full name").fill(name)
+	await providerPage.getByRole("button", { name: "Sign in" }).click()
+}
