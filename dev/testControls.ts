@@ -2,14 +2,18 @@ import { CommonActions } from "@react-navigation/native"
 import { navigationRef } from "@/navigation/stack"
 import { createApiClient } from "@/services/api/client"
 import { unwrap } from "@/services/api/unwrap"
+import { insertWrite } from "@/services/database/pendingWrites"
 import { getSessionManager } from "@/services/session/sessionManager"
 import type { AppServices } from "@/types/services"
+import type { Write } from "@/types/writes"
 import { listShownNotifications, tapNotification } from "./browserNotificationScheduler"
 
 interface TestControls {
 	signInWithToken: (token: string) => Promise<void>
 	/** Whether the navigator is mounted and the first snapshot is stored. */
 	isReady: () => boolean
+	/** Stores `writes` in the queue, as if the user had made each while offline. */
+	storeWrites: (writes: Write[]) => Promise<void>
 	openScreen: (name: string, params?: object) => void
 	listShownNotifications: typeof listShownNotifications
 	tapNotification: typeof tapNotification
@@ -32,6 +36,11 @@ export function exposeTestControls(services: AppServices): void {
 		},
 		isReady: () =>
 			navigationRef.isReady() && manager.session.getValue()?.sync.isFirstLoad.getValue() === false,
+		async storeWrites(writes) {
+			await manager.session.getValue()?.database.write(async (transaction) => {
+				for (const write of writes) await insertWrite(transaction, write)
+			})
+		},
 		openScreen: (name, params) => navigationRef.dispatch(CommonActions.navigate(name, params)),
 		listShownNotifications,
 		tapNotification,
