@@ -41,7 +41,7 @@ export function EventPhotoUploader({ event }: EventPhotoUploaderProps) {
 	return (
 		<>
 			<PhotoField uploads={uploads} />
-			<OfflineNotice message={t("events.photos.needsConnection")} />
+			{photos.length > 0 && <OfflineNotice message={t("events.photos.needsConnection")} />}
 			{photos.length > 0 && (
 				<Button
 					label={t("events.photos.share", { count: photos.length })}

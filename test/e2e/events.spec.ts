@@ -1,5 +1,5 @@
 import { goOffline, goOnline, openScreen, restartApp } from "./support/app"
-import { createEvent } from "./support/events"
+import { createEvent, selectEventPhoto } from "./support/events"
 import { expect, test } from "./support/fixtures"
 import { createTwoFamilies } from "./support/users"
 
@@ -172,4 +172,20 @@ test("a deleted event is replaced by an explanation on an invitee's open screen"
 	await authorPage.getByRole("alertdialog").getByRole("button", { name: "Slett" }).click()
 
 	await expect(inviteePage.getByText("Arrangementet er borte")).toBeVisible()
+})
+
+test("an invitee shares a photo and removes it again", async ({ openApp }) => {
+	const { per, eventId } = await createEventWithFullTask()
+	const page = await openApp(per)
+	await openScreen(page, "EventDetail", { eventId })
+	const shareButton = page.getByRole("button", { name: "Del 1 bilde" })
+	const removeButton = page.getByLabel("Fjern bilde 1")
+
+	await selectEventPhoto(page)
+	await shareButton.click()
+	await expect(shareButton).toBeHidden()
+	await removeButton.click()
+	await page.getByRole("alertdialog").getByRole("button", { name: "Fjern" }).click()
+
+	await expect(removeButton).toHaveCount(0)
 })

@@ -1,9 +1,17 @@
+import { randomUUID } from "node:crypto"
 import type { Locator, Page } from "@playwright/test"
 import { goOffline, openScreen, restartApp } from "@/test/e2e/support/app"
-import { createEvent } from "@/test/e2e/support/events"
+import { createEvent, selectEventPhoto } from "@/test/e2e/support/events"
 import { expect, test } from "@/test/e2e/support/fixtures"
 import { captureState } from "@/test/e2e/support/screenshots"
-import { createTwoFamilies, getUser } from "@/test/e2e/support/users"
+import {
+	addChild,
+	createClass,
+	createTwoFamilies,
+	createUser,
+	getData,
+	getUser,
+} from "@/test/e2e/support/users"
 
 async function captureWhenVisible(locator: Locator, name: string) {
 	await expect(locator).toBeVisible()
@@ -83,4 +91,44 @@ test("empty, read-only and deleted states", async ({ openApp }) => {
 
 	await per.api.DELETE("/events/{event_id}", { params: { path: { event_id: event.id } } })
 	await captureWhenVisible(page.getByText("Arrangementet er borte"), "detail-deleted")
+})
+
+test("event photos", async ({ openApp }) => {
+	const { kari, per, classId } = await createTwoFamilies()
+	const event = await createEvent(per, classId)
+	const page = await openApp(kari)
+	await openScreen(page, "EventDetail", { eventId: event.id })
+	const shareButton = page.getByRole("button", { name: "Del 1 bilde" })
+
+	await selectEventPhoto(page)
+	await shareButton.click()
+	await expect(shareButton).toBeHidden()
+	await selectEventPhoto(page)
+	await shareButton.scrollIntoViewIfNeeded()
+	await captureWhenVisible(shareButton, "detail-photos")
+})
+
+test("sibling-only event", async ({ openApp }) => {
+	const { kari, per, classId } = await createTwoFamilies()
+	const phone = "+4741122334"
+	const siblingGuardian = await createUser("Henrik Dahl", { phone })
+	const sibling = await addChild(kari, "Jonas Dahl", await createClass())
+	const invite = await getData(
+		kari.api.POST("/children/{child_id}/invites", {
+			params: { path: { child_id: sibling.childId } },
+			body: { clientId: randomUUID(), phone },
+		}),
+	)
+	await siblingGuardian.api.POST("/invites/{invite_id}/accept", {
+		params: { path: { invite_id: invite.id } },
+		body: { code: invite.sent!.code! },
+	})
+	const event = await createEvent(per, classId, {
+		includeSiblings: true,
+		tasks: [{ title: "Ta med ved", slots: 2 }],
+	})
+
+	const page = await openApp(siblingGuardian)
+	await openScreen(page, "EventDetail", { eventId: event.id })
+	await captureWhenVisible(page.getByText("invitert som søsken"), "detail-sibling-only")
 })

@@ -1,0 +1,20 @@
+import { fireEvent, screen, waitFor } from "@testing-library/react-native"
+import { buildFamily } from "@/test/factories/classes"
+import { buildErrorResponse, mockRoute } from "@/test/support/mockApi"
+import { renderScreen } from "@/test/support/renderScreen"
+
+test("a server error keeps the form, and the retry has the same clientId", async () => {
+	mockRoute("get", "/classes", () => ({ classes: [] }))
+	mockRoute("post", "/audience-size", () => ({ familyCount: 24 }))
+	const requests = mockRoute("post", "/events", () => buildErrorResponse(500, "internal_error"))
+	await renderScreen("EventEditor", { entities: buildFamily().entities })
+	fireEvent.changeText(await screen.findByLabelText("Tittel"), "Akedag")
+	const submitButton = await screen.findByRole("button", { name: "Inviter 24 familier" })
+
+	fireEvent.press(submitButton)
+	await screen.findByText("Noe gikk galt hos oss. Prøv igjen om litt.")
+	fireEvent.press(submitButton)
+
+	await waitFor(() => expect(requests).toHaveLength(2))
+	expect(requests[1]?.body).toEqual({ ...requests[0]?.body, title: "Akedag" })
+})
