@@ -11,12 +11,14 @@ import { useEntities } from "@/hooks/useEntities"
 import { useGroupNameForm } from "@/hooks/useGroupNameForm"
 import { useIsOnline } from "@/hooks/useIsOnline"
 import { useMutation } from "@/hooks/useMutation"
+import { useNameDisclosure } from "@/hooks/useNameDisclosure"
 import type { ConversationEntity, Person } from "@/types/api"
 import type { RootScreenProps } from "@/types/navigation"
 
 export function NewConversationScreen({ navigation }: RootScreenProps<"NewConversation">) {
 	const { t } = useTranslation()
 	const isOnline = useIsOnline()
+	const confirmDisclosure = useNameDisclosure()
 	const conversations = useEntities("conversation") ?? []
 	const [clientId] = useState(randomUUID)
 	const [selection, setSelection] = useState<Person[]>([])
@@ -37,6 +39,10 @@ export function NewConversationScreen({ navigation }: RootScreenProps<"NewConver
 	function openConversation({ id }: ConversationEntity) {
 		navigation.replace("Conversation", { conversationId: id })
 	}
+
+	const handleCreateGroup = handleSubmit(async ({ name }) => {
+		if (await confirmDisclosure({})) await mutate(name)
+	})
 
 	function handleStartDirect() {
 		if (existingConversation) openConversation(existingConversation)
@@ -66,7 +72,7 @@ export function NewConversationScreen({ navigation }: RootScreenProps<"NewConver
 				memberCount={1}
 				loading={isMutating}
 				disabled={!isOnline && !existingConversation}
-				onPress={isGroup ? handleSubmit(({ name }) => mutate(name)) : handleStartDirect}
+				onPress={isGroup ? handleCreateGroup : handleStartDirect}
 			/>
 		</PeoplePicker>
 	)

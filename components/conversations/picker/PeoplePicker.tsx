@@ -50,8 +50,7 @@ export function PeoplePicker({
 
 	function handleChange(nextSelection: Person[]) {
 		onChange(nextSelection)
-		// The only match has been chosen, so the field is ready for the next name.
-		if (matches.length === 1) setQuery("")
+		setQuery("")
 	}
 
 	const header = (
@@ -82,7 +81,8 @@ export function PeoplePicker({
 			)}
 		</ScreenHeader>
 	)
-	const footer = hasCandidates && (
+	// With the keyboard open, a small screen has room for either the matches or the footer.
+	const footer = hasCandidates && query.trim() === "" && (
 		<>
 			<SelectedPeople selection={selection} onChange={onChange} />
 			{children}

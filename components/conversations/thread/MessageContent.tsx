@@ -23,6 +23,11 @@ export function MessageContent({ row, senderLabel, onLongPress }: MessageContent
 	const { t } = useTranslation()
 	const { message, isGroupStart, isGroupEnd } = row
 	const { isOwn, photo, text, pendingWrite } = message
+	const time = (
+		<AppText variant="small" color={isOwn ? "on-primary" : "muted"} className="ms-auto">
+			{formatTime(message.sentAt)}
+		</AppText>
+	)
 
 	return (
 		<Pressable
@@ -41,9 +46,17 @@ export function MessageContent({ row, senderLabel, onLongPress }: MessageContent
 			)}
 		>
 			{isGroupStart && !!senderLabel && (
-				<AppText variant="captionStrong" color={getToneById(message.sender.id)} numberOfLines={2}>
-					{senderLabel}
-				</AppText>
+				<View className="flex-row items-center gap-2">
+					<AppText
+						variant="captionStrong"
+						color={getToneById(message.sender.id)}
+						numberOfLines={2}
+						className="shrink"
+					>
+						{senderLabel}
+					</AppText>
+					{time}
+				</View>
 			)}
 			{photo && (
 				<PhotoLink
@@ -63,16 +76,12 @@ export function MessageContent({ row, senderLabel, onLongPress }: MessageContent
 						className="max-w-full"
 					/>
 				)}
-				{pendingWrite && (
+				{pendingWrite && !isGroupEnd && (
 					<View className="ms-auto pb-1">
 						<Icon name="time-outline" size={13} color="on-primary" />
 					</View>
 				)}
-				{!pendingWrite && isGroupEnd && (
-					<AppText variant="small" color={isOwn ? "on-primary" : "muted"} className="ms-auto">
-						{formatTime(message.sentAt)}
-					</AppText>
-				)}
+				{!pendingWrite && !senderLabel && isGroupEnd && time}
 			</View>
 		</Pressable>
 	)

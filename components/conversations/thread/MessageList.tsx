@@ -1,11 +1,12 @@
 import { FlashList, type FlashListRef } from "@shopify/flash-list"
 import * as Haptics from "expo-haptics"
-import { useMemo, useState, type RefObject } from "react"
+import { useCallback, useMemo, useState, type RefObject } from "react"
 import { useTranslation } from "react-i18next"
 import { View, type NativeScrollEvent } from "react-native"
 import { EmptyState } from "@/components/ui/EmptyState"
 import { IconButton } from "@/components/ui/IconButton"
 import { ScrollContent } from "@/components/ui/ScrollContent"
+import { formatDay } from "@/helpers/dates"
 import { getFirstName, getFullName } from "@/helpers/names"
 import {
 	buildThreadRows,
@@ -70,10 +71,10 @@ export function MessageList({ conversation, readState, ref }: MessageListProps) 
 		setIsAtBottom(distance <= layoutMeasurement.height * BOTTOM_THRESHOLD)
 	}
 
-	function handleLongPress(message: ThreadMessage) {
+	const handleLongPress = useCallback((message: ThreadMessage) => {
 		void Haptics.selectionAsync()
 		setSelectedMessage(message)
-	}
+	}, [])
 
 	if (!rows) return null
 	if (rows.length === 0) {
@@ -117,9 +118,10 @@ export function MessageList({ conversation, readState, ref }: MessageListProps) 
 				renderItem={({ item }) => (
 					<MessageRow
 						row={item}
+						dayLabel={item.isFirstOfDay ? formatDay(item.message.sentAt) : undefined}
 						senderLabel={getSenderLabel(item.message)}
 						isBlocked={blockedUserIds.has(item.message.sender.id)}
-						onLongPress={() => handleLongPress(item.message)}
+						onLongPress={handleLongPress}
 					/>
 				)}
 			/>

@@ -1,35 +1,42 @@
 import { clsx } from "clsx"
-import { useTranslation } from "react-i18next"
+import { isEqual } from "es-toolkit"
+import { memo } from "react"
 import { View } from "react-native"
 import { BlockedContent } from "@/components/safety/BlockedContent"
 import { PendingMark } from "@/components/sync/PendingMark"
 import { AppText } from "@/components/ui/AppText"
 import { Avatar } from "@/components/ui/Avatar"
-import { formatDay } from "@/helpers/dates"
 import { getFullName } from "@/helpers/names"
-import type { ThreadRow } from "@/helpers/thread"
+import type { ThreadMessage, ThreadRow } from "@/helpers/thread"
 import { DeletedMessage } from "./DeletedMessage"
 import { MessageContent } from "./MessageContent"
 import { UnreadMarker } from "./UnreadMarker"
 
 interface MessageRowProps {
 	row: ThreadRow
+	dayLabel: string | undefined
 	/** "Marte · Sofie". Without it the row has no avatar either. */
 	senderLabel: string | undefined
 	isBlocked: boolean
-	onLongPress: () => void
+	onLongPress: (message: ThreadMessage) => void
 }
 
-export function MessageRow({ row, senderLabel, isBlocked, onLongPress }: MessageRowProps) {
-	const { t } = useTranslation()
+// Each database read returns new objects, so only a deep comparison spares the unchanged rows.
+export const MessageRow = memo(function MessageRow({
+	row,
+	dayLabel,
+	senderLabel,
+	isBlocked,
+	onLongPress,
+}: MessageRowProps) {
 	const { message, isGroupEnd } = row
 	const { sender, pendingWrite } = message
 
 	return (
 		<View className="px-4">
-			{row.isFirstOfDay && (
+			{!!dayLabel && (
 				<AppText role="heading" variant="smallStrong" color="muted" className="pt-4 text-center">
-					{formatDay(message.sentAt)}
+					{dayLabel}
 				</AppText>
 			)}
 			{row.isFirstUnread && <UnreadMarker />}
@@ -49,7 +56,11 @@ export function MessageRow({ row, senderLabel, isBlocked, onLongPress }: Message
 					<DeletedMessage />
 				) : (
 					<BlockedContent kind="message" contentId={message.id} isBlocked={isBlocked}>
-						<MessageContent row={row} senderLabel={senderLabel} onLongPress={onLongPress} />
+						<MessageContent
+							row={row}
+							senderLabel={senderLabel}
+							onLongPress={() => onLongPress(message)}
+						/>
 					</BlockedContent>
 				)}
 			</View>
@@ -60,4 +71,4 @@ export function MessageRow({ row, senderLabel, isBlocked, onLongPress }: Message
 			)}
 		</View>
 	)
-}
+}, isEqual)
