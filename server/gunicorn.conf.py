@@ -12,3 +12,5 @@ preload_app = False
 access_log_format = "%(m)s %(U)s %(s)s %(b)s %(M)sms"
 # An open socket never finishes, so a stopping worker always waits this long. Clients then reconnect and resend.
 graceful_timeout = 5
+# Longer than the idle timeout of clients and proxies, so that neither reuses a connection that is closing.
+keepalive = 75
