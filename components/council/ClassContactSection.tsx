@@ -26,7 +26,7 @@ export function ClassContactSection({ council, schoolClass, roles }: ClassContac
 	if (council.claimableContactClassIds.includes(classId)) {
 		actions.push({
 			label: t("council.people.claimContact", { className }),
-			icon: "hand-left",
+			icon: "person",
 			onPress: () => grantRole({ ...target, userId }),
 		})
 	}

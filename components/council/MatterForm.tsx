@@ -48,7 +48,7 @@ export function MatterForm({ onDiscard, ...options }: MatterFormProps) {
 		>
 			{isDraftRestored && <RestoredDraftNotice onDiscard={onDiscard} />}
 			<Notice
-				tone="warning"
+				tone="accent"
 				icon="eye"
 				title={t("council.editor.warningTitle")}
 				message={t("council.editor.warning", { school: council.schoolName })}

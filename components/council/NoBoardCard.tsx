@@ -40,7 +40,7 @@ export function NoBoardCard({ council: { schoolId, schoolName, canClaimSeat } }:
 				{t("council.noBoard.title")}
 			</AppText>
 			<AppText color="muted" className="text-center">
-				{canClaimSeat ? t("council.noBoard.message") : t("council.noBoard.notice")}
+				{canClaimSeat ? t("council.noBoard.message") : t("council.noBoard.proposalsKept")}
 			</AppText>
 			{canClaimSeat && (
 				<Button

@@ -19,7 +19,7 @@ export function BlockedUserRow({ person }: BlockedUserRowProps) {
 		<ListItem title={name} leading={<Avatar id={person.id} name={name} />}>
 			<Button
 				small
-				variant="secondary"
+				variant="text"
 				label={t("safety.unblock.confirm")}
 				aria-label={t("safety.unblock.label", { name })}
 				onPress={unblockAction.onPress}

@@ -49,7 +49,7 @@ export function CouncilClassesScreen({ route }: RootScreenProps<"CouncilClasses"
 			banner={<OfflineNotice variant="strip" />}
 		>
 			<ScrollContent>
-				<AppText color="muted" className="px-1">
+				<AppText variant="caption" color="muted" className="px-1">
 					{t("council.verification.explanation")}
 				</AppText>
 				{!council.canVerifyClasses && (

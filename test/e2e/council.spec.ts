@@ -121,6 +121,23 @@ test("a guardian becomes class contact, and the board clears the role", async ({
 	await expect(guardianPage.getByText("Ingen er oppført som kontakt ennå.")).toBeVisible()
 })
 
+test("the board adds a member and promotes them to the board", async ({ openApp }) => {
+	const { kari, schoolClass } = await createTwoFamilies()
+	await claimBoardSeat(kari, schoolClass.schoolId)
+	const page = await openApp(kari)
+	await openScreen(page, "CouncilPeople", { schoolId: schoolClass.schoolId })
+
+	await page.getByRole("button", { name: "Legg til medlem" }).click()
+	await page.getByRole("radio", { name: "Per Olsen" }).click()
+	await page.getByRole("button", { name: "Legg til", exact: true }).click()
+	await page.getByRole("button", { name: "Per Olsen" }).click()
+	await page.getByRole("button", { name: "Gjør til styremedlem" }).click()
+	await confirmDialog(page, "Endre")
+
+	await expect(page.getByText("Styret har ikke lagt til noen medlemmer.")).toBeVisible()
+	await expect(page.getByRole("button", { name: "Per Olsen" })).toBeVisible()
+})
+
 test("a hidden family is told why it cannot take a role", async ({ openApp }) => {
 	const [schoolClass, kari] = await Promise.all([createClass(), createUser("Kari Hansen")])
 	await addChild(kari, "Nora Hansen", { ...schoolClass, hidden: true })
