@@ -1,5 +1,5 @@
 import { range } from "es-toolkit"
-import { useController, useFieldArray, type Control } from "react-hook-form"
+import { useController, useFieldArray, useWatch, type Control } from "react-hook-form"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 import { AppText } from "@/components/ui/AppText"
@@ -12,6 +12,7 @@ import { ListCard } from "@/components/ui/ListCard"
 import { ListItem } from "@/components/ui/ListItem"
 import { SectionTitle } from "@/components/ui/SectionTitle"
 import { SwitchRow } from "@/components/ui/SwitchRow"
+import { useConfirm } from "@/contexts/ConfirmContext"
 import { MIN_POLL_OPTIONS, type AnnouncementFormValues } from "@/helpers/announcementForm"
 import { MAX_POLL_OPTIONS } from "@/helpers/limits"
 
@@ -23,6 +24,17 @@ export function PollFields({ control }: PollFieldsProps) {
 	const { t } = useTranslation()
 	const { fields, append, remove } = useFieldArray({ control, name: "pollOptions" })
 	const { field: multipleChoice } = useController({ control, name: "isMultipleChoice" })
+	const options = useWatch({ control, name: "pollOptions" })
+	const confirm = useConfirm()
+
+	async function handleRemovePoll() {
+		const confirmation = {
+			title: t("polls.removeTitle"),
+			message: t("polls.removeMessage"),
+			confirmLabel: t("common.remove"),
+		}
+		if (options.every(({ text }) => !text) || (await confirm(confirmation))) remove()
+	}
 
 	if (fields.length === 0) {
 		return (
@@ -45,7 +57,7 @@ export function PollFields({ control }: PollFieldsProps) {
 		<>
 			<SectionTitle
 				title={t("polls.title")}
-				action={{ label: t("common.remove"), onPress: () => remove() }}
+				action={{ label: t("common.remove"), onPress: handleRemovePoll }}
 			/>
 			<Card className="gap-2">
 				{fields.map(({ id }, index) => (

@@ -31,6 +31,7 @@ export function PollOptionRow({
 	}))
 	const checkedIcon = multi ? "checkbox" : "checkmark-circle"
 	const uncheckedIcon = multi ? "square-outline" : "ellipse-outline"
+	const uncheckedColor = disabled ? "border" : "muted"
 
 	return (
 		<Pressable
@@ -46,17 +47,15 @@ export function PollOptionRow({
 		>
 			<View className="absolute inset-0 flex-row">
 				<Animated.View style={barStyle}>
-					<View className={clsx("flex-1", checked ? "bg-primary-tint" : "bg-background")} />
+					<View className={clsx("flex-1", checked ? "bg-primary-tint" : "bg-border/60")} />
 				</Animated.View>
 			</View>
 			<View className="min-h-11 flex-row items-center gap-2 px-3 py-2">
-				{(checked || !disabled) && (
-					<Icon
-						name={checked ? checkedIcon : uncheckedIcon}
-						size={22}
-						color={checked ? "primary" : "muted"}
-					/>
-				)}
+				<Icon
+					name={checked ? checkedIcon : uncheckedIcon}
+					size={22}
+					color={checked ? "primary" : uncheckedColor}
+				/>
 				<AppText variant="bodyStrong" className="flex-1">
 					{option.text}
 				</AppText>

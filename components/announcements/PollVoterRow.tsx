@@ -18,6 +18,7 @@ export function PollVoterRow({ optionText, voters }: PollVoterRowProps) {
 	const names = voters.map((voter) =>
 		voter.id === userId ? t("polls.ownName") : getFullName(voter),
 	)
+	if (voters.length === 1) return <ListItem title={optionText} subtitle={names[0]} />
 
 	return (
 		<ListItem

@@ -34,6 +34,8 @@ export function ReactionBar({ post, children }: ReactionBarProps) {
 		void enqueue({ kind: "reaction", postId: post.id, emoji: emoji === myReaction ? null : emoji })
 	}
 
+	if (post.isReadOnly && reactions.length === 0 && !children) return null
+
 	return (
 		<View className="gap-2">
 			<View className="-my-1 flex-row flex-wrap items-center gap-x-1.5">

@@ -21,6 +21,21 @@ test("announcement list and detail", async ({ openApp }) => {
 	await captureState(page, "announcements/reaction-picker")
 })
 
+test("announcement with photos", async ({ openApp }) => {
+	const page = await openApp(await getUser("Ingrid Solheim"))
+	await openScreen(page, "AnnouncementList")
+	await page.getByRole("button", { name: "Blåbær", exact: true }).click()
+	await expect(page.getByRole("link", { name: "https://ut.no" })).toBeVisible()
+	await captureState(page, "announcements/list-filtered")
+
+	await page
+		.getByRole("button", { name: /komment/i })
+		.first()
+		.click()
+	await expect(page.getByRole("heading", { name: "Kommentarer" })).toBeVisible()
+	await captureState(page, "announcements/detail-photos")
+})
+
 test("announcement editor", async ({ openApp }) => {
 	const page = await openApp(await getUser("Ingrid Solheim"))
 	await openScreen(page, "AnnouncementEditor")
