@@ -14,6 +14,8 @@ interface TestControls {
 	isReady: () => boolean
 	/** Stores `writes` in the queue, as if the user had made each while offline. */
 	storeWrites: (writes: Write[]) => Promise<void>
+	/** Resolves once the database writes that have started are committed. */
+	waitForDatabase: () => Promise<void>
 	openScreen: (name: string, params?: object) => void
 	listShownNotifications: typeof listShownNotifications
 	tapNotification: typeof tapNotification
@@ -41,6 +43,7 @@ export function exposeTestControls(services: AppServices): void {
 				for (const write of writes) await insertWrite(transaction, write)
 			})
 		},
+		waitForDatabase: async () => manager.session.getValue()?.database.read(async () => {}),
 		openScreen: (name, params) => navigationRef.dispatch(CommonActions.navigate(name, params)),
 		listShownNotifications,
 		tapNotification,

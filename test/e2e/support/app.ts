@@ -23,6 +23,7 @@ export async function openScreen<Name extends keyof ParamList>(
 
 /** Starts the app again on Home, with what it has stored. Works after `goOffline` too. */
 export async function restartApp(page: Page) {
+	await page.evaluate(() => globalThis.testControls?.waitForDatabase())
 	await page.goto("/")
 	await waitForApp(page)
 }
