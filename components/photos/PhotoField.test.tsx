@@ -10,9 +10,9 @@ import {
 	imagePickerMock,
 	photoServices,
 	pickFromLibrary,
-	pressButton,
 	resizeImageMock,
 } from "@/test/support/photoPicker"
+import { pressButton } from "@/test/support/pressButton"
 import { renderSignedIn } from "@/test/support/render"
 import type { PhotoReference } from "@/types/api"
 import { PhotoField } from "./PhotoField"

@@ -10,6 +10,7 @@ import {
 } from "@/test/factories/classes"
 import { buildChild, buildGuardian } from "@/test/factories/people"
 import { mockRoute, publishChanges } from "@/test/support/mockApi"
+import { pressButton } from "@/test/support/pressButton"
 import { renderScreen } from "@/test/support/renderScreen"
 import type { ChildEntity, ClassEntity, GuardianEntity } from "@/types/api"
 import type { Entity } from "@/types/entities"
@@ -35,10 +36,6 @@ async function renderClassList(options: ClassListOptions = {}) {
 	await renderScreen("ClassList", { entities })
 	await screen.findByText("2 barn · 2026/27")
 	return { ...family, guardian }
-}
-
-async function pressButton(name: string | RegExp) {
-	fireEvent.press(await screen.findByRole("button", { name }))
 }
 
 test("marks the user's child, and notes that families may be unlisted", async () => {

@@ -1,5 +1,5 @@
-import { act, fireEvent, screen } from "@testing-library/react-native"
 import type { AppServices } from "@/types/services"
+import { pressButton } from "./pressButton"
 
 export const imagePickerMock = {
 	requestCameraPermissionsAsync: jest.fn(async () => ({ granted: true })),
@@ -26,11 +26,6 @@ export const photoServices: Partial<AppServices> = {
 		},
 		deleteTemporaryFiles: async () => {},
 	},
-}
-
-export async function pressButton(name: string) {
-	const button = await screen.findByRole("button", { name })
-	await act(async () => void fireEvent.press(button))
 }
 
 /** Opens the picker with the button `buttonName`, and chooses `fileCount` files in the library. */
