@@ -16,7 +16,7 @@ test.each(["", "s", " s ", "s."])("does not search for the short query %j", (que
 	expect(searchSchools(buildSchoolIndex([buildSchoolRecord()]), query)).toBeNull()
 })
 
-test("ranks the first word, a prefix, a later word, the municipality and an infix in that order", () => {
+test("ranks the first word, a prefix, a later word, a municipality prefix, then an infix", () => {
 	const expected = [
 		"Berg barneskole/Oslo",
 		"Bergtun skole/Oslo",
@@ -36,6 +36,12 @@ test("ranks the shorter of two equal matches first", () => {
 
 test("ranks the name Ås above the company suffix AS", () => {
 	expect(searchLabels(["Skole AS/Oslo", "Ås skole/Oslo"], "ås")?.[0]).toBe("Ås skole/Oslo")
+})
+
+test("ranks a whole municipality name above a prefix of a later word", () => {
+	const expected = ["Stemvegen barneskole/Sola", "Øvre Solås skole/Oslo"]
+
+	expect(searchLabels([...expected].reverse(), "sola")).toEqual(expected)
 })
 
 test.each(["solbakken bodø", "bodø solbakken", "Solbakken skole, Bodø"])(

@@ -31,17 +31,19 @@ export function buildSchoolIndex(schools: SchoolRecord[]): SchoolIndexEntry[] {
 	return sortBy(entries, [({ name }) => name.length, "name", "keywords"])
 }
 
-/** Lower is better, and Infinity is no match. */
-function getTermCost({ name, keywords }: SchoolIndexEntry, term: string): number {
-	if (name.includes(` ${term} `)) return 0
-	if (name.includes(` ${term}`)) return 1
-	if (keywords.includes(` ${term}`)) return 2
-	return name.includes(term) ? 3 : Infinity
-}
+/** Returns the cost function of `term`. Lower is better, and Infinity is no match. */
+function compileTerm(term: string): (entry: SchoolIndexEntry) => number {
+	const prefix = ` ${term}`
+	const word = `${prefix} `
 
-function getMatchCost(entry: SchoolIndexEntry, terms: string[]): number {
-	const startsWithTerm = terms.some((term) => entry.name.startsWith(term, 1))
-	return sumBy(terms, (term) => getTermCost(entry, term)) + (startsWithTerm ? 0 : 2)
+	return ({ name, keywords }) => {
+		if (!name.includes(term) && !keywords.includes(prefix)) return Infinity
+		if (name.startsWith(word)) return 0
+		if (name.startsWith(prefix) || keywords.includes(word)) return 1
+		if (name.includes(word)) return 2
+		if (name.includes(prefix)) return 3
+		return keywords.includes(prefix) ? 4 : 5
+	}
 }
 
 /** Returns the schools that match every word of `query`, best first, or null if it is too short. */
@@ -49,10 +51,11 @@ export function searchSchools(index: SchoolIndexEntry[], query: string): SchoolR
 	const normalizedQuery = normalizeWords(query)
 	if (normalizedQuery.length < MIN_QUERY_LENGTH) return null
 
-	const terms = normalizedQuery.split(" ")
-	return index
-		.map((entry) => ({ school: entry.school, cost: getMatchCost(entry, terms) }))
-		.filter(({ cost }) => cost < Infinity)
-		.sort((first, second) => first.cost - second.cost)
-		.map(({ school }) => school)
+	const costFunctions = normalizedQuery.split(" ").map(compileTerm)
+	const matches: { school: SchoolRecord; cost: number }[] = []
+	for (const entry of index) {
+		const cost = sumBy(costFunctions, (getCost) => getCost(entry))
+		if (cost < Infinity) matches.push({ school: entry.school, cost })
+	}
+	return matches.sort((first, second) => first.cost - second.cost).map(({ school }) => school)
 }

@@ -4,13 +4,12 @@ import { useTranslation } from "react-i18next"
 import { AppText } from "@/components/ui/AppText"
 import { EmptyState } from "@/components/ui/EmptyState"
 import { ErrorState } from "@/components/ui/ErrorState"
-import { ListCardRow } from "@/components/ui/ListCardRow"
 import { ScrollContent } from "@/components/ui/ScrollContent"
 import { SkeletonList } from "@/components/ui/SkeletonList"
 import { buildSchoolIndex, searchSchools } from "@/helpers/schoolSearch"
 import { useRegister } from "@/hooks/useRegister"
 import type { SchoolRecord } from "@/types/api"
-import { SchoolRow } from "./SchoolRow"
+import { SchoolResultRow } from "./SchoolResultRow"
 
 const MAX_RESULT_COUNT = 100
 
@@ -57,9 +56,12 @@ export const SchoolResults = memo(function SchoolResults({ query, onSelect }: Sc
 			maintainVisibleContentPosition={{ disabled: true }}
 			contentContainerStyle={{ padding: 16 }}
 			renderItem={({ item, index }) => (
-				<ListCardRow first={index === 0} last={index === results.length - 1}>
-					<SchoolRow school={item} onPress={() => onSelect(item)} />
-				</ListCardRow>
+				<SchoolResultRow
+					school={item}
+					first={index === 0}
+					last={index === results.length - 1}
+					onSelect={onSelect}
+				/>
 			)}
 			ListFooterComponent={
 				matches.length > results.length ? (

@@ -17,7 +17,8 @@ export function SchoolSearch({ onSelect }: SchoolSearchProps) {
 
 	return (
 		<View className="flex-1">
-			<View className="border-b border-border bg-surface px-4 py-3">
+			{/* The negative margin covers the border of the header above. */}
+			<View className="-mt-px border-b border-border bg-surface px-4 pb-3 pt-2">
 				<SearchField
 					placeholder={t("schools.searchLabel")}
 					value={query}
