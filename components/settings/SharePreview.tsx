@@ -29,7 +29,11 @@ export function SharePreview({ shareLevel }: SharePreviewProps) {
 	const { id, phone, email, address } = profile
 	const name = getFullName(profile)
 	const visibleChildren = children.filter((child) => !child.hidden)
-	const { summary } = createGuardianDescriber([], visibleChildren, classes)(id)
+	// A class sees only its own children, so the preview is limited to one class.
+	const previewClass = classes.find((schoolClass) =>
+		visibleChildren.some((child) => child.classIds.includes(schoolClass.id)),
+	)
+	const { summary } = createGuardianDescriber([], visibleChildren, classes)(id, previewClass?.id)
 	const isFamilyHidden = children.length > 0 && visibleChildren.length === 0
 
 	return (
