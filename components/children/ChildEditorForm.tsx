@@ -1,5 +1,6 @@
 import { zodResolver } from "@hookform/resolvers/zod"
 import { useNavigation } from "@react-navigation/native"
+import { useEffect, useState } from "react"
 import { useForm } from "react-hook-form"
 import { useTranslation } from "react-i18next"
 import { OfflineNotice } from "@/components/sync/OfflineNotice"
@@ -22,6 +23,7 @@ export function ChildEditorForm({ child }: ChildEditorFormProps) {
 	const { t } = useTranslation()
 	const navigation = useNavigation()
 	const isOnline = useIsOnline()
+	const [isSaved, setIsSaved] = useState(false)
 	const { id, firstName, lastName, birthDate } = child
 	const { control, handleSubmit, formState } = useForm({
 		resolver: zodResolver(buildChildSchema(t)),
@@ -30,9 +32,14 @@ export function ChildEditorForm({ child }: ChildEditorFormProps) {
 	const { mutate, isMutating } = useMutation(
 		(api, body: ChildDetails) =>
 			api.PATCH("/children/{child_id}", { params: { path: { child_id: id } }, body }),
-		{ onSuccess: () => navigation.goBack() },
+		{ onSuccess: () => setIsSaved(true) },
 	)
-	useDiscardConfirmation(formState.isDirty && !isMutating)
+	useDiscardConfirmation(formState.isDirty && !isSaved)
+
+	// The editor can close only after a render has turned the discard confirmation off.
+	useEffect(() => {
+		if (isSaved) navigation.goBack()
+	}, [isSaved, navigation])
 
 	return (
 		<FormScreen
