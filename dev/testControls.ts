@@ -4,9 +4,14 @@ import { createApiClient } from "@/services/api/client"
 import { unwrap } from "@/services/api/unwrap"
 import { insertWrite } from "@/services/database/pendingWrites"
 import { getSessionManager } from "@/services/session/sessionManager"
+import type { ScheduledNotification } from "@/types/notifications"
 import type { AppServices } from "@/types/services"
 import type { Write } from "@/types/writes"
-import { listShownNotifications, tapNotification } from "./browserNotificationScheduler"
+import {
+	browserNotificationScheduler,
+	listShownNotifications,
+	tapNotification,
+} from "./browserNotificationScheduler"
 
 interface TestControls {
 	signInWithToken: (token: string) => Promise<void>
@@ -17,6 +22,7 @@ interface TestControls {
 	/** Resolves once the database writes that have started are committed. */
 	waitForDatabase: () => Promise<void>
 	openScreen: (name: string, params?: object) => void
+	listScheduledNotifications: () => Promise<ScheduledNotification[]>
 	listShownNotifications: typeof listShownNotifications
 	tapNotification: typeof tapNotification
 }
@@ -45,6 +51,7 @@ export function exposeTestControls(services: AppServices): void {
 		},
 		waitForDatabase: async () => manager.session.getValue()?.database.read(async () => {}),
 		openScreen: (name, params) => navigationRef.dispatch(CommonActions.navigate(name, params)),
+		listScheduledNotifications: browserNotificationScheduler.listScheduledNotifications,
 		listShownNotifications,
 		tapNotification,
 	}

@@ -34,7 +34,9 @@ test(
 		await page.getByRole("radio", { name: /1 time før/ }).click()
 		await expect(page.getByText("Påminnelse 1 time før")).toBeVisible()
 		await restartApp(page)
-		await expect(page.getByText("Akedag").first()).toBeVisible()
+		await expect
+			.poll(() => page.evaluate(() => globalThis.testControls?.listScheduledNotifications()))
+			.toHaveLength(1)
 
 		await page.clock.pauseAt(start - HOUR_MS - 1000)
 		expect(await listShownTitles(page)).toEqual([])

@@ -27,7 +27,7 @@ test("permission prompt, list and settings", async ({ openApp }) => {
 })
 
 test("empty list, denied permission and missing e-mail address", async ({ openApp }) => {
-	const page = await openApp(await createUser("Kari Hansen", { email: "" }))
+	const page = await openApp(await createUser("Kari Hansen", { email: null }))
 	await openScreen(page, "Notifications")
 	await expect(page.getByText("Ingen varsler ennå")).toBeVisible()
 	await captureState(page, "notifications/empty")
