@@ -41,6 +41,7 @@ jest.mock("expo-crypto", () => ({
 }))
 
 jest.mock("expo-notifications", () => require("./support/expoNotifications").expoNotifications)
+jest.mock("expo-intent-launcher", () => ({ ActivityAction: {}, startActivityAsync: jest.fn() }))
 jest.mock("expo-task-manager", () => ({ defineTask: jest.fn() }))
 jest.mock("expo-background-task", () => ({
 	BackgroundTaskResult: { Success: 1, Failed: 2 },
