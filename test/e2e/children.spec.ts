@@ -4,6 +4,7 @@ import {
 	generatePhoneNumber,
 	getButton,
 	getVisibleText,
+	selectGrade,
 	selectSchoolAndGrade,
 } from "./support/children"
 import { expect, test } from "./support/fixtures"
@@ -76,7 +77,7 @@ test("a rejected family can apply again", async ({ openApp }) => {
 	await expect(livPage.getByText("Ida ble ikke godkjent i 3A")).toBeVisible()
 
 	await getButton(livPage, "Søk på nytt").click()
-	await livPage.getByRole("radio", { name: "3. trinn" }).click()
+	await selectGrade(livPage, 3)
 	await livPage.getByRole("radio", { name: "3A" }).click()
 	await getButton(livPage, "Bli med").click()
 

@@ -6,6 +6,7 @@ import {
 	generatePhoneNumber,
 	getButton,
 	getVisibleText,
+	selectGrade,
 	selectSchoolAndGrade,
 } from "@/test/e2e/support/children"
 import { expect, test } from "@/test/e2e/support/fixtures"
@@ -115,7 +116,7 @@ test("the demo family", async ({ openApp }) => {
 	await captureWithText(page, "invite-list", "Inviter Anna Nowak")
 	await getButton(page, "Lukk").click()
 	await getButton(page, "Bytt klasse").click()
-	await page.getByRole("radio", { name: "3. trinn" }).click()
+	await selectGrade(page, 3)
 	await captureWithText(page, "change-class", "Klassen står ikke her")
 	await getButton(page, "Tilbake").click()
 	await getButton(page, "Fjern meg som foresatt").click()

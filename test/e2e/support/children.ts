@@ -14,10 +14,19 @@ export function generatePhoneNumber() {
 	return String(randomInt(91_000_000, 99_000_000))
 }
 
+/** From April to July, the app asks for the school year before the grade. */
+export async function selectGrade(page: Page, grade: number) {
+	const yearOption = page.getByRole("radio", { name: "Dette skoleåret" })
+	const gradeOption = page.getByRole("radio", { name: `${grade}. trinn` })
+	await yearOption.or(gradeOption).waitFor()
+	if (await yearOption.isVisible()) await yearOption.click()
+	await gradeOption.click()
+}
+
 export async function selectSchoolAndGrade(page: Page, schoolName: string, grade: number) {
 	await page.getByRole("searchbox").fill(schoolName)
 	await page.getByRole("button", { name: schoolName }).first().click()
-	await page.getByRole("radio", { name: `${grade}. trinn` }).click()
+	await selectGrade(page, grade)
 }
 
 export async function fillChildForm(page: Page, firstName: string) {
