@@ -15,7 +15,7 @@ export const expoNotifications = {
 	AndroidImportance: { DEFAULT: 5, HIGH: 6 },
 	SchedulableTriggerInputTypes: { DATE: "date" },
 	setNotificationHandler: jest.fn(),
-	setNotificationChannelAsync: jest.fn(async (_channelId: string) => null),
+	setNotificationChannelAsync: jest.fn<Promise<null>, [string]>(async () => null),
 	getPermissionsAsync: async () => permission,
 	requestPermissionsAsync: jest.fn(async () => {
 		if (permission.canAskAgain) permission = { granted: true, canAskAgain: true }
