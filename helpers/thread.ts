@@ -73,6 +73,9 @@ function findFirstUnread(
 	messages: ThreadMessage[],
 	{ readPosition, timestamp }: ReadSnapshot,
 ): ThreadMessage | undefined {
+	const hasOlderUnread = (messages[0]?.sequenceNumber ?? 0) > readPosition + 1
+	if (hasOlderUnread) return undefined
+
 	const message = messages.find(
 		({ sequenceNumber = 0, isOwn, isDeleted }) =>
 			sequenceNumber > readPosition && !isOwn && !isDeleted,

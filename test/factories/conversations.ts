@@ -34,3 +34,21 @@ export function buildMessage(overrides: Partial<MessageEntity> = {}): MessageEnt
 		...overrides,
 	}
 }
+
+/** Builds messages with the given sequence numbers, and texts such as "Melding 7". */
+export function buildMessages(
+	{ id }: ConversationEntity,
+	sequenceNumbers: number[],
+	overrides: Partial<MessageEntity> = {},
+): MessageEntity[] {
+	const sender = buildPerson()
+	return sequenceNumbers.map((sequenceNumber) =>
+		buildMessage({
+			conversationId: id,
+			sequenceNumber,
+			sender,
+			text: `Melding ${sequenceNumber}`,
+			...overrides,
+		}),
+	)
+}

@@ -22,7 +22,7 @@ export function ConversationOverview({ conversation }: ConversationOverviewProps
 
 	return (
 		<View className="gap-3 pb-2">
-			<Card className="items-center">
+			<Card className="items-center gap-2">
 				<ConversationAvatar conversation={conversation} size={64} />
 				<View className="max-w-full">
 					<AppText role="heading" variant="title" className="text-center">

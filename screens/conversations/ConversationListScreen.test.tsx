@@ -1,0 +1,87 @@
+import { act, fireEvent, screen } from "@testing-library/react-native"
+import { buildClass, buildFamily } from "@/test/factories/classes"
+import { buildConversation, buildMessages } from "@/test/factories/conversations"
+import { buildChild, buildGuardian, buildPerson, USER_ID } from "@/test/factories/people"
+import { setApiReachable } from "@/test/support/mockApi"
+import { renderScreen } from "@/test/support/renderScreen"
+
+const family = buildFamily()
+const pastClass = buildClass({ label: "2A", isReadOnly: true })
+const marte = buildGuardian({ firstName: "Marte", lastName: "Haugen" })
+const direct = buildConversation({
+	kind: "direct",
+	name: null,
+	members: [buildPerson({ id: USER_ID }), marte],
+})
+const group = buildConversation({ createdAt: "2026-01-01T08:00:00Z" })
+const entities = [
+	...family.entities,
+	pastClass,
+	marte,
+	buildChild({ firstName: "Sofie", guardianIds: [marte.id], classIds: [family.schoolClass.id] }),
+	buildGuardian({ firstName: "Ola", lastName: "Berg", schoolIds: [family.schoolClass.schoolId] }),
+	buildConversation({ kind: "class", classId: pastClass.id, isReadOnly: true }),
+	buildConversation({ kind: "class", classId: family.schoolClass.id }),
+	direct,
+	group,
+	...buildMessages(group, [1]),
+]
+
+async function renderList() {
+	const result = await renderScreen("ConversationList", { entities })
+	await screen.findByText("Dugnad")
+	return result
+}
+
+function listTitles() {
+	return screen.getAllByText(/skole$|^Dugnad$|^Marte Haugen$/).map(({ props }) => props.children)
+}
+
+test("lists current classes, then the others by latest message, then past classes", async () => {
+	await renderList()
+
+	expect(listTitles()).toEqual(["3A Eksempel skole", "Dugnad", "Marte Haugen", "2A Eksempel skole"])
+})
+
+test("finds a conversation by the name of a member's child", async () => {
+	await renderList()
+
+	fireEvent.changeText(screen.getByRole("searchbox"), "sofie")
+
+	await screen.findByText("Marte Haugen")
+	expect(listTitles()).toEqual(["Marte Haugen"])
+})
+
+test("shows unsent text as the conversation's draft", async () => {
+	await renderList()
+	fireEvent.press(screen.getByText("Marte Haugen"))
+
+	fireEvent.changeText(await screen.findByLabelText("Skriv en melding"), "Kan Sofie\nkomme?")
+	fireEvent.press(screen.getByRole("button", { name: "Tilbake" }))
+
+	expect(await screen.findByText("Utkast:")).toBeOnTheScreen()
+	expect(screen.getByText("Kan Sofie komme?")).toBeOnTheScreen()
+})
+
+describe("the people picker", () => {
+	test("filters by class and by school", async () => {
+		await renderScreen("NewConversation", { entities })
+
+		fireEvent.press(await screen.findByRole("button", { name: "3A" }))
+		expect(screen.getByRole("checkbox")).toHaveTextContent(/Marte Haugen/)
+
+		fireEvent.press(screen.getByRole("button", { name: "Eksempel skole" }))
+		expect(screen.getAllByRole("checkbox")).toHaveLength(2)
+	})
+
+	test("opens an existing direct conversation offline", async () => {
+		const { session } = await renderScreen("NewConversation", { entities })
+		act(() => setApiReachable(false))
+		await act(session.refresh)
+
+		fireEvent.press(await screen.findByRole("checkbox", { name: /Marte Haugen/ }))
+		fireEvent.press(screen.getByRole("button", { name: "Start samtale" }))
+
+		expect(await screen.findByLabelText("Skriv en melding")).toBeOnTheScreen()
+	})
+})
