@@ -13,8 +13,10 @@ logger = logging.getLogger(__name__)
 @cache
 def get_engine() -> Engine:
     url = make_url(get_settings().database_url).set(drivername="postgresql+psycopg")
+    # JIT compilation pays off only for long analytical queries, and we have none.
+    connect_args = {"options": "-c timezone=UTC -c jit=off"}
     # hide_parameters keeps users' text out of logged database errors.
-    return create_engine(url, hide_parameters=True, pool_size=10, connect_args={"options": "-c timezone=UTC"})
+    return create_engine(url, hide_parameters=True, pool_size=10, connect_args=connect_args)
 
 
 def create_session() -> Session:

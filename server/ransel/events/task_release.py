@@ -29,6 +29,16 @@ def release_event_tasks(session: Session, event: Event) -> None:
 
 
 def _delete_uninvited_takers(session: Session, condition: ColumnElement[bool]) -> None:
+    takers = (
+        select(Event, Task, TaskTaker)
+        .join(Task, Task.event_id == Event.id)
+        .join(TaskTaker)
+        .where(condition, Event.ends_at > get_now())
+    )
+    # The invitation conditions are expensive for PostgreSQL to plan, and most calls concern no taker.
+    if not session.scalar(select(takers.exists())):
+        return
+
     sibling_guardians = (
         select_sibling_ids().join(Guardianship, Guardianship.child_id == Sibling.id).where(Post.include_siblings)
     )
@@ -39,13 +49,7 @@ def _delete_uninvited_takers(session: Session, condition: ColumnElement[bool]) -
         .exists()
         for guardians in (select_active_guardian_ids(), sibling_guardians)
     )
-    query = (
-        select(Event, Task, TaskTaker)
-        .join(Task, Task.event_id == Event.id)
-        .join(TaskTaker)
-        .where(condition, Event.ends_at > get_now(), ~is_class_guardian, ~is_sibling_guardian)
-    )
-    rows = session.execute(query).unique().all()
+    rows = session.execute(takers.where(~is_class_guardian, ~is_sibling_guardian)).unique().all()
     for _, task, taker in rows:
         task.takers.remove(taker)
     record_posts(session, {event for event, _, _ in rows})
