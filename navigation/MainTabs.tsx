@@ -13,7 +13,7 @@ import type { TabParamList } from "@/types/navigation"
 const Tab = createBottomTabNavigator<TabParamList>()
 
 const ICONS = {
-	AnnouncementList: "megaphone",
+	Announcements: "megaphone",
 	EventList: "calendar",
 	Home: "home",
 	ConversationList: "chatbubbles",
@@ -38,7 +38,7 @@ export function MainTabs() {
 			})}
 		>
 			<Tab.Screen
-				name="AnnouncementList"
+				name="Announcements"
 				component={AnnouncementListScreen}
 				options={{ title: t("tabs.announcements") }}
 			/>

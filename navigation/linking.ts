@@ -9,7 +9,7 @@ export const linking: LinkingOptions<RootStackParamList> = {
 		screens: {
 			Tabs: {
 				screens: {
-					AnnouncementList: "announcements",
+					Announcements: "announcements",
 					EventList: "events",
 					Home: "",
 					ConversationList: "conversations",

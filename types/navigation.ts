@@ -13,7 +13,7 @@ import type { PhotoParamList } from "@/navigation/photoRoutes"
 import type { SettingsParamList } from "@/navigation/settingsRoutes"
 
 export type TabParamList = {
-	AnnouncementList: undefined
+	Announcements: undefined
 	EventList: undefined
 	Home: undefined
 	ConversationList: undefined

@@ -32,7 +32,7 @@ function renderItem({ item }: ListRenderItemInfo<AnnouncementEntity>) {
 	)
 }
 
-export function AnnouncementListScreen({ navigation }: TabScreenProps<"AnnouncementList">) {
+export function AnnouncementListScreen({ navigation }: TabScreenProps<"Announcements">) {
 	const { t } = useTranslation()
 	const announcements = useEntities("announcement")
 	const classes = useActiveClasses()

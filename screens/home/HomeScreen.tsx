@@ -92,7 +92,7 @@ export function HomeScreen({ navigation }: TabScreenProps<"Home">) {
 							isEmpty={content.announcements.length === 0}
 							emptyIllustration="announcements"
 							emptyMessage={t("home.noAnnouncements")}
-							onSeeAll={() => navigation.navigate("AnnouncementList")}
+							onSeeAll={() => navigation.navigate("Announcements")}
 						>
 							{content.announcements.map((announcement) => (
 								<AnnouncementListItem key={announcement.id} announcement={announcement} />

@@ -23,7 +23,7 @@ test("a draft written offline survives a restart, and is cleared once published"
 	await page.getByRole("button", { name: "Lukk" }).click()
 	await goOnline(page)
 	await restartApp(page)
-	await openScreen(page, "AnnouncementList")
+	await openScreen(page, "Announcements")
 	await page.getByRole("button", { name: "Skriv et oppslag" }).click()
 
 	await expect(textField).toHaveValue("Hvilke dager passer?")
@@ -56,7 +56,7 @@ test("publishing again after a lost response gives one announcement with the lat
 		async (route) => route.fulfill({ response: await route.fetch(), status: 504, body: "" }),
 		{ times: 1 },
 	)
-	await openScreen(page, "AnnouncementList")
+	await openScreen(page, "Announcements")
 	await openScreen(page, "AnnouncementEditor")
 	const publishButton = page.getByRole("button", { name: "Publiser" })
 

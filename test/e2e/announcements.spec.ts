@@ -22,7 +22,7 @@ test(
 	async ({ openApp }) => {
 		const { per, announcementId } = await createClassPoll()
 		const page = await openApp(per)
-		await openScreen(page, "AnnouncementList")
+		await openScreen(page, "Announcements")
 		const getStoredVoterIds = async () => {
 			const params = { path: { announcement_id: announcementId } }
 			const { votersByOption } = await getData(
@@ -108,7 +108,7 @@ test("a deleted announcement disappears from another user's open screen", async 
 	const { kari, per, announcementId } = await createClassPoll()
 	const [page, readerPage] = await Promise.all([openApp(kari), openApp(per)])
 	await openScreen(readerPage, "AnnouncementDetail", { announcementId })
-	await openScreen(page, "AnnouncementList")
+	await openScreen(page, "Announcements")
 
 	await page.getByRole("button", { name: "Kommenter" }).click()
 	await page.getByRole("button", { name: "Flere valg" }).click()

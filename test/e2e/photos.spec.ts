@@ -7,7 +7,7 @@ import { PHOTO_PATH, pickFiles, TEXT_FILE } from "./support/photos"
 import { createTwoFamilies } from "./support/users"
 
 async function publishPhotos(page: Page, photoCount: number) {
-	await openScreen(page, "AnnouncementList")
+	await openScreen(page, "Announcements")
 	await openScreen(page, "AnnouncementEditor")
 	await page.getByRole("textbox", { name: "Tekst" }).fill("Fra turen")
 	await pickFiles(page, Array<string>(photoCount).fill(PHOTO_PATH))
@@ -21,7 +21,7 @@ test("a picked photo reaches another user's gallery upright and resized", async 
 	const [authorPage, readerPage] = await Promise.all([openApp(kari), openApp(per)])
 
 	await publishPhotos(authorPage, 1)
-	await openScreen(readerPage, "AnnouncementList")
+	await openScreen(readerPage, "Announcements")
 	await readerPage.getByRole("button", { name: "Bilde 1 av 1" }).click()
 
 	const photo = readerPage.locator('img[alt="Bilde 1 av 1"]')

@@ -6,7 +6,7 @@ import { createTwoFamilies, createUser, getUser } from "../e2e/support/users"
 
 test("announcement list and detail", async ({ openApp }) => {
 	const page = await openApp(await getUser("Ingrid Solheim"))
-	await openScreen(page, "AnnouncementList")
+	await openScreen(page, "Announcements")
 	await expect(page.getByRole("radio", { name: "Bowling" })).toBeVisible()
 	await captureState(page, "announcements/list")
 
@@ -23,7 +23,7 @@ test("announcement list and detail", async ({ openApp }) => {
 
 test("announcement with photos", async ({ openApp }) => {
 	const page = await openApp(await getUser("Ingrid Solheim"))
-	await openScreen(page, "AnnouncementList")
+	await openScreen(page, "Announcements")
 	await page.getByRole("button", { name: "Blåbær", exact: true }).click()
 	await expect(page.getByRole("link", { name: "https://ut.no" })).toBeVisible()
 	await captureState(page, "announcements/list-filtered")
@@ -58,7 +58,7 @@ test("announcement editor", async ({ openApp }) => {
 
 test("announcement list without a class", async ({ openApp }) => {
 	const page = await openApp(await createUser("Kari Hansen"))
-	await openScreen(page, "AnnouncementList")
+	await openScreen(page, "Announcements")
 	await expect(page.getByText("Bli med i en klasse først")).toBeVisible()
 	await captureState(page, "announcements/list-no-class")
 })
@@ -66,7 +66,7 @@ test("announcement list without a class", async ({ openApp }) => {
 test("empty list and a read-only announcement", async ({ openApp }) => {
 	const { kari, per, jakob, classId } = await createTwoFamilies()
 	const page = await openApp(per)
-	await openScreen(page, "AnnouncementList")
+	await openScreen(page, "Announcements")
 	await expect(page.getByRole("heading", { name: "Ingen oppslag ennå" })).toBeVisible()
 	await captureState(page, "announcements/list-empty")
 

@@ -44,7 +44,7 @@ test("gallery", async ({ openApp }) => {
 	const page = await openApp(await getUser("Ingrid Solheim"))
 	const fullPhotoPattern = /\/photos\/[\w-]+$/
 	await page.route(fullPhotoPattern, (route) => route.abort())
-	await openScreen(page, "AnnouncementList")
+	await openScreen(page, "Announcements")
 	await page.getByRole("button", { name: "Bilde 1 av 2" }).click()
 	const retryButton = page.getByRole("button", { name: "Prøv igjen" }).first()
 	await expect(retryButton).toBeVisible()
