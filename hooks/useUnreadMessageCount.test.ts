@@ -2,7 +2,7 @@ import { act, waitFor } from "@testing-library/react-native"
 import { range } from "es-toolkit"
 import { buildConversation, buildMessages } from "@/test/factories/conversations"
 import { buildPerson, USER_ID } from "@/test/factories/people"
-import { publishChanges, setApiReachable } from "@/test/support/mockApi"
+import { mockRoute, publishChanges, setApiReachable } from "@/test/support/mockApi"
 import { renderHookSignedIn } from "@/test/support/render"
 import type { Entity } from "@/types/entities"
 import { useUnreadMessageCount } from "./useUnreadMessageCount"
@@ -47,6 +47,7 @@ test.each(["isMuted", "isReadOnly"])("leaves out a conversation with %s", async 
 
 test("a queued read write lowers the count while offline", async () => {
 	const { result, session } = await renderCount(...buildMessages(conversation, [2, 3, 4]))
+	mockRoute("post", "/conversations/{conversation_id}/read", () => conversation)
 	setApiReachable(false)
 
 	await act(() =>

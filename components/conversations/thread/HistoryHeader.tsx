@@ -18,7 +18,7 @@ export function HistoryHeader({ status, hasJoinedLater, onLoad }: HistoryHeaderP
 	const hasMessage =
 		status === "offline" || status === "failed" || (status === "complete" && hasJoinedLater)
 
-	// The same height in every state keeps the messages from moving.
+	// The minimum height keeps the messages from moving while a page loads.
 	return (
 		<View className="min-h-14 items-center justify-center px-8 pt-2">
 			{hasMessage && (

@@ -107,7 +107,6 @@ export function MessageList({ conversation, readState, ref }: MessageListProps) 
 				onScroll={({ nativeEvent }) => handleScroll(nativeEvent)}
 				keyboardShouldPersistTaps="handled"
 				keyboardDismissMode="on-drag"
-				contentContainerStyle={{ paddingBottom: 12 }}
 				ListHeaderComponent={
 					<HistoryHeader
 						status={status}

@@ -33,19 +33,20 @@ export const MessageRow = memo(function MessageRow({
 	const { sender, pendingWrite } = message
 
 	return (
-		<View className="px-4">
+		<View className={clsx("px-4", isGroupEnd ? "pb-2.5" : "pb-0.5")}>
 			{!!dayLabel && (
-				<AppText role="heading" variant="smallStrong" color="muted" className="pt-4 text-center">
+				<AppText
+					role="heading"
+					variant="smallStrong"
+					color="muted"
+					className="pb-2 pt-1.5 text-center"
+				>
 					{dayLabel}
 				</AppText>
 			)}
 			{row.isFirstUnread && <UnreadMarker />}
 			<View
-				className={clsx(
-					"flex-row items-end gap-2",
-					message.isOwn ? "justify-end ps-14" : "pe-8",
-					row.isGroupStart ? "pt-2" : "pt-0.5",
-				)}
+				className={clsx("flex-row items-end gap-2", message.isOwn ? "justify-end ps-14" : "pe-8")}
 			>
 				{!!senderLabel && (
 					<View className="w-8">
