@@ -7,9 +7,8 @@ import { NoClassState } from "@/components/posts/NoClassState"
 import { FirstLoadFallback } from "@/components/sync/FirstLoadFallback"
 import { SyncBanner } from "@/components/sync/SyncBanner"
 import { Button } from "@/components/ui/Button"
-import { Chip } from "@/components/ui/Chip"
-import { ChipRow } from "@/components/ui/ChipRow"
 import { EmptyState } from "@/components/ui/EmptyState"
+import { FilterChips } from "@/components/ui/FilterChips"
 import { Screen } from "@/components/ui/Screen"
 import { ScreenHeader } from "@/components/ui/ScreenHeader"
 import { ScrollContent } from "@/components/ui/ScrollContent"
@@ -63,21 +62,12 @@ export function AnnouncementListScreen({ navigation }: TabScreenProps<"Announcem
 			}
 		>
 			{filters.length > 1 && (
-				<ChipRow>
-					<Chip
-						label={t("announcements.filterAll")}
-						selected={!filter}
-						onPress={() => setFilterId(null)}
-					/>
-					{filters.map(({ id, label }) => (
-						<Chip
-							key={id}
-							label={label}
-							selected={id === filterId}
-							onPress={() => setFilterId(id)}
-						/>
-					))}
-				</ChipRow>
+				<FilterChips
+					allLabel={t("announcements.filterAll")}
+					filters={filters}
+					selectedId={filter?.id}
+					onSelect={setFilterId}
+				/>
 			)}
 		</ScreenHeader>
 	)

@@ -1,9 +1,8 @@
 import { useState, type ReactNode } from "react"
 import { useTranslation } from "react-i18next"
 import { FirstLoadFallback } from "@/components/sync/FirstLoadFallback"
-import { Chip } from "@/components/ui/Chip"
-import { ChipRow } from "@/components/ui/ChipRow"
 import { EmptyState } from "@/components/ui/EmptyState"
+import { FilterChips } from "@/components/ui/FilterChips"
 import { Screen } from "@/components/ui/Screen"
 import { ScreenHeader } from "@/components/ui/ScreenHeader"
 import { ScrollContent } from "@/components/ui/ScrollContent"
@@ -62,21 +61,12 @@ export function PeoplePicker({
 						value={query}
 						onChangeText={setQuery}
 					/>
-					<ChipRow>
-						<Chip
-							label={t("conversations.picker.everyone")}
-							selected={!filter}
-							onPress={() => setFilterId(null)}
-						/>
-						{filters.map(({ id, label }) => (
-							<Chip
-								key={id}
-								label={label}
-								selected={id === filterId}
-								onPress={() => setFilterId(id)}
-							/>
-						))}
-					</ChipRow>
+					<FilterChips
+						allLabel={t("conversations.picker.everyone")}
+						filters={filters}
+						selectedId={filter?.id}
+						onSelect={setFilterId}
+					/>
 				</>
 			)}
 		</ScreenHeader>
