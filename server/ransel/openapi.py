@@ -16,6 +16,10 @@ ERROR_RESPONSE = {
 }
 
 
+def convert_rule_to_path(rule: str) -> str:
+    return re.sub(r"<(?:\w+:)?(\w+)>", r"{\1}", rule)
+
+
 def build_openapi_document(app: APIFlask) -> dict[str, Any]:
     """Return APIFlask's document with flat schema names, the error body, the socket frames and the bearer token."""
     # APIFlask names a nested schema `Parent.Child`.
@@ -32,7 +36,7 @@ def build_openapi_document(app: APIFlask) -> dict[str, Any]:
     document["security"] = [{"sessionToken": []}]
 
     for rule in app.url_map.iter_rules():
-        path = re.sub(r"<(?:\w+:)?(\w+)>", r"{\1}", rule.rule)
+        path = convert_rule_to_path(rule.rule)
         view = app.view_functions[rule.endpoint]
         for method, operation in document["paths"].get(path, {}).items():
             if method.upper() in (rule.methods or ()):

@@ -3,6 +3,8 @@ import socket
 import subprocess
 import sys
 
+import psutil
+
 from dev.environment import SERVER_DIRECTORY
 
 
@@ -38,3 +40,7 @@ class ServerProcess:
     def stop(self):
         self._process.terminate()
         self._process.wait()
+
+    def kill_worker(self):
+        for worker in psutil.Process(self._process.pid).children():
+            worker.kill()
