@@ -27,6 +27,7 @@ export function buildClass(overrides: Partial<ClassEntity> = {}): ClassEntity {
 		type: "class",
 		conversationId: randomUUID(),
 		isFamilyHidden: false,
+		invite: null,
 		isReadOnly: false,
 		isRestricted: false,
 		isVerified: true,

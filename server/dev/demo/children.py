@@ -11,6 +11,7 @@ from ransel.auth.models import Provider
 from ransel.children.changes import record_family
 from ransel.children.schemas import ChildInput
 from ransel.children.service import add_child
+from ransel.class_invites.service import create_class_invite
 from ransel.classes.models import Placement, PlacementStatus
 from ransel.classes.placements import decide_placement
 from ransel.classes.removal import expire_undo_deadlines
@@ -26,6 +27,7 @@ from ransel.users.service import update_profile
 def seed_children(session: Session, demo: Demo) -> None:
     _seed_past_class(session, demo)
     _seed_duplicate_child(session, demo)
+    create_class_invite(session, demo.users["Marte Haugen"], demo.classes["3A"].id)
     expire_undo_deadlines(session, get_now())
 
 

@@ -5,7 +5,7 @@ import time_machine
 from sqlalchemy.orm import Session
 
 from dev.demo.context import ClassMember, Demo
-from dev.demo.rosters import PENDING_ENTRY, ROSTER_3A, ROSTERS, Roster, RosterEntry
+from dev.demo.rosters import PENDING_REQUESTS, ROSTERS, Roster, RosterEntry
 from dev.logins import build_identity, build_login
 from ransel.auth.identities import get_or_create_user, link_identity
 from ransel.auth.models import Provider
@@ -35,7 +35,8 @@ def seed_families(session: Session) -> Demo:
         for roster in ROSTERS:
             for entry in roster.entries:
                 _admit_family(session, demo, entry, _request_placement(session, demo, roster, entry, today))
-    _request_placement(session, demo, ROSTER_3A, PENDING_ENTRY, today)
+    for roster, entry in PENDING_REQUESTS:
+        _request_placement(session, demo, roster, entry, today)
     return demo
 
 

@@ -49,21 +49,26 @@ ROSTER_3A = Roster(
         RosterEntry("Vilde Lund", 140, ["Hanne Lund"], is_hidden=True),
     ],
 )
-PENDING_ENTRY = RosterEntry("Yusuf Warsame", 212, ["Amina Warsame"])
+ROSTER_3B = Roster(
+    ClassChoice(school_id=SCHOOL_ID, grade=3, class_name="B"),
+    age=8,
+    entries=[
+        RosterEntry("Hedda Foss", 28, ["Line Foss", "Magnus Foss"]),
+        RosterEntry("Isak Tangen", 123, ["Erlend Tangen"]),
+        RosterEntry("Priya Kumar", 197, ["Anjali Kumar", "Ravi Kumar"]),
+        RosterEntry("Sverre Holm", 254, ["Nina Holm"]),
+        RosterEntry("Alma Brekke", 302, ["Torunn Brekke", "Pål Brekke"]),
+    ],
+)
+PENDING_REQUESTS = [
+    (ROSTER_3A, RosterEntry("Yusuf Warsame", 212, ["Amina Warsame"])),
+    (ROSTER_3B, RosterEntry("Oda Rønning", 88, ["Gunnhild Rønning"])),
+    (ROSTER_3B, RosterEntry("Danylo Melnyk", 164, ["Oksana Melnyk"])),
+]
 
 ROSTERS = [
     ROSTER_3A,
-    Roster(
-        ClassChoice(school_id=SCHOOL_ID, grade=3, class_name="B"),
-        age=8,
-        entries=[
-            RosterEntry("Hedda Foss", 28, ["Line Foss", "Magnus Foss"]),
-            RosterEntry("Isak Tangen", 123, ["Erlend Tangen"]),
-            RosterEntry("Priya Kumar", 197, ["Anjali Kumar", "Ravi Kumar"]),
-            RosterEntry("Sverre Holm", 254, ["Nina Holm"]),
-            RosterEntry("Alma Brekke", 302, ["Torunn Brekke", "Pål Brekke"]),
-        ],
-    ),
+    ROSTER_3B,
     Roster(
         ClassChoice(school_id=SCHOOL_ID, grade=5, class_name="A"),
         age=10,

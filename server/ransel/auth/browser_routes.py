@@ -13,9 +13,11 @@ from ransel.auth import login_store, oidc
 from ransel.auth.guard import allow_anonymous
 from ransel.auth.schemas import AuthorizationRequest
 from ransel.auth.settings import get_auth_settings
+from ransel.core.pages import add_security_headers
 from ransel.core.translations import Translator
 
 blueprint = APIBlueprint("browser", __name__, enable_openapi=False)
+blueprint.after_request(add_security_headers)
 
 _LOOPBACK_PORT = re.compile(r"^(http://(?:localhost|127\.0\.0\.1)):[0-9]{1,5}(?=/)")
 
@@ -60,13 +62,6 @@ def finish_login(provider_name: str) -> Response:
     except oidc.ProviderError as error:
         return _redirect_to_app(login.app_request, error=error.oauth_error)
     return _redirect_to_app(login.app_request, code=login_store.create_code(verified, login.app_request.code_challenge))
-
-
-@blueprint.after_request
-def _add_security_headers(response: Response) -> Response:
-    response.cache_control.no_store = True
-    response.headers["Content-Security-Policy"] = "default-src 'self'; frame-ancestors 'none'"
-    return response
 
 
 def _build_app_url(redirect_uri: str, state: str, **parameters: str) -> str:

@@ -4,6 +4,7 @@ from uuid import UUID
 
 from pydantic import Field
 
+from ransel.class_invites.schemas import ClassInviteDetails
 from ransel.classes.models import PlacementOrigin, PlacementStatus, SchoolClass
 from ransel.core.schemas import ClientId, Grade, Schema, SchoolId, ShortText
 from ransel.schools.models import SchoolKind
@@ -43,6 +44,7 @@ class ClassEntity(ClassSummary):
     is_verified: bool
     is_restricted: bool = Field(description="The viewer gets no photos or contact details from other classes.")
     is_family_hidden: bool = Field(description="All the viewer's children in the class are hidden.")
+    invite: ClassInviteDetails | None = Field(description="Null if the class has none, or is read-only.")
 
 
 class PlacementEntity(Schema):

@@ -5,6 +5,8 @@ from sqlalchemy import select
 from sqlalchemy.orm import Session, contains_eager, joinedload
 
 from ransel.access.viewer import Viewer
+from ransel.class_invites.models import ClassInvite
+from ransel.class_invites.serializers import serialize_class_invite
 from ransel.classes.models import (
     MEMBER_STATUSES,
     OPEN_STATUSES,
@@ -19,11 +21,15 @@ from ransel.users.schemas import Person
 
 
 def serialize_classes(session: Session, viewer: Viewer, class_ids: Collection[UUID]) -> list[ClassEntity]:
-    query = select(SchoolClass).where(SchoolClass.id.in_(viewer.class_ids.intersection(class_ids)))
-    return [_serialize_class(viewer, school_class) for school_class in session.scalars(query)]
+    query = (
+        select(SchoolClass, ClassInvite)
+        .outerjoin_from(SchoolClass, ClassInvite)
+        .where(SchoolClass.id.in_(viewer.class_ids.intersection(class_ids)))
+    )
+    return [_serialize_class(viewer, school_class, invite) for school_class, invite in session.execute(query)]
 
 
-def _serialize_class(viewer: Viewer, school_class: SchoolClass) -> ClassEntity:
+def _serialize_class(viewer: Viewer, school_class: SchoolClass, invite: ClassInvite | None) -> ClassEntity:
     memberships = viewer.list_class_memberships(school_class.id)
     current_memberships = [membership for membership in memberships if membership.is_active]
     return ClassEntity(
@@ -34,6 +40,7 @@ def _serialize_class(viewer: Viewer, school_class: SchoolClass) -> ClassEntity:
         is_verified=school_class.is_verified,
         is_restricted=school_class.school_id in viewer.restricted_school_ids,
         is_family_hidden=all(membership.is_child_hidden for membership in current_memberships or memberships),
+        invite=serialize_class_invite(invite) if invite and current_memberships else None,
     )
 
 

@@ -198,3 +198,27 @@ input {
 .option:active {
 	opacity: 0.7;
 }
+
+.instructions {
+	margin-top: 24px;
+	text-align: center;
+}
+
+.instructions h2 {
+	margin: 0;
+}
+
+.instructions p {
+	margin: 8px 0 0;
+}
+
+.code {
+	padding: 8px;
+	border-radius: 16px;
+	background: var(--primary-tint);
+	color: var(--primary);
+	font-size: 1.75rem;
+	font-weight: 800;
+	letter-spacing: 2px;
+	user-select: all;
+}

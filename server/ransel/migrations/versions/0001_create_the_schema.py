@@ -365,6 +365,21 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("post_id", "school_year", "grade", name=op.f("pk_audience_grades")),
     )
     op.create_table(
+        "class_invites",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("class_id", sa.Uuid(), nullable=False),
+        sa.Column("code", sa.Text(), nullable=False),
+        sa.Column("link_token", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["class_id"], ["classes.id"], name=op.f("fk_class_invites_class_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_class_invites")),
+        sa.UniqueConstraint("class_id", name=op.f("uq_class_invites_class_id")),
+        sa.UniqueConstraint("code", name=op.f("uq_class_invites_code")),
+        sa.UniqueConstraint("link_token", name=op.f("uq_class_invites_link_token")),
+    )
+    op.create_table(
         "comments",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("post_id", sa.Uuid(), nullable=False),
