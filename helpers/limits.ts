@@ -3,6 +3,7 @@ export const MAX_MESSAGE_LENGTH = 4_000
 export const MAX_LONG_TEXT_LENGTH = 10_000
 export const MAX_PHOTOS_PER_POST = 10
 export const MAX_POLL_OPTIONS = 10
+export const MAX_SUGGESTED_AMOUNT = 100_000
 export const MAX_TASKS_PER_EVENT = 100
 export const MAX_SLOTS_PER_TASK = 500
 export const MAX_GROUP_MEMBERS = 500

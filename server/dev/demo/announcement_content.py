@@ -2,7 +2,7 @@ from collections.abc import Sequence
 from typing import NamedTuple
 
 from dev.demo.photos import AUTUMN, EVENING, SUMMER, SUNSET, WINTER, Palette
-from ransel.announcements.schemas import PollInput
+from ransel.announcements.schemas import CollectionInput, PollInput
 from ransel.comments.models import ReactionEmoji
 
 
@@ -24,6 +24,9 @@ class DemoAnnouncement(NamedTuple):
     votes: Sequence[set[int]] = ()
     reactions: Sequence[ReactionEmoji] = ()
     comments: Sequence[DemoComment] = ()
+    collection: CollectionInput | None = None
+    payer_names: Sequence[str] = ()
+    is_pinned: bool = False
 
 
 ANNOUNCEMENTS = [
@@ -38,6 +41,14 @@ ANNOUNCEMENTS = [
             DemoComment("Anna Nowak", "Kacper snakker fortsatt om bålet."),
             DemoComment("Li Wang", "Her er ett til, fra veien ned.", AUTUMN),
         ],
+    ),
+    DemoAnnouncement(
+        "Marte Haugen",
+        "3A",
+        age_in_hours=170,
+        text="Bursdagsregler i 3A: Vi inviterer hele klassen, alle jentene eller alle guttene. Gave for maks 50 kr.",
+        reactions=[ReactionEmoji.THUMBS_UP] * 16,
+        is_pinned=True,
     ),
     DemoAnnouncement(
         "Ingrid Solheim",
@@ -76,6 +87,15 @@ ANNOUNCEMENTS = [
         "så blir det tryggere for alle som går og sykler.\n\nLes mer på https://www.tryggtrafikk.no",
         reactions=[ReactionEmoji.THUMBS_UP] * 21 + [ReactionEmoji.HEART] * 8,
         comments=[DemoComment("Line Foss", "Endelig! Takk til FAU for innsatsen.")],
+    ),
+    DemoAnnouncement(
+        "Ingrid Solheim",
+        "3A",
+        age_in_hours=29,
+        text="Læreren vår går ut i permisjon i februar. Vi samler inn til blomster og en bok fra klassen.",
+        collection=CollectionInput(suggested_amount=50, vipps_number="123456"),
+        payer_names=["Marte Haugen", "Nils Gaup", "Anna Nowak", "Li Wang", "Sana Hussain"],
+        reactions=[ReactionEmoji.HEART] * 5,
     ),
     DemoAnnouncement(
         "Thomas Lie",

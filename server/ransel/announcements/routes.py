@@ -2,11 +2,14 @@ from uuid import UUID
 
 from apiflask import APIBlueprint
 
-from ransel.announcements import poll_results, polls, service
+from ransel.announcements import money_collections, poll_results, polls, readers, service
 from ransel.announcements.schemas import (
     AnnouncementEntity,
     AnnouncementInput,
+    AnnouncementReadInput,
     AnnouncementUpdate,
+    PaymentInput,
+    PinInput,
     PollVoters,
     VoteInput,
 )
@@ -53,3 +56,27 @@ def set_vote(announcement_id: UUID, json_data: VoteInput) -> AnnouncementEntity:
 @blueprint.output(PollVoters)
 def list_poll_voters(announcement_id: UUID) -> PollVoters:
     return poll_results.list_poll_voters(get_session(), get_current_user(), announcement_id)
+
+
+@blueprint.put("/announcements/<uuid:announcement_id>/payment")
+@blueprint.input(PaymentInput)
+@blueprint.output(AnnouncementEntity)
+def set_payment(announcement_id: UUID, json_data: PaymentInput) -> AnnouncementEntity:
+    money_collections.set_payment(get_session(), get_current_user(), announcement_id, json_data.vipps_number)
+    return serialize_entity(serialize_announcements, announcement_id)
+
+
+@blueprint.put("/announcements/<uuid:announcement_id>/pin")
+@blueprint.input(PinInput)
+@blueprint.output(AnnouncementEntity)
+def set_pinned(announcement_id: UUID, json_data: PinInput) -> AnnouncementEntity:
+    service.set_pinned(get_session(), get_current_user(), announcement_id, is_pinned=json_data.is_pinned)
+    return serialize_entity(serialize_announcements, announcement_id)
+
+
+@blueprint.post("/announcements/read")
+@blueprint.input(AnnouncementReadInput)
+@blueprint.output({}, status_code=204)
+def mark_announcements_read(json_data: AnnouncementReadInput) -> str:
+    readers.mark_announcements_read(get_session(), get_current_user(), json_data.ids)
+    return ""

@@ -4,8 +4,10 @@ from uuid import UUID
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
+from ransel.access.announcements import get_pinnable_announcement
 from ransel.access.posts import get_editable_post, get_own_post
 from ransel.announcements.models import Announcement
+from ransel.announcements.money_collections import set_collection
 from ransel.announcements.polls import set_poll
 from ransel.announcements.schemas import AnnouncementInput, AnnouncementUpdate
 from ransel.core.database import acquire_lock
@@ -28,6 +30,7 @@ def create_announcement(session: Session, user: User, data: AnnouncementInput) -
     set_audience(session, announcement, data.audience)
     set_post_photos(session, user, announcement, data.photo_ids)
     set_poll(session, announcement, data.poll)
+    set_collection(session, announcement, data.collection)
     _check_content(session, announcement)
     record_post(session, announcement)
     _notify_recipients(session, announcement, list_recipient_ids(session, announcement))
@@ -46,11 +49,19 @@ def update_announcement(session: Session, user: User, announcement_id: UUID, upd
         set_post_photos(session, user, announcement, update.photo_ids)
     if "poll" in update.model_fields_set:
         set_poll(session, announcement, update.poll)
+    if "collection" in update.model_fields_set:
+        set_collection(session, announcement, update.collection)
     _check_content(session, announcement)
 
     record_posts_with_comments(session, [announcement])
     update_notifications(session, announcement.id, announcement.text)
     _notify_recipients(session, announcement, list_recipient_ids(session, announcement) - previous_recipient_ids)
+
+
+def set_pinned(session: Session, user: User, announcement_id: UUID, *, is_pinned: bool) -> None:
+    announcement = get_pinnable_announcement(session, user, announcement_id)
+    announcement.is_pinned = is_pinned
+    record_post(session, announcement)
 
 
 def delete_announcement(session: Session, user: User, announcement_id: UUID) -> None:
@@ -69,6 +80,9 @@ def _check_content(session: Session, announcement: Announcement) -> None:
         return
     if announcement.poll:
         raise BusinessRuleError("poll_question_missing", "An announcement with a poll requires text.", field="text")
+    if announcement.collection:
+        message = "An announcement with a collection requires text."
+        raise BusinessRuleError("collection_purpose_missing", message, field="text")
     if not list_post_photos(session, announcement):
         raise BusinessRuleError("empty_announcement", "An announcement requires text or a photo.", field="text")
 

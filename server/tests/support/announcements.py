@@ -4,6 +4,8 @@ from tests.support.factories import create_client_id
 from tests.support.guardian import expect_success
 
 POLL = {"options": ["Grilling", "Skolegården", "Bowling"], "multi": False}
+VIPPS_NUMBER = "+4791234567"
+COLLECTION = {"suggestedAmount": 150, "vippsNumber": VIPPS_NUMBER}
 WHOLE_SCHOOL = {"schoolId": SCHOOL_ID}
 
 
@@ -27,6 +29,18 @@ def update_announcement(author, announcement, **fields):
 
 def send_vote(guardian, announcement, option_indexes):
     return guardian.put(f"/announcements/{announcement['id']}/vote", {"optionIndexes": option_indexes})
+
+
+def send_payment(guardian, announcement, vipps_number=VIPPS_NUMBER):
+    return guardian.put(f"/announcements/{announcement['id']}/payment", {"vippsNumber": vipps_number})
+
+
+def send_pin(guardian, announcement, is_pinned=True):
+    return guardian.put(f"/announcements/{announcement['id']}/pin", {"isPinned": is_pinned})
+
+
+def send_read_marker(guardian, *announcements):
+    return guardian.post("/announcements/read", {"ids": [announcement["id"] for announcement in announcements]})
 
 
 def build_comment_body(**fields):

@@ -339,6 +339,7 @@ def upgrade() -> None:
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("text", sa.Text(), nullable=False),
         sa.Column("is_edited", sa.Boolean(), nullable=False),
+        sa.Column("is_pinned", sa.Boolean(), nullable=False),
         sa.ForeignKeyConstraint(["id"], ["posts.id"], name=op.f("fk_announcements_id"), ondelete="CASCADE"),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_announcements")),
     )
@@ -630,6 +631,21 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_reactions_user_id"), "reactions", ["user_id"], unique=False)
     op.create_table(
+        "announcement_reads",
+        sa.Column("announcement_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["announcement_id"],
+            ["announcements.id"],
+            name=op.f("fk_announcement_reads_announcement_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_announcement_reads_user_id")),
+        sa.PrimaryKeyConstraint("announcement_id", "user_id", name=op.f("pk_announcement_reads")),
+    )
+    op.create_index(op.f("ix_announcement_reads_user_id"), "announcement_reads", ["user_id"], unique=False)
+    op.create_table(
         "conversation_members",
         sa.Column("conversation_id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -691,6 +707,21 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_messages_photo_id"), "messages", ["photo_id"], unique=False)
     op.create_table(
+        "money_collections",
+        sa.Column("announcement_id", sa.Uuid(), nullable=False),
+        sa.Column("suggested_amount", sa.Integer(), nullable=False),
+        sa.Column("vipps_number", sa.Text(), nullable=False),
+        sa.Column("number_changed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.CheckConstraint("suggested_amount > 0", name=op.f("ck_money_collections_positive_amount")),
+        sa.ForeignKeyConstraint(
+            ["announcement_id"],
+            ["announcements.id"],
+            name=op.f("fk_money_collections_announcement_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("announcement_id", name=op.f("pk_money_collections")),
+    )
+    op.create_table(
         "polls",
         sa.Column("announcement_id", sa.Uuid(), nullable=False),
         sa.Column("is_multiple_choice", sa.Boolean(), nullable=False),
@@ -725,6 +756,22 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_tasks")),
     )
     op.create_index(op.f("ix_tasks_event_id"), "tasks", ["event_id"], unique=False)
+    op.create_table(
+        "payments",
+        sa.Column("announcement_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("vipps_number", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["announcement_id"],
+            ["money_collections.announcement_id"],
+            name=op.f("fk_payments_announcement_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_payments_user_id")),
+        sa.PrimaryKeyConstraint("announcement_id", "user_id", name=op.f("pk_payments")),
+    )
+    op.create_index(op.f("ix_payments_user_id"), "payments", ["user_id"], unique=False)
     op.create_table(
         "poll_options",
         sa.Column("announcement_id", sa.Uuid(), nullable=False),
