@@ -30,6 +30,7 @@ export const CATEGORY_BY_KIND: Record<NotificationKind, NotificationCategory> = 
 	announcement: "announcements",
 	announcementComment: "comments",
 	eventInvitation: "events",
+	eventReminder: "events",
 	eventChange: "events",
 	eventCancellation: "events",
 	eventComment: "comments",

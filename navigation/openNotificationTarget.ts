@@ -10,6 +10,7 @@ export function openNotificationTarget({ kind, targetId }: NotificationTarget): 
 			return navigationRef.navigate("AnnouncementDetail", { announcementId: targetId })
 		case "reminder":
 		case "eventInvitation":
+		case "eventReminder":
 		case "eventChange":
 		case "eventComment":
 			return navigationRef.navigate("EventDetail", { eventId: targetId })

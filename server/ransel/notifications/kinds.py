@@ -11,6 +11,7 @@ class NotificationKind(StrEnum):
     ANNOUNCEMENT_COMMENT = "announcementComment"
     # An event
     EVENT_INVITATION = "eventInvitation"
+    EVENT_REMINDER = "eventReminder"
     EVENT_CHANGE = "eventChange"
     EVENT_CANCELLATION = "eventCancellation"
     EVENT_COMMENT = "eventComment"

@@ -26,6 +26,7 @@ PREFERENCE_BY_KIND = {
     NotificationKind.ANNOUNCEMENT: Preference.ANNOUNCEMENTS,
     NotificationKind.ANNOUNCEMENT_COMMENT: Preference.COMMENTS,
     NotificationKind.EVENT_INVITATION: Preference.EVENTS,
+    NotificationKind.EVENT_REMINDER: Preference.EVENTS,
     NotificationKind.EVENT_CHANGE: Preference.EVENTS,
     NotificationKind.EVENT_CANCELLATION: Preference.EVENTS,
     NotificationKind.EVENT_COMMENT: Preference.COMMENTS,
