@@ -2,7 +2,7 @@ from http import HTTPStatus
 from typing import NoReturn
 
 from apiflask import APIFlask
-from flask import Request
+from flask import Request, Response
 from flask.typing import ResponseReturnValue
 
 from ransel.core.errors import ApiError
@@ -22,3 +22,8 @@ class Application(APIFlask):
         response = super().dispatch_request()
         get_session().commit()
         return response
+
+    def process_response(self, response: Response) -> Response:
+        # iOS and Android would otherwise keep responses in an unencrypted disk cache that survives sign-out.
+        response.headers.setdefault("Cache-Control", "no-store")
+        return super().process_response(response)
