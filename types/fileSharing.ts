@@ -6,8 +6,8 @@ export interface RemoteFile {
 }
 
 export interface FileSharing {
-	/** Downloads `file`, opens the share sheet, and deletes the download when the sheet closes. */
+	/** Downloads `file` in place of the previous download, and opens the share sheet. */
 	shareRemoteFile: (file: RemoteFile) => Promise<void>
-	/** Deletes a download that remains because the app was terminated while sharing. */
+	/** Deletes the last download. */
 	deleteTemporaryFiles: () => Promise<void>
 }

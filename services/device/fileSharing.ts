@@ -10,9 +10,11 @@ export const fileSharing: FileSharing = {
 		directory.create({ overwrite: true })
 		try {
 			const file = await File.downloadFileAsync(url, new File(directory, name), { headers })
+			// On Android this resolves before the receiving app has read the file, which must remain.
 			await shareAsync(file.uri, { mimeType })
-		} finally {
+		} catch (error) {
 			await fileSharing.deleteTemporaryFiles()
+			throw error
 		}
 	},
 
