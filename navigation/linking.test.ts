@@ -11,3 +11,7 @@ test.each([
 		{ name, params },
 	])
 })
+
+test("the sign-in redirect opens no screen", () => {
+	expect(getStateFromPath("auth?code=1&state=2", linking.config)).toBeUndefined()
+})
