@@ -1,4 +1,4 @@
-import { CommonActions } from "@react-navigation/native"
+import { CommonActions, StackActions } from "@react-navigation/native"
 import { navigationRef } from "@/navigation/stack"
 import { createApiClient } from "@/services/api/client"
 import { unwrap } from "@/services/api/unwrap"
@@ -22,6 +22,8 @@ interface TestControls {
 	/** Resolves once the database writes that have started are committed. */
 	waitForDatabase: () => Promise<void>
 	openScreen: (name: string, params?: object) => void
+	/** Closes every screen above the first. */
+	closeScreens: () => void
 	listScheduledNotifications: () => Promise<ScheduledNotification[]>
 	listShownNotifications: typeof listShownNotifications
 	tapNotification: typeof tapNotification
@@ -51,6 +53,7 @@ export function exposeTestControls(services: AppServices): void {
 		},
 		waitForDatabase: async () => manager.session.getValue()?.database.read(async () => {}),
 		openScreen: (name, params) => navigationRef.dispatch(CommonActions.navigate(name, params)),
+		closeScreens: () => navigationRef.dispatch(StackActions.popToTop()),
 		listScheduledNotifications: browserNotificationScheduler.listScheduledNotifications,
 		listShownNotifications,
 		tapNotification,

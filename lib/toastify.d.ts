@@ -10,12 +10,14 @@ export interface ToastParams {
 }
 
 export const Toast: {
-	show: (params: ToastParams & { visibilityTime: number }) => void
+	show: (
+		params: ToastParams & { visibilityTime: number; onShow: () => void; onHide: () => void },
+	) => void
 	hide: () => void
 }
 
 export default function ToastManager(props: {
-	config: Record<ToastType, (params: ToastParams) => ReactElement>
+	config: Record<ToastType, (params: ToastParams) => ReactElement | null>
 	topOffset: number
 	useModal: boolean
 	showProgressBar: boolean

@@ -3,6 +3,7 @@ import { useState } from "react"
 import { useTranslation } from "react-i18next"
 import { Icon, type IconName } from "@/components/ui/Icon"
 import { ListItem } from "@/components/ui/ListItem"
+import { useScreenReaderMessage } from "@/hooks/useScreenReaderMessage"
 
 interface ContactRowProps {
 	label: string
@@ -13,6 +14,7 @@ interface ContactRowProps {
 export function ContactRow({ label, value, icon }: ContactRowProps) {
 	const { t } = useTranslation()
 	const [isCopied, setIsCopied] = useState(false)
+	useScreenReaderMessage(isCopied ? t("guardians.copied") : null)
 
 	return (
 		<ListItem

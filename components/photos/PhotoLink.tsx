@@ -5,7 +5,10 @@ import { Pressable, type ViewProps } from "react-native"
 import type { PhotoReference } from "@/types/api"
 import { PhotoImage } from "./PhotoImage"
 
-interface PhotoLinkProps extends Pick<ViewProps, "className" | "style" | "children"> {
+interface PhotoLinkProps extends Pick<
+	ViewProps,
+	"className" | "style" | "children" | "accessibilityActions" | "onAccessibilityAction"
+> {
 	photo: PhotoReference
 	/** The photos that the gallery pages through. Defaults to `photo` alone. */
 	photos?: PhotoReference[]

@@ -14,7 +14,7 @@ export function ReactionChip({ reaction, selected, disabled, onPress }: Reaction
 	return (
 		<Pressable
 			role="button"
-			aria-selected={selected}
+			accessibilityState={{ selected }}
 			disabled={disabled}
 			onPress={onPress}
 			className="py-1 active:opacity-70"

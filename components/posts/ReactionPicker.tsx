@@ -16,7 +16,7 @@ export function ReactionPicker({ selectedEmoji, onSelect }: ReactionPickerProps)
 				<Pressable
 					key={emoji}
 					role="button"
-					aria-selected={emoji === selectedEmoji}
+					accessibilityState={{ selected: emoji === selectedEmoji }}
 					onPress={() => onSelect(emoji)}
 					className={clsx(
 						"h-14 flex-1 items-center justify-center rounded-field active:opacity-60",

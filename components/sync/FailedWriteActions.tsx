@@ -4,6 +4,7 @@ import { AppText } from "@/components/ui/AppText"
 import { Button } from "@/components/ui/Button"
 import { Icon } from "@/components/ui/Icon"
 import { useSession } from "@/contexts/SessionContext"
+import { useScreenReaderMessage } from "@/hooks/useScreenReaderMessage"
 import { showErrorToast } from "@/services/api/errors"
 import type { PendingWrite } from "@/types/writes"
 
@@ -15,6 +16,7 @@ interface FailedWriteActionsProps {
 export function FailedWriteActions({ label, writes }: FailedWriteActionsProps) {
 	const { t } = useTranslation()
 	const { queue } = useSession()
+	useScreenReaderMessage(label)
 
 	function handleRetry() {
 		for (const write of writes) queue.retryWrite(write.clientId).catch(showErrorToast)

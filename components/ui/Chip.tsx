@@ -17,7 +17,7 @@ export function Chip({ label, icon, selected, onPress, ...accessibilityProps }: 
 	return (
 		<Pressable
 			role="button"
-			aria-selected={selected}
+			accessibilityState={{ selected }}
 			onPress={() => onPress()}
 			className="max-w-full py-1 active:opacity-70"
 			{...accessibilityProps}

@@ -1,4 +1,5 @@
 import { useTranslation } from "react-i18next"
+import { useScreenReaderMessage } from "@/hooks/useScreenReaderMessage"
 import { EmptyState } from "./EmptyState"
 
 interface ErrorStateProps {
@@ -9,6 +10,7 @@ interface ErrorStateProps {
 
 export function ErrorState({ title, message, onRetry }: ErrorStateProps) {
 	const { t } = useTranslation()
+	useScreenReaderMessage(message)
 
 	return (
 		<EmptyState

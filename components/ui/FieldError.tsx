@@ -1,4 +1,5 @@
 import { View } from "react-native"
+import { useScreenReaderMessage } from "@/hooks/useScreenReaderMessage"
 import { AppText } from "./AppText"
 import { Icon } from "./Icon"
 
@@ -7,10 +8,11 @@ interface FieldErrorProps {
 }
 
 export function FieldError({ message }: FieldErrorProps) {
+	useScreenReaderMessage(message)
 	if (!message) return null
 
 	return (
-		<View accessible role="alert" aria-live="polite" className="flex-row items-center gap-1.5">
+		<View accessible role="alert" className="flex-row items-center gap-1.5">
 			<Icon name="alert-circle" size={16} color="danger" />
 			<AppText variant="captionStrong" color="danger" className="shrink">
 				{message}

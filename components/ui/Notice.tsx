@@ -1,6 +1,8 @@
 import { clsx } from "clsx"
+import { compact } from "es-toolkit"
 import { Pressable, View } from "react-native"
 import type { Tone } from "@/helpers/theme"
+import { useScreenReaderMessage } from "@/hooks/useScreenReaderMessage"
 import { AppText } from "./AppText"
 import type { ButtonAction } from "./Button"
 import { Icon, type IconName } from "./Icon"
@@ -24,10 +26,12 @@ export function Notice({
 	message,
 	action,
 }: NoticeProps) {
+	const isWarning = tone === "warning" || tone === "danger"
+	useScreenReaderMessage(isWarning ? compact([title, message]).join(" ") : null)
+
 	return (
 		<View
 			role="status"
-			aria-live="polite"
 			className={clsx(
 				"flex-row gap-2 px-4",
 				`bg-${tone}-tint`,

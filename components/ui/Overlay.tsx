@@ -3,6 +3,7 @@ import { Keyboard, Modal, Platform, Pressable, StyleSheet, View } from "react-na
 import { GestureHandlerRootView } from "react-native-gesture-handler"
 import Animated, { FadeIn } from "react-native-reanimated"
 import { FullWindowOverlay } from "react-native-screens"
+import { OverlayToast } from "./OverlayToast"
 import { ThemeRoot } from "./ThemeRoot"
 
 interface OverlayProps {
@@ -30,6 +31,7 @@ export function Overlay({ onClose, children }: OverlayProps) {
 						/>
 					</Animated.View>
 					{children}
+					<OverlayToast />
 				</View>
 			</ThemeRoot>
 		</GestureHandlerRootView>

@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
+import { announceMessage } from "@/lib/screenReader"
 import { AppText } from "./AppText"
 import { IconButton } from "./IconButton"
 
@@ -15,22 +16,27 @@ interface StepperProps {
 export function Stepper({ label, value, min, max, onChange }: StepperProps) {
 	const { t } = useTranslation()
 
+	function handleChange(nextValue: number) {
+		onChange(nextValue)
+		announceMessage(String(nextValue))
+	}
+
 	return (
 		<View className="flex-row items-center rounded-full bg-background">
 			<IconButton
 				icon="remove"
 				label={t("common.decrease", { label })}
 				disabled={value <= min}
-				onPress={() => onChange(value - 1)}
+				onPress={() => handleChange(value - 1)}
 			/>
-			<AppText aria-live="polite" variant="bodyStrong" className="min-w-5 text-center">
+			<AppText variant="bodyStrong" className="min-w-5 text-center">
 				{value}
 			</AppText>
 			<IconButton
 				icon="add"
 				label={t("common.increase", { label })}
 				disabled={value >= max}
-				onPress={() => onChange(value + 1)}
+				onPress={() => handleChange(value + 1)}
 			/>
 		</View>
 	)

@@ -1,18 +1,24 @@
+import { useEffect } from "react"
 import { Platform } from "react-native"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 import { FullWindowOverlay } from "react-native-screens"
 import ToastManager, { type ToastParams } from "toastify-react-native"
-import { ToastMessage } from "./ToastMessage"
-
-// Keeps the screen header's buttons reachable while a toast is shown.
-const HEADER_CLEARANCE = 68
-
-function renderToast({ type, text1 }: ToastParams) {
-	return <ToastMessage type={type} message={text1} />
-}
+import { useStore } from "@/hooks/useStore"
+import { visibleToast } from "@/lib/toast"
+import { overlayStack } from "./overlayStack"
+import { HEADER_CLEARANCE, ToastMessage } from "./ToastMessage"
 
 export function ToastHost() {
 	const insets = useSafeAreaInsets()
+	const hasOverlay = useStore(overlayStack).length > 0
+
+	// ToastManager does not call `onHide` when it unmounts.
+	useEffect(() => () => visibleToast.setValue(null), [])
+
+	function renderToast({ type, text1 }: ToastParams) {
+		return hasOverlay ? null : <ToastMessage type={type} message={text1} />
+	}
+
 	const manager = (
 		<ToastManager
 			config={{ success: renderToast, error: renderToast, info: renderToast }}

@@ -4,6 +4,9 @@ import { shadows, type ColorName } from "@/helpers/theme"
 import { AppText } from "./AppText"
 import { Icon, type IconName } from "./Icon"
 
+// Keeps the screen header's buttons reachable while a toast is shown.
+export const HEADER_CLEARANCE = 68
+
 const APPEARANCES: Record<ToastType, { icon: IconName; background: ColorName }> = {
 	success: { icon: "checkmark-circle", background: "success" },
 	error: { icon: "alert-circle", background: "danger" },

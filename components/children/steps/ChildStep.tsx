@@ -10,6 +10,7 @@ import { Notice } from "@/components/ui/Notice"
 import { SectionTitle } from "@/components/ui/SectionTitle"
 import { estimateBirthDate, type ChildDetails, type ChildFormValues } from "@/helpers/childForms"
 import { useIsOnline } from "@/hooks/useIsOnline"
+import { useScreenReaderMessage } from "@/hooks/useScreenReaderMessage"
 import { ChildFields } from "../ChildFields"
 import { HideChildSwitch } from "../HideChildSwitch"
 
@@ -35,6 +36,7 @@ export function ChildStep({
 	const { t } = useTranslation()
 	const navigation = useNavigation()
 	const isOnline = useIsOnline()
+	useScreenReaderMessage(isHidden ? t("children.hide.requestNotice") : null)
 
 	return (
 		<FormScreen
@@ -43,7 +45,7 @@ export function ChildStep({
 			footer={
 				<>
 					{isHidden && (
-						<AppText aria-live="polite" variant="caption" color="warning" className="text-center">
+						<AppText variant="caption" color="warning" className="text-center">
 							{t("children.hide.requestNotice")}
 						</AppText>
 					)}

@@ -1,6 +1,5 @@
 import { clsx } from "clsx"
 import { clamp } from "es-toolkit"
-import { useTranslation } from "react-i18next"
 import { Pressable, View } from "react-native"
 import { PhotoLink } from "@/components/photos/PhotoLink"
 import { AppText } from "@/components/ui/AppText"
@@ -9,9 +8,12 @@ import { LinkedText } from "@/components/ui/LinkedText"
 import { formatTime } from "@/helpers/dates"
 import { getToneById } from "@/helpers/theme"
 import type { ThreadRow } from "@/helpers/thread"
+import { useMessageAccessibility } from "@/hooks/useMessageAccessibility"
 
 const MIN_ASPECT_RATIO = 0.75
 const MAX_ASPECT_RATIO = 2
+const RADIUS = 20
+const JOINED_RADIUS = 6
 
 interface MessageContentProps {
 	row: ThreadRow
@@ -20,9 +22,14 @@ interface MessageContentProps {
 }
 
 export function MessageContent({ row, senderLabel, onLongPress }: MessageContentProps) {
-	const { t } = useTranslation()
 	const { message, isGroupStart, isGroupEnd } = row
 	const { isOwn, photo, text, pendingWrite } = message
+	const { label, actionProps } = useMessageAccessibility(message, onLongPress)
+	const topRadius = isGroupStart ? RADIUS : JOINED_RADIUS
+	// Android swaps the two corners that `rounded-se` and `rounded-es` refer to.
+	const cornerStyle = isOwn
+		? { borderTopEndRadius: topRadius, borderBottomEndRadius: JOINED_RADIUS }
+		: { borderTopStartRadius: topRadius, borderBottomStartRadius: JOINED_RADIUS }
 	const time = (
 		<AppText variant="small" color={isOwn ? "on-primary" : "muted"} className="ms-auto">
 			{formatTime(message.sentAt)}
@@ -33,15 +40,14 @@ export function MessageContent({ row, senderLabel, onLongPress }: MessageContent
 		<Pressable
 			// An accessible parent would hide the photo's own button from screen readers.
 			accessible={!photo}
-			accessibilityActions={[{ name: "longpress", label: t("common.moreActions") }]}
-			onAccessibilityAction={onLongPress}
+			role="article"
+			aria-label={label}
+			{...actionProps}
+			style={{ borderRadius: RADIUS, ...cornerStyle }}
 			onLongPress={onLongPress}
 			className={clsx(
-				"shrink rounded-[20px] border px-3.5 py-2 active:opacity-80",
-				isOwn
-					? "rounded-ee-md border-primary bg-primary"
-					: "rounded-es-md border-border bg-surface",
-				!isGroupStart && (isOwn ? "rounded-se-md" : "rounded-ss-md"),
+				"shrink border px-3.5 py-2 active:opacity-80",
+				isOwn ? "border-primary bg-primary" : "border-border bg-surface",
 				photo && "w-64",
 			)}
 		>
@@ -61,6 +67,7 @@ export function MessageContent({ row, senderLabel, onLongPress }: MessageContent
 			{photo && (
 				<PhotoLink
 					photo={photo}
+					{...actionProps}
 					onLongPress={onLongPress}
 					className="-mx-1.5 my-0.5 rounded-xl"
 					style={{

@@ -1,0 +1,4 @@
+import { Store } from "@/helpers/observable"
+
+/** The ids of the open sheets and dialogs, with the topmost last. */
+export const overlayStack = new Store<string[]>([])
