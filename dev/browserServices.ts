@@ -1,6 +1,7 @@
 import type { AppServices } from "@/types/services"
 import { BrowserDatePicker } from "./BrowserDatePicker"
 import { browserFileSharing } from "./browserFileSharing"
+import { setBrowserLayoutDirection } from "./browserLayoutDirection"
 import { browserNotificationScheduler } from "./browserNotificationScheduler"
 import { browserPhotoTransfer } from "./browserPhotoTransfer"
 
@@ -12,6 +13,7 @@ export const browserServices: Partial<AppServices> = {
 		deleteItem: async (key) => localStorage.removeItem(key),
 	},
 	DatePicker: BrowserDatePicker,
+	setLayoutDirection: setBrowserLayoutDirection,
 	fileSharing: browserFileSharing,
 	photoTransfer: browserPhotoTransfer,
 	notificationScheduler: browserNotificationScheduler,

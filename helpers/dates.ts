@@ -2,6 +2,7 @@ import type { Dayjs } from "dayjs"
 import { upperFirst } from "es-toolkit"
 import { dayjs } from "@/lib/dayjs"
 import { i18n } from "@/lib/i18n"
+import { needsSystemFont } from "@/lib/languages"
 
 export type DateInput = string | number | Date | Dayjs
 
@@ -45,6 +46,13 @@ export function formatDayMonth(date: DateInput): string {
 	return formatDate(date, "dayMonth")
 }
 
+/** "jan", for a DateTile. */
+export function formatMonthAbbreviation(date: DateInput): string {
+	const month = dayjs(date).format("MMM")
+	// Only Latin and Cyrillic words stay readable when truncated, and Vietnamese numbers its months.
+	return needsSystemFont(i18n.language) || i18n.language === "vi" ? month : month.slice(0, 3)
+}
+
 /** "lør. 16. jan." */
 export function formatShortDate(date: DateInput): string {
 	return formatDate(date, "shortDate")
@@ -74,10 +82,12 @@ export function formatDateTimeRange(start: DateInput, end: DateInput): string {
 
 /** "Akkurat nå", "For 2 timer siden", "I går" or "3. januar", for a time in the past. */
 export function formatRelativeTime(date: DateInput): string {
+	const minuteCount = dayjs().diff(date, "minute")
 	// A server timestamp is in the future when the phone's clock is behind.
-	if (dayjs().diff(date, "minute") < 1) return i18n.t("dates.justNow")
-	if (countDaysFromToday(date) === 0) return upperFirst(dayjs(date).fromNow())
-	return getRelativeDayName(date) ?? formatDayMonth(date)
+	if (minuteCount < 1) return i18n.t("dates.justNow")
+	if (countDaysFromToday(date) !== 0) return getRelativeDayName(date) ?? formatDayMonth(date)
+	if (minuteCount < 60) return i18n.t("dates.minutesAgo", { count: minuteCount })
+	return i18n.t("dates.hoursAgo", { count: dayjs().diff(date, "hour") })
 }
 
 /** "07.31", "I går", "fredag" or "4. jan.", for a time in the past. */

@@ -2,7 +2,7 @@ import type { TFunction } from "i18next"
 import { z } from "zod"
 import type { ProfileEntity, ProfileUpdate } from "@/types/api"
 import { MAX_NAME_LENGTH } from "./limits"
-import { formatPhoneNumber, normalizePhoneNumber } from "./phone"
+import { formatPhoneInput, normalizePhoneNumber } from "./phone"
 import { buildPhoneSchema, buildRequiredTextSchema, buildTextSchema } from "./validation"
 
 // Unlike `z.email()`, this accepts æ, ø and å. The server does the full validation.
@@ -27,7 +27,7 @@ export function buildProfileFormValues(profile: ProfileEntity): ProfileFormValue
 	return {
 		firstName: profile.firstName,
 		lastName: profile.lastName,
-		phone: formatPhoneNumber(profile.phone ?? ""),
+		phone: formatPhoneInput(profile.phone ?? ""),
 		email: profile.email ?? "",
 		address: profile.address ?? "",
 	}

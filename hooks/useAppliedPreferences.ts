@@ -1,19 +1,34 @@
-import { useLayoutEffect } from "react"
+import { noop } from "es-toolkit"
+import { useEffect, useLayoutEffect } from "react"
+import { useServices } from "@/contexts/ServicesContext"
+import { useSession } from "@/contexts/SessionContext"
 import { useTheme } from "@/contexts/ThemeContext"
-import { isLanguageCode, setLanguage } from "@/lib/i18n"
+import { getDirection } from "@/lib/languages"
+import { loadProfileLanguage, readProfileLanguage } from "@/services/session/profileLanguage"
 import { useProfile } from "./useProfile"
 
-/** Keeps the app's theme and language equal to the profile's. */
+/** Keeps the app's theme, language and layout direction equal to the profile's. */
 export function useAppliedPreferences(): void {
 	const { theme, locale } = useProfile()
 	const { setTheme } = useTheme()
+	const { database, userId } = useSession()
+	const { setLayoutDirection } = useServices()
 
 	useLayoutEffect(() => {
 		setTheme(theme)
 		return () => setTheme("system")
 	}, [theme, setTheme])
 
-	useLayoutEffect(() => {
-		if (isLanguageCode(locale)) void setLanguage(locale)
-	}, [locale])
+	// `locale` only triggers the effect. Its first value lacks a queued change, so applying it would
+	// undo that change's reload.
+	useEffect(() => {
+		async function applyLanguage() {
+			await loadProfileLanguage(database, userId)
+			// Reads again, so that the writes that started during the load commit before a reload.
+			const code = await readProfileLanguage(database, userId)
+			if (code) await setLayoutDirection(getDirection(code))
+		}
+		// Signing out closes the database.
+		applyLanguage().catch(noop)
+	}, [locale, database, userId, setLayoutDirection])
 }

@@ -1,12 +1,11 @@
-// Hermes has no Intl.PluralRules, without which i18next selects wrong plural forms.
-import "@formatjs/intl-pluralrules/polyfill-force.js"
-import "@formatjs/intl-pluralrules/locale-data/en.js"
-import "@formatjs/intl-pluralrules/locale-data/nb.js"
+import "./pluralRules"
 import { getLocales } from "expo-localization"
-import { createInstance } from "i18next"
+import { createInstance, type BackendModule, type PostProcessorModule } from "i18next"
 import { initReactI18next } from "react-i18next"
-import en from "@/locales/en.json"
-import nb from "@/locales/nb.json"
+import type nb from "@/locales/nb.json"
+import { isolateText, markRightToLeft } from "./bidi"
+import { getDirection, getFallbackLanguage, isLanguageCode, type LanguageCode } from "./languages"
+import { readTranslationAsset } from "./translationAssets"
 
 declare module "i18next" {
 	interface CustomTypeOptions {
@@ -14,41 +13,60 @@ declare module "i18next" {
 	}
 }
 
-const resources = {
-	nb: { translation: nb },
-	en: { translation: en },
-} satisfies Record<string, { translation: typeof nb }>
-
-export type LanguageCode = keyof typeof resources
-
-export const LANGUAGES: { code: LanguageCode; name: string }[] = [
-	{ code: "nb", name: "Norsk bokmål" },
-	{ code: "en", name: "English" },
-]
-
-const LANGUAGE_FALLBACKS: Record<string, LanguageCode> = { no: "nb", nn: "nb", se: "nb" }
-
-export function isLanguageCode(code: string): code is LanguageCode {
-	return LANGUAGES.some((language) => language.code === code)
-}
+const LANGUAGE_ALIASES: Record<string, LanguageCode> = { no: "nb", tl: "fil", ku: "ckb" }
 
 /** Returns the first of the phone's preferred languages that the app has, or English. */
 export function getDeviceLanguage(): LanguageCode {
 	const codes = getLocales().flatMap((locale) => locale.languageCode ?? [])
-	return codes.map((code) => LANGUAGE_FALLBACKS[code] ?? code).find(isLanguageCode) ?? "en"
+	return codes.map((code) => LANGUAGE_ALIASES[code] ?? code).find(isLanguageCode) ?? "en"
 }
 
 export const i18n = createInstance()
 
-void i18n.use(initReactI18next).init({
-	resources,
-	lng: getDeviceLanguage(),
-	fallbackLng: "nb",
-	initAsync: false,
-	// React Native renders strings as text, so HTML escaping would show up as entities.
-	interpolation: { escapeValue: false },
-})
+function isRightToLeft(): boolean {
+	return getDirection(i18n.language) === "rtl"
+}
 
+/** Prepares a name or phone number for display in the app's language. `t` does so for its values. */
+export function embedText(text: string): string {
+	return isRightToLeft() ? isolateText(text) : text
+}
+
+// The fallback languages are in the bytecode, so that `t` has texts from the first call.
+const translationBackend: BackendModule = {
+	type: "backend",
+	init() {},
+	read(code, _namespace, callback) {
+		if (code === "nb") return callback(null, require("@/locales/nb.json"))
+		if (code === "en") return callback(null, require("@/locales/en.json"))
+		readTranslationAsset(code).then(
+			(translations) => callback(null, translations),
+			(error: Error) => callback(error, false),
+		)
+	},
+}
+
+const directionProcessor: PostProcessorModule = {
+	type: "postProcessor",
+	name: "direction",
+	process: (text) => (isRightToLeft() ? markRightToLeft(text) : text),
+}
+
+void i18n
+	.use(translationBackend)
+	.use(directionProcessor)
+	.use(initReactI18next)
+	.init({
+		lng: getFallbackLanguage(getDeviceLanguage()),
+		fallbackLng: getFallbackLanguage,
+		initAsync: false,
+		postProcess: directionProcessor.name,
+		// Replaces HTML escaping, which React Native would show as entities.
+		interpolation: { escape: embedText },
+		react: { useSuspense: false },
+	})
+
+/** Loads and shows the texts of `code`. If they cannot be read, the fallback language's are shown. */
 export async function setLanguage(code: LanguageCode): Promise<void> {
 	await i18n.changeLanguage(code)
 }

@@ -2,6 +2,9 @@ import "react-native-gesture-handler/jestSetup"
 import "@/lib/i18n"
 
 jest.mock("@/global.css", () => ({}))
+jest.mock("@/lib/translationAssets", () => ({
+	readTranslationAsset: jest.fn(async (code) => require(`@/locales/${code}.json`)),
+}))
 jest.mock("react-native-worklets", () => require("react-native-worklets/src/mock"))
 jest.mock("react-native-reanimated", () => require("react-native-reanimated/mock"))
 jest.mock("react-native-keyboard-controller", () =>

@@ -1,5 +1,6 @@
 import type { ComponentType } from "react"
 import type { DatePickerProps } from "@/components/ui/NativeDatePicker"
+import type { Direction } from "@/lib/languages"
 import type { Session } from "@/services/session/session"
 import type { SchoolRecord } from "./api"
 import type { FileSharing } from "./fileSharing"
@@ -36,6 +37,8 @@ export interface AppServices {
 	sqlDriver: SqlDriver
 	loadBundledRegister: () => Promise<BundledSchool[]>
 	DatePicker: ComponentType<DatePickerProps>
+	/** Reloads the app on a phone if `direction` differs from the current one. */
+	setLayoutDirection: (direction: Direction) => Promise<void>
 	fileSharing: FileSharing
 	photoTransfer: PhotoTransfer
 	notificationScheduler: NotificationScheduler

@@ -1,3 +1,4 @@
+import { clsx } from "clsx"
 import * as Haptics from "expo-haptics"
 import { useEffect, useRef } from "react"
 import { useTranslation } from "react-i18next"
@@ -5,7 +6,9 @@ import { TextInput, View } from "react-native"
 import { PhotoUploadList } from "@/components/photos/PhotoUploadList"
 import { FieldError } from "@/components/ui/FieldError"
 import { IconButton } from "@/components/ui/IconButton"
+import { useLanguage } from "@/contexts/LanguageContext"
 import { useColors } from "@/contexts/ThemeContext"
+import { getInputFontClass } from "@/helpers/fonts"
 import { MAX_MESSAGE_LENGTH } from "@/helpers/limits"
 import { usePhotoPicker } from "@/hooks/usePhotoPicker"
 import { usePhotoUploads } from "@/hooks/usePhotoUploads"
@@ -30,6 +33,7 @@ interface MessageComposerProps {
 export function MessageComposer({ draftId, placeholder, onSend }: MessageComposerProps) {
 	const { t } = useTranslation()
 	const colors = useColors()
+	const language = useLanguage()
 	const [draft, setDraft] = useTextDraft(draftId)
 	const [photo, setPhoto] = useDraft<PhotoReference>(`photo:${draftId}`)
 	const uploads = usePhotoUploads(photo ? [photo] : [], ([next]) => setPhoto(next ?? null), 1)
@@ -77,7 +81,10 @@ export function MessageComposer({ draftId, placeholder, onSend }: MessageCompose
 					textAlignVertical="center"
 					value={draft}
 					onChangeText={setDraft}
-					className="max-h-36 min-h-11 min-w-0 flex-1 rounded-[22px] bg-background px-4 py-[11px] font-regular text-[16px] text-foreground web:outline-none web:[field-sizing:content]"
+					className={clsx(
+						"max-h-36 min-h-11 min-w-0 flex-1 rounded-[22px] bg-background px-4 py-[11px] text-foreground web:outline-none web:[field-sizing:content]",
+						getInputFontClass(language),
+					)}
 				/>
 				<IconButton
 					variant="primary"

@@ -4,9 +4,9 @@ import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 import { LanguageSheet } from "@/components/settings/LanguageSheet"
 import { Button } from "@/components/ui/Button"
-import { getLanguageName } from "@/helpers/languages"
 import { LEGAL_DOCUMENTS } from "@/helpers/legal"
-import type { LanguageCode } from "@/lib/i18n"
+import { getLanguage } from "@/lib/languages"
+import type { LanguageCode } from "@/lib/languages"
 
 interface SignInLinksProps {
 	onLanguageSelect: (code: LanguageCode) => void
@@ -23,7 +23,7 @@ export function SignInLinks({ onLanguageSelect }: SignInLinksProps) {
 				variant="text"
 				small
 				icon="language"
-				label={getLanguageName(i18n.language)}
+				label={getLanguage(i18n.language).name}
 				accessibilityHint={t("settings.language")}
 				onPress={() => setIsSheetOpen(true)}
 			/>

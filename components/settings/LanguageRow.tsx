@@ -1,7 +1,7 @@
 import { useState } from "react"
 import { useTranslation } from "react-i18next"
-import { getLanguageName } from "@/helpers/languages"
 import { useEnqueue } from "@/hooks/useEnqueue"
+import { getLanguage } from "@/lib/languages"
 import { LanguageSheet } from "./LanguageSheet"
 import { SettingsRow } from "./SettingsRow"
 
@@ -16,7 +16,7 @@ export function LanguageRow() {
 				icon="language"
 				tone="info"
 				title={t("settings.language")}
-				value={getLanguageName(i18n.language)}
+				value={getLanguage(i18n.language).name}
 				onPress={() => setIsSheetOpen(true)}
 			/>
 			<LanguageSheet

@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next"
 import { useServices } from "@/contexts/ServicesContext"
-import { LANGUAGES, type LanguageCode } from "@/lib/i18n"
+import { LANGUAGES, type LanguageCode } from "@/lib/languages"
 import { showErrorToast } from "@/services/api/errors"
 import { storeLanguage } from "@/services/device/storedLanguage"
 import { ChoiceSheet } from "./ChoiceSheet"
@@ -19,7 +19,7 @@ export function LanguageSheet({ onSelect, ...sheetProps }: LanguageSheetProps) {
 	const { secureStorage } = useServices()
 
 	async function handleSelect(code: LanguageCode) {
-		await storeLanguage(secureStorage, code).catch(showErrorToast)
+		await storeLanguage(secureStorage, "language", code).catch(showErrorToast)
 		onSelect(code)
 	}
 

@@ -1,21 +1,23 @@
 import { clsx } from "clsx"
 import { Text, type TextProps } from "react-native"
+import { useLanguage } from "@/contexts/LanguageContext"
+import { getFontClass } from "@/helpers/fonts"
 import type { ColorName } from "@/helpers/theme"
 
-const VARIANT_CLASSES = {
-	display: "font-extrabold text-3xl",
-	largeTitle: "font-extrabold text-2xl",
-	title: "font-extrabold text-xl",
-	heading: "font-extrabold text-lg",
-	body: "font-regular text-base",
-	bodyStrong: "font-bold text-base",
-	caption: "font-regular text-sm",
-	captionStrong: "font-bold text-sm",
-	small: "font-regular text-xs",
-	smallStrong: "font-bold text-xs",
-}
+const VARIANTS = {
+	display: { weight: "extrabold", sizeClass: "text-3xl" },
+	largeTitle: { weight: "extrabold", sizeClass: "text-2xl" },
+	title: { weight: "extrabold", sizeClass: "text-xl" },
+	heading: { weight: "extrabold", sizeClass: "text-lg" },
+	body: { weight: "regular", sizeClass: "text-base" },
+	bodyStrong: { weight: "bold", sizeClass: "text-base" },
+	caption: { weight: "regular", sizeClass: "text-sm" },
+	captionStrong: { weight: "bold", sizeClass: "text-sm" },
+	small: { weight: "regular", sizeClass: "text-xs" },
+	smallStrong: { weight: "bold", sizeClass: "text-xs" },
+} as const
 
-export type TextVariant = keyof typeof VARIANT_CLASSES
+export type TextVariant = keyof typeof VARIANTS
 
 // Titles scale less than body text, as the system's own do, so that one word still fits a line.
 const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
@@ -35,10 +37,19 @@ export function AppText({
 	className,
 	...textProps
 }: AppTextProps) {
+	const language = useLanguage()
+	const { weight, sizeClass } = VARIANTS[variant]
+
 	return (
 		<Text
 			maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
-			className={clsx(VARIANT_CLASSES[variant], `text-${color}`, className)}
+			// React Native mirrors `text-left`. Without it, iOS aligns by the phone's language.
+			className={clsx(
+				getFontClass(language, weight),
+				sizeClass,
+				`text-left text-${color}`,
+				className,
+			)}
 			{...textProps}
 		/>
 	)

@@ -1,5 +1,7 @@
 import { Text, View } from "react-native"
-import { formatDayMonth, type DateInput } from "@/helpers/dates"
+import { useLanguage } from "@/contexts/LanguageContext"
+import { formatDayMonth, formatMonthAbbreviation, type DateInput } from "@/helpers/dates"
+import { getFontClass } from "@/helpers/fonts"
 import type { Tone } from "@/helpers/theme"
 import { dayjs } from "@/lib/dayjs"
 
@@ -11,6 +13,8 @@ interface DateTileProps {
 }
 
 export function DateTile({ date, tone = "accent" }: DateTileProps) {
+	const monthFontClass = getFontClass(useLanguage(), "extrabold")
+
 	return (
 		<View
 			accessible
@@ -26,9 +30,9 @@ export function DateTile({ date, tone = "accent" }: DateTileProps) {
 			</Text>
 			<Text
 				maxFontSizeMultiplier={MAX_FONT_SCALE}
-				className={`-mt-0.5 font-extrabold text-xs uppercase text-${tone}`}
+				className={`-mt-0.5 text-xs uppercase ${monthFontClass} text-${tone}`}
 			>
-				{dayjs(date).format("MMM").slice(0, 3)}
+				{formatMonthAbbreviation(date)}
 			</Text>
 		</View>
 	)

@@ -83,7 +83,8 @@ export function NativeDatePicker({
 							value={draft}
 							minimumDate={minimumDate}
 							maximumDate={maximumDate}
-							locale={`${i18n.language}-NO`}
+							// The region gives a 24-hour clock and weeks from Monday.
+							locale={`${i18n.language}_NO@calendar=gregorian;numbers=latn`}
 							themeVariant={colorScheme}
 							accentColor={colors.primary}
 							onValueChange={(_event, date) => setDraft(date)}

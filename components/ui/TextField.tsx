@@ -1,7 +1,9 @@
 import { clsx } from "clsx"
 import { useState, type ReactNode, type Ref } from "react"
 import { TextInput, View, type TextInputProps } from "react-native"
+import { useLanguage } from "@/contexts/LanguageContext"
 import { useColors } from "@/contexts/ThemeContext"
+import { getInputFontClass } from "@/helpers/fonts"
 import { AppText } from "./AppText"
 import { FieldError } from "./FieldError"
 import { Icon, type IconName } from "./Icon"
@@ -30,6 +32,7 @@ export function TextField({
 	...inputProps
 }: TextFieldProps) {
 	const colors = useColors()
+	const language = useLanguage()
 	const [isFocused, setIsFocused] = useState(false)
 	const borderClass = isFocused ? "border-primary" : "border-background"
 
@@ -62,9 +65,11 @@ export function TextField({
 						setIsFocused(false)
 						onBlur?.(event)
 					}}
-					// `text-base` would also set a line height, which misaligns the text on iOS.
+					// A right-to-left field would reverse the order of the digit groups.
+					style={inputProps.inputMode === "tel" && { direction: "ltr" }}
 					className={clsx(
-						"min-w-0 flex-1 px-3 py-2.5 font-regular text-[16px] web:outline-none",
+						"min-w-0 flex-1 px-3 py-2.5 web:outline-none",
+						getInputFontClass(language),
 						inputProps.multiline ? "max-h-60 min-h-28" : "min-h-11",
 						inputProps.editable === false ? "text-muted" : "text-foreground",
 					)}

@@ -11,6 +11,7 @@ import { GestureHandlerRootView } from "react-native-gesture-handler"
 import { KeyboardProvider } from "react-native-keyboard-controller"
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context"
 import { ConfirmProvider } from "@/contexts/ConfirmContext"
+import { LanguageProvider } from "@/contexts/LanguageContext"
 import { ThemeProvider } from "@/contexts/ThemeContext"
 import { ThemeRoot } from "./ThemeRoot"
 import { ToastHost } from "./ToastHost"
@@ -38,10 +39,12 @@ export function UiProvider({ children }: UiProviderProps) {
 			<SafeAreaProvider initialMetrics={initialWindowMetrics}>
 				<KeyboardProvider>
 					<ThemeProvider>
-						<ThemeRoot>
-							<ConfirmProvider>{children}</ConfirmProvider>
-							<ToastHost />
-						</ThemeRoot>
+						<LanguageProvider>
+							<ThemeRoot>
+								<ConfirmProvider>{children}</ConfirmProvider>
+								<ToastHost />
+							</ThemeRoot>
+						</LanguageProvider>
 					</ThemeProvider>
 				</KeyboardProvider>
 			</SafeAreaProvider>

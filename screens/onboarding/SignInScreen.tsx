@@ -1,4 +1,3 @@
-import { useState } from "react"
 import { useTranslation } from "react-i18next"
 import { useWindowDimensions, View } from "react-native"
 import { SignInLinks } from "@/components/onboarding/SignInLinks"
@@ -8,38 +7,25 @@ import { Logo } from "@/components/ui/Logo"
 import { Notice } from "@/components/ui/Notice"
 import { Screen } from "@/components/ui/Screen"
 import { ScrollContent } from "@/components/ui/ScrollContent"
-import { useSessionManager } from "@/contexts/SessionContext"
-import { useRestoredLanguage } from "@/hooks/useRestoredLanguage"
 import { useSignIn } from "@/hooks/useSignIn"
-import { setLanguage, type LanguageCode } from "@/lib/i18n"
+import { useSignInLanguage } from "@/hooks/useSignInLanguage"
 
 const COMPACT_WINDOW_HEIGHT = 700
 
 export function SignInScreen() {
 	const { t } = useTranslation()
 	const { height } = useWindowDimensions()
-	const manager = useSessionManager()
 	const { signIn, isSigningIn, errorMessage } = useSignIn()
-	const isLanguageRestored = useRestoredLanguage()
-	const [selectedLanguage, setSelectedLanguage] = useState<LanguageCode | null>(null)
-
-	function handleLanguageSelect(code: LanguageCode) {
-		setSelectedLanguage(code)
-		void setLanguage(code)
-	}
+	const { isRestored, selectLanguage, saveSelection } = useSignInLanguage()
 
 	async function handleSignIn() {
 		await signIn()
-		// Otherwise an existing account's language would replace the one just selected.
-		if (selectedLanguage) {
-			const changes = { locale: selectedLanguage }
-			await manager.session.getValue()?.queue.enqueueWrite({ kind: "preferences", changes })
-		}
+		await saveSelection()
 	}
 
 	return (
 		<Screen background="surface">
-			{isLanguageRestored && (
+			{isRestored && (
 				<ScrollContent>
 					<View className="grow items-center justify-center gap-2">
 						<Logo size={height < COMPACT_WINDOW_HEIGHT ? 130 : 240} />
@@ -57,7 +43,7 @@ export function SignInScreen() {
 							{t("session.privacyHint")}
 						</AppText>
 					</View>
-					<SignInLinks onLanguageSelect={handleLanguageSelect} />
+					<SignInLinks onLanguageSelect={selectLanguage} />
 				</ScrollContent>
 			)}
 		</Screen>

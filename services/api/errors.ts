@@ -1,6 +1,6 @@
 import { i18n } from "@/lib/i18n"
 import { showToast } from "@/lib/toast"
-import nb from "@/locales/nb.json"
+import type nb from "@/locales/nb.json"
 import type { ErrorBody } from "@/types/api"
 
 const NO_RESPONSE_STATUS = 0
@@ -31,7 +31,7 @@ export function createNetworkError(cause: unknown): ApiError {
 }
 
 function isTranslatedCode(code: string): code is keyof typeof nb.errors {
-	return code in nb.errors
+	return i18n.exists(`errors.${code}`)
 }
 
 /** Returns the text to show the user for any thrown value. */

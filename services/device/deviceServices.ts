@@ -3,6 +3,7 @@ import { NativeDatePicker } from "@/components/ui/NativeDatePicker"
 import { createServerPushGateway } from "@/services/notifications/serverPushGateway"
 import type { AppServices } from "@/types/services"
 import { fileSharing } from "./fileSharing"
+import { setLayoutDirection } from "./layoutDirection"
 import { notificationScheduler } from "./notificationScheduler"
 import { photoTransfer } from "./photoTransfer"
 import { secureStorage } from "./secureStorage"
@@ -18,6 +19,7 @@ export function createDeviceServices({
 		secureStorage,
 		sqlDriver,
 		DatePicker: NativeDatePicker,
+		setLayoutDirection,
 		fileSharing,
 		photoTransfer,
 		notificationScheduler,

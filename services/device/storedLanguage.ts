@@ -1,16 +1,25 @@
-import { isLanguageCode, type LanguageCode } from "@/lib/i18n"
+import { isLanguageCode, type LanguageCode } from "@/lib/languages"
 import type { SecureStorage } from "@/types/services"
 
-// There is no database before sign-in.
-const STORAGE_KEY = "language"
+/**
+ * There is no database before sign-in. "language" is the last selection on this device, and
+ * "unsavedLanguage" one made on the sign-in screen that no profile has yet.
+ */
+type StorageKey = "language" | "unsavedLanguage"
 
-export function storeLanguage(storage: SecureStorage, code: LanguageCode): Promise<void> {
-	return storage.setItem(STORAGE_KEY, code)
+export function storeLanguage(
+	storage: SecureStorage,
+	key: StorageKey,
+	code: LanguageCode | null,
+): Promise<void> {
+	return code ? storage.setItem(key, code) : storage.deleteItem(key)
 }
 
-/** Returns the language that was last chosen on this device. */
-export async function loadStoredLanguage(storage: SecureStorage): Promise<LanguageCode | null> {
+export async function loadStoredLanguage(
+	storage: SecureStorage,
+	key: StorageKey,
+): Promise<LanguageCode | null> {
 	// Android's keystore can fail to decrypt a value.
-	const code = await storage.getItem(STORAGE_KEY).catch(() => null)
+	const code = await storage.getItem(key).catch(() => null)
 	return code && isLanguageCode(code) ? code : null
 }

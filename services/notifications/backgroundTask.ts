@@ -1,10 +1,9 @@
 import { sortBy } from "es-toolkit"
 import { BackgroundTaskResult } from "expo-background-task"
 import { defineTask } from "expo-task-manager"
-import { isLanguageCode, setLanguage } from "@/lib/i18n"
 import { unwrap } from "@/services/api/unwrap"
-import { getEntity } from "@/services/database/entities"
 import { reconcileReminders } from "@/services/reminders/reconcileReminders"
+import { loadProfileLanguage } from "@/services/session/profileLanguage"
 import type { Session } from "@/services/session/session"
 import { getSessionManager } from "@/services/session/sessionManager"
 import type { NotificationScheduler } from "@/types/notifications"
@@ -38,10 +37,7 @@ async function runBackgroundSync(services: AppServices): Promise<BackgroundTaskR
 	if (session.sync.error.getValue()) return BackgroundTaskResult.Failed
 
 	// No component is mounted to apply the language when the system starts the app for this task.
-	const profile = await session.database.read((reader) =>
-		getEntity(reader, "profile", session.userId),
-	)
-	if (profile && isLanguageCode(profile.locale)) await setLanguage(profile.locale)
+	await loadProfileLanguage(session.database, session.userId)
 
 	await reconcileReminders(session.database, services.notificationScheduler)
 	await fetchNotifications(session, services.notificationScheduler)

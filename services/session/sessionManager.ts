@@ -7,6 +7,7 @@ import { deleteUserDatabase, openUserDatabase } from "@/services/database/userDa
 import type { SignInResult } from "@/types/api"
 import type { AppServices } from "@/types/services"
 import { clearDeviceData } from "./deviceCleanup"
+import { loadProfileLanguage } from "./profileLanguage"
 import { Session } from "./session"
 
 const STORAGE_KEY = "session"
@@ -84,7 +85,10 @@ export class SessionManager {
 		const { userId, token }: StoredSession = JSON.parse(json)
 		const database = await openUserDatabase(this.services, userId)
 		const profile = await database.read((reader) => getEntity(reader, "profile", userId))
-		if (profile) return this.createSession({ token, profile }, database)
+		if (profile) {
+			await loadProfileLanguage(database, userId)
+			return this.createSession({ token, profile }, database)
+		}
 
 		// The iOS keychain survives an uninstall, so this token is from an earlier installation.
 		await this.services.secureStorage.deleteItem(STORAGE_KEY)

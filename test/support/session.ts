@@ -37,6 +37,7 @@ export class TestDevice {
 				deleteItem: async (key) => void this.secureItems.delete(key),
 			},
 			sqlDriver: createSqlJsDriver(this.databaseFiles),
+			setLayoutDirection: jest.fn(async () => {}),
 			...overrides,
 		}
 		devices.push(this)

@@ -44,7 +44,7 @@ export function PhoneInviteForm({ header, child, isSubmitting, onSubmit }: Invit
 					label={t("children.invite.phoneLabel")}
 					hint={t("children.invite.phoneHint")}
 					icon="call-outline"
-					keyboardType="phone-pad"
+					inputMode="tel"
 					autoComplete="off"
 				/>
 			</Card>
