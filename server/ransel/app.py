@@ -7,6 +7,7 @@ from ransel.announcements import routes as announcements
 from ransel.auth import routes as auth
 from ransel.auth.guard import guard_request
 from ransel.children import routes as children
+from ransel.class_invites import routes as class_invites
 from ransel.classes import routes as classes
 from ransel.comments import routes as comments
 from ransel.conversations import routes as conversations
@@ -41,6 +42,7 @@ ROUTE_MODULES = (
     schools,
     children,
     classes,
+    class_invites,
     invites,
     posts,
     events,
