@@ -1,7 +1,7 @@
 from sqlalchemy import delete, select, update
 from sqlalchemy.orm import Session
 
-from ransel.announcements.models import Announcement, Vote
+from ransel.announcements.models import Announcement, AnnouncementRead, Payment, Vote
 from ransel.announcements.service import remove_announcement
 from ransel.auth.identities import delete_user_credentials
 from ransel.children.guardians import remove_user_from_families
@@ -31,6 +31,8 @@ _OWNER_COLUMNS = (
     Comment.author_id,
     Reaction.user_id,
     Vote.user_id,
+    Payment.user_id,
+    AnnouncementRead.user_id,
     ConversationState.user_id,
     InviteDecline.user_id,
     Block.blocker_id,

@@ -2,7 +2,7 @@
 
 from sqlalchemy import Executable, Uuid, bindparam, select
 
-from ransel.announcements.models import Announcement, PollOption, Vote
+from ransel.announcements.models import Announcement, AnnouncementRead, MoneyCollection, Payment, PollOption, Vote
 from ransel.auth.models import AuthSession, Identity
 from ransel.children.models import Child, Guardianship, HideFlag
 from ransel.classes.models import Placement, SchoolClass
@@ -69,6 +69,15 @@ EXPORT_QUERIES: dict[str, Executable] = {
     "votes": select(Vote.announcement_id, PollOption.text, Vote.created_at)
     .join_from(Vote, PollOption)
     .where(Vote.user_id == _USER_ID),
+    "collections": select(
+        MoneyCollection.announcement_id, MoneyCollection.suggested_amount, MoneyCollection.vipps_number
+    )
+    .join(Announcement, Announcement.id == MoneyCollection.announcement_id)
+    .where(Announcement.author_id == _USER_ID),
+    "payments": select(Payment.announcement_id, Payment.created_at).where(Payment.user_id == _USER_ID),
+    "readAnnouncements": select(AnnouncementRead.announcement_id, AnnouncementRead.created_at).where(
+        AnnouncementRead.user_id == _USER_ID
+    ),
     "comments": select(Comment.post_id, Comment.text, Comment.photo_id, Comment.created_at)
     .where(Comment.author_id == _USER_ID)
     .order_by(Comment.created_at),

@@ -7,6 +7,7 @@ from sqlalchemy.orm import Session, joinedload
 
 from ransel.access.families import lock_child
 from ransel.access.members import list_child_guardians
+from ransel.announcements.changes import record_family_announcements
 from ransel.children.models import Child
 from ransel.classes.changes import record_placement
 from ransel.classes.models import MEMBER_STATUSES, Placement, SchoolClass
@@ -52,6 +53,7 @@ def record_family(session: Session, child: Child, previous_guardians: Sequence[U
         record_placement(session, placement, family_scope_ids)
     record_class_conversation_members(session, listing_classes)
     record_family_events(session, child, guardians)
+    record_family_announcements(session, guardians)
     record_family_photos(session, guardians)
     record_family_roles(session, guardians)
     _store_affiliations(session, guardians, placements)
