@@ -5,6 +5,22 @@ import { API_PORT, API_URL, APP_PORT, APP_URL } from "./test/e2e/support/address
 const executablePath =
 	process.env.CHROMIUM_PATH ?? execFileSync("which", ["chromium"], { encoding: "utf8" }).trim()
 
+export const API_SERVER = {
+	name: "API",
+	command: "uv run --directory server python -m dev serve --e2e",
+	env: { API_PORT: String(API_PORT) },
+	url: `${API_URL}/health`,
+	timeout: 180_000,
+	reuseExistingServer: !process.env.CI,
+	gracefulShutdown: { signal: "SIGTERM", timeout: 15_000 },
+} as const
+
+export const APP_SERVER = {
+	name: "App",
+	command: `npx sirv dev/dist --single --quiet --port ${APP_PORT}`,
+	url: APP_URL,
+}
+
 export default defineConfig({
 	testDir: "test/e2e",
 	fullyParallel: true,
@@ -23,20 +39,5 @@ export default defineConfig({
 		screenshot: "only-on-failure",
 		launchOptions: { executablePath },
 	},
-	webServer: [
-		{
-			name: "API",
-			command: "uv run --directory server python -m dev serve --e2e",
-			env: { API_PORT: String(API_PORT) },
-			url: `${API_URL}/health`,
-			timeout: 180_000,
-			reuseExistingServer: !process.env.CI,
-			gracefulShutdown: { signal: "SIGTERM", timeout: 15_000 },
-		},
-		{
-			name: "App",
-			command: `npx sirv dev/dist --single --quiet --port ${APP_PORT}`,
-			url: APP_URL,
-		},
-	],
+	webServer: [API_SERVER, APP_SERVER],
 })

@@ -21,7 +21,10 @@ interface TestControls {
 	storeWrites: (writes: Write[]) => Promise<void>
 	/** Resolves once the database writes that have started are committed. */
 	waitForDatabase: () => Promise<void>
+	/** Resolves once a sync that starts after this call has ended. */
+	waitForSync: () => Promise<void>
 	openScreen: (name: string, params?: object) => void
+	goBack: () => void
 	/** Closes every screen above the first. */
 	closeScreens: () => void
 	listScheduledNotifications: () => Promise<ScheduledNotification[]>
@@ -52,7 +55,9 @@ export function exposeTestControls(services: AppServices): void {
 			})
 		},
 		waitForDatabase: async () => manager.session.getValue()?.database.read(async () => {}),
+		waitForSync: async () => manager.session.getValue()?.sync.syncNow(),
 		openScreen: (name, params) => navigationRef.dispatch(CommonActions.navigate(name, params)),
+		goBack: () => navigationRef.goBack(),
 		closeScreens: () => navigationRef.dispatch(StackActions.popToTop()),
 		listScheduledNotifications: browserNotificationScheduler.listScheduledNotifications,
 		listShownNotifications,

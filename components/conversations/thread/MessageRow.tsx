@@ -33,7 +33,7 @@ export const MessageRow = memo(function MessageRow({
 	const { sender, pendingWrite } = message
 
 	return (
-		<View className={clsx("px-4", isGroupEnd ? "pb-2.5" : "pb-0.5")}>
+		<View testID="message-row" className={clsx("px-4", isGroupEnd ? "pb-2.5" : "pb-0.5")}>
 			{!!dayLabel && (
 				<AppText
 					role="heading"
