@@ -15,8 +15,9 @@ from ransel.access.viewer import Viewer
 from ransel.children.models import Child, Guardianship
 from ransel.classes.models import MEMBER_STATUSES, Placement, SchoolClass
 from ransel.events.models import Event, Rsvp, RsvpAnswer
+from ransel.friend_groups.models import FriendGroupMember
 from ransel.posts.models import Post
-from ransel.posts.recipients import IS_CLASS_IN_AUDIENCE
+from ransel.posts.recipients import IS_CLASS_IN_AUDIENCE, IS_PLACEMENT_IN_AUDIENCE
 from ransel.users.models import User
 
 
@@ -54,7 +55,7 @@ def load_invitees(
     A hidden child is included only for its own guardians.
     """
     event_ids = [event.id for event, _ in events]
-    members_by_event_id = _load_members(session, viewer, event_ids)
+    members_by_event_id = _load_members(session, viewer, [event for event, _ in events])
     rsvps_by_event_id = _load_rsvps(session, event_ids)
     guardian_ids = _load_guardian_ids(session, [event.id for event, _ in events if event.include_siblings])
     roster = load_roster(session, viewer)
@@ -95,8 +96,9 @@ def _filter_siblings(
 
 
 def _load_members(
-    session: Session, viewer: Viewer, event_ids: Collection[UUID]
+    session: Session, viewer: Viewer, events: Collection[Event]
 ) -> defaultdict[UUID, list[_ClassMember]]:
+    event_ids = [event.id for event in events]
     class_query = select(Post.id, SchoolClass.id).join(SchoolClass, IS_CLASS_IN_AUDIENCE).where(Post.id.in_(event_ids))
     event_ids_by_class_id = defaultdict(list)
     for event_id, class_id in session.execute(class_query):
@@ -106,16 +108,25 @@ def _load_members(
         select(Placement.child_id, Placement.class_id, Placement.activated_at, Placement.ended_at)
         .join(Child)
         .where(
-            Placement.class_id.in_(event_ids_by_class_id),
             Placement.status.in_(MEMBER_STATUSES),
             ~Child.is_hidden | Child.id.in_(viewer.child_ids),
         )
     )
     members_by_event_id = defaultdict(list)
-    for row in session.execute(member_query):
+    for row in session.execute(member_query.where(Placement.class_id.in_(event_ids_by_class_id))):
         member = _ClassMember(**row._asdict())
         for event_id in event_ids_by_class_id[member.class_id]:
             members_by_event_id[event_id].append(member)
+
+    if group_event_ids := [event.id for event in events if event.friend_group_id]:
+        group_query = (
+            member_query.join(FriendGroupMember, FriendGroupMember.placement_id == Placement.id)
+            .join(Post, Post.friend_group_id == FriendGroupMember.group_id)
+            .add_columns(Post.id)
+            .where(Post.id.in_(group_event_ids))
+        )
+        for *columns, event_id in session.execute(group_query):
+            members_by_event_id[event_id].append(_ClassMember._make(columns))
     return members_by_event_id
 
 
@@ -134,7 +145,7 @@ def _load_rsvps(session: Session, event_ids: Collection[UUID]) -> defaultdict[UU
 def _load_guardian_ids(session: Session, event_ids: Collection[UUID]) -> dict[UUID, list[UUID]]:
     """Return the guardians of each visible child that is in the audience of one of `event_ids`, or has an RSVP."""
     placed_ids = (
-        select(Placement.child_id).join(SchoolClass).join(Post, IS_CLASS_IN_AUDIENCE).where(Post.id.in_(event_ids))
+        select(Placement.child_id).join(SchoolClass).join(Post, IS_PLACEMENT_IN_AUDIENCE).where(Post.id.in_(event_ids))
     )
     answered_ids = select(Rsvp.child_id).where(Rsvp.event_id.in_(event_ids))
     query = (

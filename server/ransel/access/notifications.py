@@ -7,11 +7,13 @@ from uuid import UUID
 from sqlalchemy import select, union_all
 from sqlalchemy.orm import Session
 
+from ransel.access.friend_groups import build_readable_round_condition
 from ransel.access.invites import build_visible_invite_condition
 from ransel.access.posts import PostAccess, list_readable_posts
 from ransel.access.viewer import Viewer
 from ransel.classes.models import Placement, PlacementStatus
 from ransel.council.models import CouncilMatter, CouncilRole
+from ransel.friend_groups.models import FriendGroupRound
 from ransel.invites.models import Invite
 from ransel.notifications.kinds import NotificationKind
 from ransel.notifications.models import Notification
@@ -48,6 +50,7 @@ def load_notification_access(session: Session, viewer: Viewer, target_ids: Colle
     conditions = [
         (Placement.id, Placement.child_id.in_(viewer.child_ids) | is_open_request),
         (Invite.id, build_visible_invite_condition(viewer)),
+        (FriendGroupRound.id, build_readable_round_condition(viewer)),
         (CouncilMatter.id, CouncilMatter.school_id.in_(viewer.active_school_ids)),
         (CouncilRole.id, CouncilRole.school_id.in_(viewer.active_school_ids)),
     ]

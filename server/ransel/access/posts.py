@@ -14,6 +14,7 @@ from ransel.access.siblings import Sibling, select_sibling_ids
 from ransel.access.viewer import Membership, Viewer, get_access_end, load_viewer
 from ransel.classes.models import SchoolClass
 from ransel.core.errors import BusinessRuleError, ForbiddenError
+from ransel.friend_groups.models import FRIEND_GROUP_SCOPE_IDS
 from ransel.posts.models import Post
 from ransel.posts.schemas import AudienceInput
 from ransel.schools.models import School
@@ -64,13 +65,14 @@ class PostAccess:
 
 @dataclass(frozen=True)
 class _SiblingLink:
-    """One of the viewer's children, and a class in which it has a sibling."""
+    """One of the viewer's children, and the placement of one of its siblings."""
 
     child_id: UUID
     class_id: UUID
     school_id: str
     school_year: int
     grade: int | None
+    friend_group_scope_ids: list[int]
 
 
 def load_post_access(session: Session, viewer: Viewer, posts: Collection[Post]) -> dict[UUID, PostAccess]:
@@ -187,6 +189,7 @@ def _load_sibling_links(session: Session, viewer: Viewer) -> list[_SiblingLink]:
     query = (
         select_sibling_ids()
         .add_columns(SchoolClass.id, SchoolClass.school_id, SchoolClass.school_year, SchoolClass.grade)
+        .add_columns(FRIEND_GROUP_SCOPE_IDS)
         .where(Sibling.id.in_(viewer.child_ids))
     )
     return [_SiblingLink(*row) for row in session.execute(query)]

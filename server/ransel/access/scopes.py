@@ -25,7 +25,7 @@ class ReadableScope:
     reset_version: int
     # Entities that entered the scope after this time are not readable.
     ended_at: datetime | None
-    # The user's own scope, and those of their current classes and schools.
+    # The user's own scope, and those of their current classes, friend groups and schools.
     is_primary: bool
 
 
@@ -58,13 +58,14 @@ _SCOPE_USER_QUERY = union(
 def list_readable_scopes(session: Session, viewer: Viewer) -> list[ReadableScope]:
     memberships_by_scope_id: dict[int, list[Membership]] = defaultdict(list)
     for membership in viewer.memberships:
-        for scope_id in (membership.class_scope_id, membership.school_scope_id, membership.conversation_scope_id):
+        class_scope_ids = [membership.class_scope_id, membership.school_scope_id, membership.conversation_scope_id]
+        for scope_id in class_scope_ids + membership.friend_group_scope_ids:
             memberships_by_scope_id[scope_id].append(membership)
     end_times = {scope_id: get_access_end(memberships) for scope_id, memberships in memberships_by_scope_id.items()}
 
     primary_scope_ids = {viewer.user.scope_id}
     for membership in viewer.active_memberships:
-        primary_scope_ids |= {membership.class_scope_id, membership.school_scope_id}
+        primary_scope_ids |= {membership.class_scope_id, membership.school_scope_id, *membership.friend_group_scope_ids}
 
     parameters = {"scope_ids": [viewer.user.scope_id, *end_times], "user_id": viewer.user.id}
     return [

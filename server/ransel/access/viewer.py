@@ -10,6 +10,7 @@ from sqlalchemy.orm import Session
 from ransel.children.models import Child, Guardianship
 from ransel.classes.models import MEMBER_STATUSES, Placement, SchoolClass
 from ransel.conversations.models import Conversation
+from ransel.friend_groups.models import FRIEND_GROUP_SCOPE_IDS
 from ransel.schools.models import School
 from ransel.users.models import User
 
@@ -32,6 +33,7 @@ class Membership:
     school_has_verified_class: bool
     conversation_id: UUID
     conversation_scope_id: int
+    friend_group_scope_ids: list[int]
 
     @property
     def is_active(self) -> bool:
@@ -103,6 +105,7 @@ _MEMBERSHIP_QUERY = (
         School.has_verified_class.label("school_has_verified_class"),
         Conversation.id.label("conversation_id"),
         Conversation.scope_id.label("conversation_scope_id"),
+        FRIEND_GROUP_SCOPE_IDS,
     )
     .join_from(Guardianship, Child)
     .outerjoin(Placement, and_(Placement.child_id == Child.id, Placement.status.in_(MEMBER_STATUSES)))

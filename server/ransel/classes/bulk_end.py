@@ -12,6 +12,7 @@ from ransel.core.clock import get_now
 from ransel.council.changes import record_family_roles
 from ransel.events.changes import record_class_events
 from ransel.events.task_release import release_family_tasks
+from ransel.friend_groups.changes import build_member_condition, track_friend_groups
 from ransel.schools.models import School
 from ransel.sync.changes import reset_scopes
 
@@ -28,7 +29,8 @@ def end_placements(session: Session, placement_ids: Collection[UUID]) -> None:
     record_class_events(session, class_ids)
 
     statement = update(Placement).where(condition).values(status=PlacementStatus.PAST, ended_at=get_now())
-    child_ids = session.scalars(statement.returning(Placement.child_id)).all()
+    with track_friend_groups(session, build_member_condition(condition)):
+        child_ids = session.scalars(statement.returning(Placement.child_id)).all()
     session.execute(delete(Placement).where(Placement.child_id.in_(child_ids), Placement.is_unanswered_rollover))
 
     # Every reader of a class also reads its school, so one reset covers the lists, conversations and families.

@@ -6,10 +6,11 @@ from sqlalchemy.orm import Session
 
 from ransel.children.models import Child, Guardianship
 from ransel.classes.models import MEMBER_STATUSES, Placement, SchoolClass
+from ransel.friend_groups.models import FriendGroup, FriendGroupRound
 from ransel.notifications.service import record_notifications
 from ransel.posts.changes import record_posts
 from ransel.posts.models import Post, PostKind
-from ransel.posts.recipients import IS_CLASS_IN_AUDIENCE
+from ransel.posts.recipients import IS_CLASS_IN_AUDIENCE, IS_PLACEMENT_IN_AUDIENCE
 from ransel.users.models import User
 
 
@@ -25,8 +26,8 @@ def record_family_events(session: Session, child: Child, guardians: Sequence[Use
     ]
     event_ids = (
         select(Post.id)
-        .join(SchoolClass, IS_CLASS_IN_AUDIENCE)
-        .join(Placement, Placement.class_id == SchoolClass.id)
+        .join_from(Placement, SchoolClass)
+        .join(Post, IS_PLACEMENT_IN_AUDIENCE)
         .join(Child, Child.id == Placement.child_id)
         .where(
             Post.kind == PostKind.EVENT,
@@ -40,9 +41,16 @@ def record_family_events(session: Session, child: Child, guardians: Sequence[Use
 
 
 def record_class_events(session: Session, class_ids: Collection[UUID]) -> None:
-    """Record the events that invite any of `class_ids`, for a change to many placements at once."""
+    """Record the events that invite any of `class_ids` or their friend groups, for a change to many placements."""
     has_class = exists().where(IS_CLASS_IN_AUDIENCE, SchoolClass.id.in_(class_ids))
-    _record_invitee_change(session, session.scalars(select(Post).where(Post.kind == PostKind.EVENT, has_class)).all())
+    group_ids = select(FriendGroup.id).join(FriendGroupRound).where(FriendGroupRound.class_id.in_(class_ids))
+    query = select(Post).where(Post.kind == PostKind.EVENT, has_class | Post.friend_group_id.in_(group_ids))
+    _record_invitee_change(session, session.scalars(query).all())
+
+
+def record_friend_group_events(session: Session, groups: Collection[FriendGroup]) -> None:
+    query = select(Post).where(Post.friend_group_id.in_([group.id for group in groups]))
+    _record_invitee_change(session, session.scalars(query).all())
 
 
 def _record_invitee_change(session: Session, events: Sequence[Post]) -> None:

@@ -12,7 +12,7 @@ from ransel.core.clock import get_now
 from ransel.events.models import Event, Task, TaskTaker
 from ransel.posts.changes import record_posts
 from ransel.posts.models import Post
-from ransel.posts.recipients import IS_CLASS_IN_AUDIENCE
+from ransel.posts.recipients import IS_PLACEMENT_IN_AUDIENCE
 from ransel.users.models import User
 
 
@@ -43,7 +43,7 @@ def _delete_uninvited_takers(session: Session, condition: ColumnElement[bool]) -
         select_sibling_ids().join(Guardianship, Guardianship.child_id == Sibling.id).where(Post.include_siblings)
     )
     is_class_guardian, is_sibling_guardian = (
-        guardians.join(Post, IS_CLASS_IN_AUDIENCE)
+        guardians.join(Post, IS_PLACEMENT_IN_AUDIENCE)
         .where(Post.id == Task.event_id, Guardianship.user_id == TaskTaker.user_id)
         .correlate(Task, TaskTaker)
         .exists()

@@ -5,12 +5,15 @@ from collections.abc import Sequence
 from sqlalchemy import func, select, tuple_
 from sqlalchemy.orm import Session
 
+from ransel.access.friend_groups import get_targetable_group
 from ransel.access.posts import get_targetable_audience
 from ransel.access.viewer import Viewer, load_viewer
 from ransel.children.models import Child
 from ransel.classes.models import Placement, PlacementStatus, SchoolClass
 from ransel.core.clock import get_now, get_school_year, get_today
-from ransel.posts.models import AudienceClass, AudienceGrade, Post
+from ransel.core.errors import InvalidInputError
+from ransel.friend_groups.models import FriendGroup, FriendGroupMember
+from ransel.posts.models import AudienceClass, AudienceGrade, Post, PostKind
 from ransel.posts.schemas import AudienceInput
 from ransel.users.models import User
 
@@ -21,12 +24,28 @@ def set_audience(session: Session, post: Post, audience: AudienceInput) -> None:
     The caller records an existing post both before and after, so that those who lose it drop it.
     """
     viewer = load_viewer(session, post.author)
+    if audience.friend_group_id and post.kind != PostKind.EVENT:
+        raise InvalidInputError({"audience.friendGroupId": "Only an event can target a friend group."})
+    group, audience = _extract_friend_group(session, viewer, audience)
     post.school, classes = get_targetable_audience(session, viewer, audience, post)
-    post.school_wide_since = None if classes or audience.grades else post.school_wide_since or get_now()
+    post.school_wide_since = None if group or classes or audience.grades else post.school_wide_since or get_now()
+    if group is not post.friend_group:
+        post.friend_group = group
+        post.friend_group_since = get_now() if group else None
     _set_classes(post, classes)
     _set_grades(post, viewer, set(audience.grades))
     session.add(post)
     session.flush()
+
+
+def _extract_friend_group(
+    session: Session, viewer: Viewer, audience: AudienceInput
+) -> tuple[FriendGroup | None, AudienceInput]:
+    """Return the targeted group, if any, and what remains of `audience`: with a group, only its school."""
+    if audience.friend_group_id is None:
+        return None, audience
+    group = get_targetable_group(session, viewer, audience.friend_group_id)
+    return group, AudienceInput(school_id=group.round.school_class.school_id)
 
 
 def _set_classes(post: Post, classes: Sequence[SchoolClass]) -> None:
@@ -58,6 +77,7 @@ def _get_grade_year(viewer: Viewer, school_id: str, grade: int) -> int:
 def count_audience_families(session: Session, user: User, audience: AudienceInput) -> int:
     """Count the visible children that one guardian added as one family."""
     viewer = load_viewer(session, user)
+    group, audience = _extract_friend_group(session, viewer, audience)
     school, classes = get_targetable_audience(session, viewer, audience)
     query = (
         select(func.count(Child.creator_id.distinct()))
@@ -65,6 +85,8 @@ def count_audience_families(session: Session, user: User, audience: AudienceInpu
         .join(SchoolClass)
         .where(SchoolClass.school_id == school.id, Placement.status == PlacementStatus.ACTIVE, ~Child.is_hidden)
     )
+    if group:
+        query = query.join(FriendGroupMember).where(FriendGroupMember.group_id == group.id)
     if classes or audience.grades:
         cohorts = [(_get_grade_year(viewer, school.id, grade), grade) for grade in set(audience.grades)]
         is_in_cohort = tuple_(SchoolClass.school_year, SchoolClass.grade).in_(cohorts)

@@ -9,6 +9,7 @@ from sqlalchemy.orm import Mapped, mapped_column, relationship
 from ransel.classes.models import SchoolClass
 from ransel.core.clock import get_now
 from ransel.core.models import Base, Record
+from ransel.friend_groups.models import FriendGroup
 from ransel.schools.models import School
 from ransel.users.models import User
 
@@ -18,8 +19,8 @@ class PostKind(StrEnum):
     ANNOUNCEMENT = auto()
 
 
-class ClassReference(Protocol):
-    """The attributes of a class that decide whether an audience contains it."""
+class PlacementReference(Protocol):
+    """The attributes of a placement that decide whether an audience contains it."""
 
     @property
     def class_id(self) -> UUID: ...
@@ -29,6 +30,8 @@ class ClassReference(Protocol):
     def school_year(self) -> int: ...
     @property
     def grade(self) -> int | None: ...
+    @property
+    def friend_group_scope_ids(self) -> list[int]: ...
 
 
 class AudienceClass(Base):
@@ -58,7 +61,11 @@ class Post(Record):
     """
 
     __tablename__ = "posts"
-    __table_args__: tuple[Constraint, ...] = (UniqueConstraint("author_id", "kind", "client_id"),)
+    __table_args__: tuple[Constraint, ...] = (
+        UniqueConstraint("author_id", "kind", "client_id"),
+        CheckConstraint("(friend_group_id IS NULL) = (friend_group_since IS NULL)", name="friend_group_has_time"),
+        CheckConstraint("friend_group_id IS NULL OR kind = 'EVENT'", name="friend_group_only_for_event"),
+    )
     __mapper_args__ = {"polymorphic_on": "kind"}  # noqa: RUF012
 
     kind: Mapped[PostKind]
@@ -67,11 +74,15 @@ class Post(Record):
     school_id: Mapped[str] = mapped_column(ForeignKey("schools.id"), index=True)
     # Null unless the audience is the whole school.
     school_wide_since: Mapped[datetime | None]
+    # Null unless the audience is one friend group, and nobody else.
+    friend_group_id: Mapped[UUID | None] = mapped_column(ForeignKey("friend_groups.id"), index=True)
+    friend_group_since: Mapped[datetime | None]
     # Only an event sets this.
     include_siblings: Mapped[bool] = mapped_column(default=False)
 
     author: Mapped[User] = relationship(lazy="joined", innerjoin=True)
     school: Mapped[School] = relationship(lazy="joined", innerjoin=True)
+    friend_group: Mapped[FriendGroup | None] = relationship(lazy="selectin")
     audience_classes: Mapped[list[AudienceClass]] = relationship(cascade="all, delete-orphan", lazy="selectin")
     audience_grades: Mapped[list[AudienceGrade]] = relationship(cascade="all, delete-orphan", lazy="selectin")
 
@@ -79,8 +90,10 @@ class Post(Record):
     def is_for_grade_or_school(self) -> bool:
         return bool(self.school_wide_since or self.audience_grades)
 
-    def get_targeting_time(self, reference: ClassReference) -> datetime | None:
-        """Return when the class entered the audience, or None if it is outside."""
+    def get_targeting_time(self, reference: PlacementReference) -> datetime | None:
+        """Return when the placement's class or friend group entered the audience, or None if it is outside."""
+        if self.friend_group:
+            return self.friend_group_since if self.friend_group.scope_id in reference.friend_group_scope_ids else None
         if reference.school_id != self.school_id:
             return None
         times = [target.created_at for target in self.audience_classes if target.class_id == reference.class_id]

@@ -15,6 +15,7 @@ class AudienceInput(Schema):
     class_ids: list[UUID] = Field(default_factory=list)
     grades: list[Grade] = Field(default_factory=list)
     school_id: SchoolId | None = Field(None, description="Required unless `classIds` has a class.")
+    friend_group_id: UUID | None = Field(None, description="Only for an event. It overrides the other fields.")
 
 
 class Audience(Schema):
@@ -27,10 +28,14 @@ class Audience(Schema):
     school_name: str
     school_kind: SchoolKind
     classes: list[ClassSummary]
+    friend_group_id: UUID | None = Field(description="If set, the audience is only this group of the class.")
+    friend_group_number: int | None
 
     @classmethod
     def from_post(cls, post: Post) -> Self:
-        classes = [ClassSummary.from_class(target.school_class) for target in post.audience_classes]
+        group = post.friend_group
+        targets = [group.round] if group else post.audience_classes
+        classes = [ClassSummary.from_class(target.school_class) for target in targets]
         classes.sort(key=lambda summary: (summary.school_year, summary.grade or 0, summary.name))
         return cls(
             class_ids=[summary.id for summary in classes],
@@ -40,6 +45,8 @@ class Audience(Schema):
             school_name=post.school.name,
             school_kind=post.school.kind,
             classes=classes,
+            friend_group_id=post.friend_group_id,
+            friend_group_number=group.number if group else None,
         )
 
 
