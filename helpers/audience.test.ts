@@ -27,10 +27,17 @@ test("an audience with both classes and grades is saved unchanged", () => {
 	expect(toAudienceInput(toAudienceSelection(audience))).toEqual({ schoolId, classIds, grades })
 })
 
+test("a friend group is not saved as its whole class", () => {
+	const audience = { ...buildAudience(), friendGroupId: "group", friendGroupNumber: 2 }
+
+	expect(toAudienceInput(toAudienceSelection(audience))).toEqual({ friendGroupId: "group" })
+})
+
 test.each<[string, Partial<Audience>]>([
 	["3A og 3B", { classes: buildClasses("3A", "3B") }],
 	["4 klasser", { classes: buildClasses("3A", "3B", "3C", "4A") }],
 	["3. og 4. trinn", { classes: [], grades: [3, 4] }],
+	["Vennegruppe 2", { friendGroupNumber: 2 }],
 	["Hele barnehagen", { isWholeSchool: true, schoolKind: "kindergarten" }],
 ])("formatAudience returns %s", (expectedLabel, overrides) => {
 	expect(formatAudience({ ...buildAudience(), ...overrides })).toBe(expectedLabel)

@@ -6,7 +6,7 @@ import { formatNames } from "./names"
 
 const MAX_NAMED_CLASSES = 3
 
-export type AudienceScope = "classes" | "grades" | "school"
+export type AudienceScope = "classes" | "grades" | "school" | "friendGroup"
 
 /** The state of the audience picker. Unlike an `AudienceInput`, it can be empty. */
 export interface AudienceSelection {
@@ -14,10 +14,14 @@ export interface AudienceSelection {
 	scope: AudienceScope
 	classIds: string[]
 	grades: number[]
+	/** The group that the picker offers. It is the audience only while `scope` is "friendGroup". */
+	friendGroup?: { id: string; number: number }
 }
 
 export function isSelectionEmpty({ scope, classIds, grades }: AudienceSelection): boolean {
-	return scope !== "school" && (scope === "classes" ? classIds : grades).length === 0
+	return (
+		(scope === "classes" && classIds.length === 0) || (scope === "grades" && grades.length === 0)
+	)
 }
 
 /** Selects `ownClass`, its grade or the whole school, as `scope` says. */
@@ -35,7 +39,10 @@ export function buildDefaultSelection(
 }
 
 export function toAudienceSelection(audience: Audience): AudienceSelection {
-	const { schoolId, classIds, grades } = audience
+	const { schoolId, classIds, grades, friendGroupId: id, friendGroupNumber: number } = audience
+	if (id && number) {
+		return { schoolId, scope: "friendGroup", classIds, grades, friendGroup: { id, number } }
+	}
 	const partialScope = grades.length > 0 ? "grades" : "classes"
 	return { schoolId, scope: audience.isWholeSchool ? "school" : partialScope, classIds, grades }
 }
@@ -43,7 +50,8 @@ export function toAudienceSelection(audience: Audience): AudienceSelection {
 export function toAudienceInput(selection: AudienceSelection): AudienceInput {
 	// The server reads `schoolId` alone as the whole school, and rejects an input without it.
 	if (isSelectionEmpty(selection)) return {}
-	const { schoolId, scope, classIds, grades } = selection
+	const { schoolId, scope, classIds, grades, friendGroup } = selection
+	if (scope === "friendGroup") return { friendGroupId: friendGroup?.id }
 	return scope === "school" ? { schoolId } : { schoolId, classIds, grades }
 }
 
@@ -51,9 +59,10 @@ export function buildAudienceSchema(t: TFunction): z.ZodType<AudienceSelection, 
 	return z
 		.object({
 			schoolId: z.string(),
-			scope: z.enum(["classes", "grades", "school"]),
+			scope: z.enum(["classes", "grades", "school", "friendGroup"]),
 			classIds: z.array(z.string()),
 			grades: z.array(z.number()),
+			friendGroup: z.object({ id: z.string(), number: z.number() }).optional(),
 		})
 		.refine((selection) => !isSelectionEmpty(selection), t("errors.audience_required"))
 }
@@ -64,8 +73,10 @@ export function formatGrades(grades: number[]): string {
 	return i18n.t("audience.gradeList", { count: grades.length, grades: formatNames(ordinals) })
 }
 
-/** "3A og 3B", "5 klasser", "3. trinn" or "Hele skolen" */
-export function formatAudience({ isWholeSchool, schoolKind, grades, classes }: Audience): string {
+/** "3A og 3B", "5 klasser", "3. trinn", "Hele skolen" or "Vennegruppe 2" */
+export function formatAudience(audience: Audience): string {
+	const { isWholeSchool, schoolKind, grades, classes, friendGroupNumber } = audience
+	if (friendGroupNumber) return i18n.t("friendGroups.name", { number: friendGroupNumber })
 	if (isWholeSchool) return i18n.t(`audience.${schoolKind}.everyone`)
 	if (grades.length > 0) return formatGrades(grades)
 	if (classes.length > MAX_NAMED_CLASSES) {

@@ -15,9 +15,10 @@ import { useActiveClasses } from "@/hooks/useActiveClasses"
 import { useAudienceClasses } from "@/hooks/useAudienceClasses"
 import type { Audience, SchoolKind } from "@/types/api"
 import { AudienceClassChips } from "./AudienceClassChips"
+import { AudienceFriendGroupSwitch } from "./AudienceFriendGroupSwitch"
 import { AudienceGradeChips } from "./AudienceGradeChips"
 
-const SCOPES: Record<SchoolKind, AudienceScope[]> = {
+const SCOPES: Record<SchoolKind, Exclude<AudienceScope, "friendGroup">[]> = {
 	school: ["classes", "grades", "school"],
 	kindergarten: ["classes", "school"],
 }
@@ -48,6 +49,8 @@ export function AudiencePicker({
 	])
 	const schools = uniqBy(activeClasses, ({ schoolId }) => schoolId)
 	const schoolKind = (savedAudience ?? ownClasses[0])?.schoolKind ?? "school"
+	const isFriendGroup = value.scope === "friendGroup"
+	const canChangeSchool = !savedAudience && !isFriendGroup
 	const scopeLabels = {
 		classes: t(`audience.${schoolKind}.classes`),
 		grades: t("audience.grades"),
@@ -57,12 +60,13 @@ export function AudiencePicker({
 	function handleSelect(schoolId: string, scope: AudienceScope) {
 		if (schoolId === value.schoolId && scope === value.scope) return
 		const ownClass = activeClasses.find((schoolClass) => schoolClass.schoolId === schoolId)
-		onChange(buildDefaultSelection(schoolId, scope, ownClass))
+		onChange({ ...value, ...buildDefaultSelection(schoolId, scope, ownClass) })
 	}
 
 	return (
 		<Card className="gap-3">
-			{!savedAudience && schools.some(({ schoolId }) => schoolId !== value.schoolId) && (
+			<AudienceFriendGroupSwitch value={value} onChange={onChange} />
+			{canChangeSchool && schools.some(({ schoolId }) => schoolId !== value.schoolId) && (
 				<ChipRow>
 					{schools.map(({ schoolId, schoolName }) => (
 						<Chip
@@ -74,11 +78,13 @@ export function AudiencePicker({
 					))}
 				</ChipRow>
 			)}
-			<SegmentedControl
-				options={SCOPES[schoolKind].map((scope) => ({ value: scope, label: scopeLabels[scope] }))}
-				value={value.scope}
-				onChange={(scope) => handleSelect(value.schoolId, scope)}
-			/>
+			{!isFriendGroup && (
+				<SegmentedControl
+					options={SCOPES[schoolKind].map((scope) => ({ value: scope, label: scopeLabels[scope] }))}
+					value={value.scope}
+					onChange={(scope) => handleSelect(value.schoolId, scope)}
+				/>
+			)}
 			{value.scope === "classes" && (
 				<AudienceClassChips
 					classes={classes}

@@ -23,9 +23,8 @@ def seed_conversations(session: Session, demo: Demo) -> None:
         label: session.scalars(select(Conversation).filter_by(class_id=school_class.id)).one()
         for label, school_class in demo.classes.items()
     }
-    _send_thread(session, demo, class_conversations["3A"], threads.CLASS_3A, unread_count=3)
-    _send_thread(session, demo, class_conversations["Blåbær"], threads.KINDERGARTEN)
-    _seed_thread(session, demo, threads.PLAYGROUP, name="Vennegruppe 2")
+    send_thread(session, demo, class_conversations["3A"], threads.CLASS_3A, unread_count=3)
+    send_thread(session, demo, class_conversations["Blåbær"], threads.KINDERGARTEN)
     _seed_thread(session, demo, threads.COMMITTEE, name="17. mai-komiteen")
     _seed_thread(session, demo, threads.DIRECT_WITH_ANNA)
     _seed_thread(session, demo, threads.DIRECT_WITH_MARTE, unread_count=1)
@@ -39,10 +38,10 @@ def _seed_thread(
     data = ConversationInput(client_id=str(uuid4()), member_ids=[member.id for member in members], name=name)
     with time_machine.travel(_get_timestamp(thread[0]), tick=False):
         conversation = start_conversation(session, members[0], data)
-    _send_thread(session, demo, conversation, thread, unread_count)
+    send_thread(session, demo, conversation, thread, unread_count)
 
 
-def _send_thread(
+def send_thread(
     session: Session, demo: Demo, conversation: Conversation, thread: list[DemoMessage], unread_count: int = 0
 ) -> None:
     for sequence_number, message in enumerate(thread, start=1):

@@ -69,7 +69,7 @@ KINDERGARTEN: list[DemoMessage] = [
     (1, "17:42", "Ingrid Solheim", "Vi tar med spade"),
 ]
 
-PLAYGROUP: list[DemoMessage] = [
+FRIEND_GROUP: list[DemoMessage] = [
     (7, "18:30", "Ingrid Solheim", "Takk for sist! Hvem har neste treff?"),
     (7, "18:44", "Kari Aas", "Øyvind koste seg. Vi kan ta det etter vinterferien."),
     (7, "19:02", "Sana Hussain", "Tirsdager passer best for oss."),

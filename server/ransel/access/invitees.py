@@ -95,9 +95,7 @@ def _filter_siblings(
     return {child_id for child_id in candidate_ids if invited_guardian_ids.intersection(guardian_ids.get(child_id, []))}
 
 
-def _load_members(
-    session: Session, viewer: Viewer, events: Collection[Event]
-) -> defaultdict[UUID, list[_ClassMember]]:
+def _load_members(session: Session, viewer: Viewer, events: Collection[Event]) -> defaultdict[UUID, list[_ClassMember]]:
     event_ids = [event.id for event in events]
     class_query = select(Post.id, SchoolClass.id).join(SchoolClass, IS_CLASS_IN_AUDIENCE).where(Post.id.in_(event_ids))
     event_ids_by_class_id = defaultdict(list)

@@ -13,6 +13,7 @@ from ransel.access.members import select_active_guardian_ids
 from ransel.access.viewer import Membership, Viewer, get_access_end
 from ransel.classes.models import SchoolClass
 from ransel.conversations.models import Conversation, ConversationMember
+from ransel.friend_groups.models import FriendGroup, FriendGroupMember
 from ransel.schools.models import School
 from ransel.sync.models import Scope
 from ransel.users.models import User
@@ -49,6 +50,10 @@ _SCOPE_USER_QUERY = union(
     select_active_guardian_ids().where(SchoolClass.scope_id == any_(_SCOPE_IDS)),
     select_active_guardian_ids().join(School).where(School.scope_id == any_(_SCOPE_IDS)),
     select_active_guardian_ids().join(Conversation).where(Conversation.scope_id == any_(_SCOPE_IDS)),
+    select_active_guardian_ids()
+    .join(FriendGroupMember)
+    .join(FriendGroup)
+    .where(FriendGroup.scope_id == any_(_SCOPE_IDS)),
     select(ConversationMember.user_id)
     .join(Conversation)
     .where(Conversation.scope_id == any_(_SCOPE_IDS), ConversationMember.left_at.is_(None)),

@@ -15,7 +15,7 @@ from ransel.users.models import User
 
 def propose_groups(session: Session, user: User, class_id: UUID, group_size: int) -> list[list[UUID]]:
     earlier_groups = list_earlier_groups(session, user, class_id)
-    return partition_children(_list_child_ids(session, class_id), group_size, earlier_groups, Random())  # noqa: S311
+    return partition_children(_list_child_ids(session, class_id), group_size, earlier_groups, Random())
 
 
 def list_earlier_groups(

@@ -26,7 +26,7 @@ blueprint = APIBlueprint("friend_groups", __name__)
 def propose_groups(class_id: UUID, json_data: FriendGroupProposalInput) -> FriendGroupProposal:
     """Return a random split with few repeated pairs. Nothing is stored."""
     groups = proposals.propose_groups(get_session(), get_current_user(), class_id, json_data.group_size)
-    return FriendGroupProposal(groups=groups)
+    return FriendGroupProposal(group_size=json_data.group_size, groups=groups)
 
 
 @blueprint.get("/classes/<uuid:class_id>/friend-group-history")

@@ -55,6 +55,7 @@ class FriendGroupProposalInput(Schema):
 
 
 class FriendGroupProposal(Schema):
+    group_size: int
     groups: list[list[UUID]]
 
 

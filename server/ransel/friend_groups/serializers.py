@@ -42,7 +42,7 @@ def _serialize_group(viewer: Viewer, group: FriendGroup, child_ids: list[UUID]) 
 
 
 def _load_child_ids(session: Session, viewer: Viewer, round_ids: Collection[UUID]) -> defaultdict[UUID, list[UUID]]:
-    """Return the current members by group id. A hidden child is included only for its own guardians."""
+    """Return the current members by group id. A hidden child is included only for its own guardians, and last."""
     query = (
         select_members()
         .where(
@@ -50,7 +50,7 @@ def _load_child_ids(session: Session, viewer: Viewer, round_ids: Collection[UUID
             Placement.status == PlacementStatus.ACTIVE,
             ~Child.is_hidden | Child.id.in_(viewer.child_ids),
         )
-        .order_by(FriendGroupMember.host_index, Child.id)
+        .order_by(Child.is_hidden, FriendGroupMember.host_index, Child.id)
     )
     child_ids_by_group_id = defaultdict(list)
     for group_id, child_id in session.execute(query):

@@ -106,7 +106,10 @@ def _lock_listed_children(session: Session, class_id: UUID) -> dict[UUID, UUID]:
 
 
 def _replace_members(
-    session: Session, group_round: FriendGroupRound, child_ids_by_group: list[list[UUID]], placement_ids: dict[UUID, UUID]
+    session: Session,
+    group_round: FriendGroupRound,
+    child_ids_by_group: list[list[UUID]],
+    placement_ids: dict[UUID, UUID],
 ) -> list[UUID]:
     """Return the children whose group changed. An unlisted member is unknown to the editor, and keeps its group."""
     statement = (

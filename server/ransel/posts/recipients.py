@@ -41,7 +41,9 @@ IS_PLACEMENT_IN_AUDIENCE = and_(Post.school_id == SchoolClass.school_id, _TARGET
 
 def list_recipient_ids(session: Session, post: Post) -> set[UUID]:
     """Return the guardians of the children in the audience, without those added only through a sibling."""
-    return set(session.scalars(select_active_guardian_ids().join(Post, IS_PLACEMENT_IN_AUDIENCE).where(Post.id == post.id)))
+    return set(
+        session.scalars(select_active_guardian_ids().join(Post, IS_PLACEMENT_IN_AUDIENCE).where(Post.id == post.id))
+    )
 
 
 def list_post_scope_ids(post: Post) -> set[int]:

@@ -232,6 +232,7 @@ def upgrade() -> None:
                 "ANNOUNCEMENT",
                 "ANNOUNCEMENT_COMMENT",
                 "EVENT_INVITATION",
+                "EVENT_REMINDER",
                 "EVENT_CHANGE",
                 "EVENT_CANCELLATION",
                 "EVENT_COMMENT",
@@ -276,24 +277,6 @@ def upgrade() -> None:
         sa.UniqueConstraint("uploader_id", "client_id", name=op.f("uq_photos_uploader_id_client_id")),
     )
     op.create_table(
-        "posts",
-        sa.Column("id", sa.Uuid(), nullable=False),
-        sa.Column(
-            "kind", sa.Enum("EVENT", "ANNOUNCEMENT", name="postkind", native_enum=False, length=40), nullable=False
-        ),
-        sa.Column("author_id", sa.Uuid(), nullable=False),
-        sa.Column("client_id", sa.Text(), nullable=False),
-        sa.Column("school_id", sa.Text(), nullable=False),
-        sa.Column("school_wide_since", sa.DateTime(timezone=True), nullable=True),
-        sa.Column("include_siblings", sa.Boolean(), nullable=False),
-        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
-        sa.ForeignKeyConstraint(["author_id"], ["users.id"], name=op.f("fk_posts_author_id")),
-        sa.ForeignKeyConstraint(["school_id"], ["schools.id"], name=op.f("fk_posts_school_id")),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_posts")),
-        sa.UniqueConstraint("author_id", "kind", "client_id", name=op.f("uq_posts_author_id_kind_client_id")),
-    )
-    op.create_index(op.f("ix_posts_school_id"), "posts", ["school_id"], unique=False)
-    op.create_table(
         "reports",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("reporter_id", sa.Uuid(), nullable=False),
@@ -335,37 +318,6 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_school_affiliations_school_id"), "school_affiliations", ["school_id"], unique=False)
     op.create_table(
-        "announcements",
-        sa.Column("id", sa.Uuid(), nullable=False),
-        sa.Column("text", sa.Text(), nullable=False),
-        sa.Column("is_edited", sa.Boolean(), nullable=False),
-        sa.Column("is_pinned", sa.Boolean(), nullable=False),
-        sa.ForeignKeyConstraint(["id"], ["posts.id"], name=op.f("fk_announcements_id"), ondelete="CASCADE"),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_announcements")),
-    )
-    op.create_table(
-        "audience_classes",
-        sa.Column("post_id", sa.Uuid(), nullable=False),
-        sa.Column("class_id", sa.Uuid(), nullable=False),
-        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
-        sa.ForeignKeyConstraint(["class_id"], ["classes.id"], name=op.f("fk_audience_classes_class_id")),
-        sa.ForeignKeyConstraint(
-            ["post_id"], ["posts.id"], name=op.f("fk_audience_classes_post_id"), ondelete="CASCADE"
-        ),
-        sa.PrimaryKeyConstraint("post_id", "class_id", name=op.f("pk_audience_classes")),
-    )
-    op.create_index(op.f("ix_audience_classes_class_id"), "audience_classes", ["class_id"], unique=False)
-    op.create_table(
-        "audience_grades",
-        sa.Column("post_id", sa.Uuid(), nullable=False),
-        sa.Column("school_year", sa.Integer(), nullable=False),
-        sa.Column("grade", sa.Integer(), nullable=False),
-        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
-        sa.CheckConstraint("grade BETWEEN 1 AND 10", name=op.f("ck_audience_grades_grade_range")),
-        sa.ForeignKeyConstraint(["post_id"], ["posts.id"], name=op.f("fk_audience_grades_post_id"), ondelete="CASCADE"),
-        sa.PrimaryKeyConstraint("post_id", "school_year", "grade", name=op.f("pk_audience_grades")),
-    )
-    op.create_table(
         "class_invites",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("class_id", sa.Uuid(), nullable=False),
@@ -380,24 +332,6 @@ def upgrade() -> None:
         sa.UniqueConstraint("code", name=op.f("uq_class_invites_code")),
         sa.UniqueConstraint("link_token", name=op.f("uq_class_invites_link_token")),
     )
-    op.create_table(
-        "comments",
-        sa.Column("id", sa.Uuid(), nullable=False),
-        sa.Column("post_id", sa.Uuid(), nullable=False),
-        sa.Column("author_id", sa.Uuid(), nullable=False),
-        sa.Column("client_id", sa.Text(), nullable=False),
-        sa.Column("text", sa.Text(), nullable=False),
-        sa.Column("photo_id", sa.Uuid(), nullable=True),
-        sa.Column("is_edited", sa.Boolean(), nullable=False),
-        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
-        sa.ForeignKeyConstraint(["author_id"], ["users.id"], name=op.f("fk_comments_author_id")),
-        sa.ForeignKeyConstraint(["photo_id"], ["photos.id"], name=op.f("fk_comments_photo_id"), ondelete="SET NULL"),
-        sa.ForeignKeyConstraint(["post_id"], ["posts.id"], name=op.f("fk_comments_post_id"), ondelete="CASCADE"),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_comments")),
-        sa.UniqueConstraint("author_id", "client_id", name=op.f("uq_comments_author_id_client_id")),
-        sa.UniqueConstraint("photo_id", name=op.f("uq_comments_photo_id")),
-    )
-    op.create_index(op.f("ix_comments_post_id"), "comments", ["post_id"], unique=False)
     op.create_table(
         "conversations",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -463,17 +397,19 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_council_roles_school_id"), "council_roles", ["school_id"], unique=False)
     op.create_table(
-        "events",
+        "friend_group_rounds",
         sa.Column("id", sa.Uuid(), nullable=False),
-        sa.Column("title", sa.Text(), nullable=False),
-        sa.Column("starts_at", sa.DateTime(timezone=True), nullable=False),
-        sa.Column("ends_at", sa.DateTime(timezone=True), nullable=False),
-        sa.Column("place", sa.Text(), nullable=True),
-        sa.Column("description", sa.Text(), nullable=False),
-        sa.CheckConstraint("ends_at > starts_at", name=op.f("ck_events_end_after_start")),
-        sa.ForeignKeyConstraint(["id"], ["posts.id"], name=op.f("fk_events_id"), ondelete="CASCADE"),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_events")),
+        sa.Column("class_id", sa.Uuid(), nullable=False),
+        sa.Column("creator_id", sa.Uuid(), nullable=False),
+        sa.Column("client_id", sa.Text(), nullable=False),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["class_id"], ["classes.id"], name=op.f("fk_friend_group_rounds_class_id")),
+        sa.ForeignKeyConstraint(["creator_id"], ["users.id"], name=op.f("fk_friend_group_rounds_creator_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_friend_group_rounds")),
+        sa.UniqueConstraint("creator_id", "client_id", name=op.f("uq_friend_group_rounds_creator_id_client_id")),
     )
+    op.create_index(op.f("ix_friend_group_rounds_class_id"), "friend_group_rounds", ["class_id"], unique=False)
     op.create_table(
         "guardianships",
         sa.Column("child_id", sa.Uuid(), nullable=False),
@@ -585,16 +521,6 @@ def upgrade() -> None:
         postgresql_where=sa.text("status IN ('PENDING', 'ACTIVE')"),
     )
     op.create_table(
-        "post_photos",
-        sa.Column("photo_id", sa.Uuid(), nullable=False),
-        sa.Column("post_id", sa.Uuid(), nullable=False),
-        sa.Column("sort_index", sa.Integer(), nullable=False),
-        sa.ForeignKeyConstraint(["photo_id"], ["photos.id"], name=op.f("fk_post_photos_photo_id"), ondelete="CASCADE"),
-        sa.ForeignKeyConstraint(["post_id"], ["posts.id"], name=op.f("fk_post_photos_post_id"), ondelete="CASCADE"),
-        sa.PrimaryKeyConstraint("photo_id", name=op.f("pk_post_photos")),
-    )
-    op.create_index(op.f("ix_post_photos_post_id"), "post_photos", ["post_id"], unique=False)
-    op.create_table(
         "push_devices",
         sa.Column("auth_session_id", sa.Uuid(), nullable=False),
         sa.Column("device_id", sa.Text(), nullable=False),
@@ -605,6 +531,202 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("auth_session_id", name=op.f("pk_push_devices")),
     )
+    op.create_table(
+        "conversation_members",
+        sa.Column("conversation_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("first_sequence_number", sa.Integer(), nullable=False),
+        sa.Column("left_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["conversation_id"], ["conversations.id"], name=op.f("fk_conversation_members_conversation_id")
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_conversation_members_user_id")),
+        sa.PrimaryKeyConstraint("conversation_id", "user_id", name=op.f("pk_conversation_members")),
+    )
+    op.create_index(op.f("ix_conversation_members_user_id"), "conversation_members", ["user_id"], unique=False)
+    op.create_table(
+        "conversation_states",
+        sa.Column("conversation_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("last_read_sequence_number", sa.Integer(), nullable=False),
+        sa.Column("is_muted", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["conversation_id"], ["conversations.id"], name=op.f("fk_conversation_states_conversation_id")
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_conversation_states_user_id")),
+        sa.PrimaryKeyConstraint("conversation_id", "user_id", name=op.f("pk_conversation_states")),
+    )
+    op.create_table(
+        "friend_groups",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("round_id", sa.Uuid(), nullable=False),
+        sa.Column("number", sa.Integer(), nullable=False),
+        sa.Column("conversation_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("scope_id", sa.Integer(), server_default=sa.text("nextval('scope_id_sequence')"), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["conversation_id"], ["conversations.id"], name=op.f("fk_friend_groups_conversation_id")
+        ),
+        sa.ForeignKeyConstraint(["round_id"], ["friend_group_rounds.id"], name=op.f("fk_friend_groups_round_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_friend_groups")),
+        sa.UniqueConstraint("conversation_id", name=op.f("uq_friend_groups_conversation_id")),
+        sa.UniqueConstraint("round_id", "number", name=op.f("uq_friend_groups_round_id_number")),
+        sa.UniqueConstraint("scope_id", name=op.f("uq_friend_groups_scope_id")),
+    )
+    op.create_table(
+        "invite_declines",
+        sa.Column("invite_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["invite_id"], ["invites.id"], name=op.f("fk_invite_declines_invite_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_invite_declines_user_id"), ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("invite_id", "user_id", name=op.f("pk_invite_declines")),
+    )
+    op.create_table(
+        "messages",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("conversation_id", sa.Uuid(), nullable=False),
+        sa.Column("sequence_number", sa.Integer(), nullable=False),
+        sa.Column("sender_id", sa.Uuid(), nullable=False),
+        sa.Column("client_id", sa.Text(), nullable=False),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("photo_id", sa.Uuid(), nullable=True),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["conversation_id"], ["conversations.id"], name=op.f("fk_messages_conversation_id")),
+        sa.ForeignKeyConstraint(["photo_id"], ["photos.id"], name=op.f("fk_messages_photo_id"), ondelete="SET NULL"),
+        sa.ForeignKeyConstraint(["sender_id"], ["users.id"], name=op.f("fk_messages_sender_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_messages")),
+        sa.UniqueConstraint(
+            "conversation_id", "sequence_number", name=op.f("uq_messages_conversation_id_sequence_number")
+        ),
+        sa.UniqueConstraint(
+            "sender_id", "client_id", "conversation_id", name=op.f("uq_messages_sender_id_client_id_conversation_id")
+        ),
+    )
+    op.create_index(
+        op.f("ix_messages_conversation_id_created_at"), "messages", ["conversation_id", "created_at"], unique=False
+    )
+    op.create_index(op.f("ix_messages_photo_id"), "messages", ["photo_id"], unique=False)
+    op.create_table(
+        "friend_group_members",
+        sa.Column("round_id", sa.Uuid(), nullable=False),
+        sa.Column("placement_id", sa.Uuid(), nullable=False),
+        sa.Column("group_id", sa.Uuid(), nullable=False),
+        sa.Column("host_index", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(["group_id"], ["friend_groups.id"], name=op.f("fk_friend_group_members_group_id")),
+        sa.ForeignKeyConstraint(
+            ["placement_id"], ["placements.id"], name=op.f("fk_friend_group_members_placement_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["round_id"], ["friend_group_rounds.id"], name=op.f("fk_friend_group_members_round_id")
+        ),
+        sa.PrimaryKeyConstraint("round_id", "placement_id", name=op.f("pk_friend_group_members")),
+    )
+    op.create_index(op.f("ix_friend_group_members_group_id"), "friend_group_members", ["group_id"], unique=False)
+    op.create_index(
+        op.f("ix_friend_group_members_placement_id"), "friend_group_members", ["placement_id"], unique=False
+    )
+    op.create_table(
+        "posts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind", sa.Enum("EVENT", "ANNOUNCEMENT", name="postkind", native_enum=False, length=40), nullable=False
+        ),
+        sa.Column("author_id", sa.Uuid(), nullable=False),
+        sa.Column("client_id", sa.Text(), nullable=False),
+        sa.Column("school_id", sa.Text(), nullable=False),
+        sa.Column("school_wide_since", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("friend_group_id", sa.Uuid(), nullable=True),
+        sa.Column("friend_group_since", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("include_siblings", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "friend_group_id IS NULL OR kind = 'EVENT'", name=op.f("ck_posts_friend_group_only_for_event")
+        ),
+        sa.CheckConstraint(
+            "(friend_group_id IS NULL) = (friend_group_since IS NULL)", name=op.f("ck_posts_friend_group_has_time")
+        ),
+        sa.ForeignKeyConstraint(["author_id"], ["users.id"], name=op.f("fk_posts_author_id")),
+        sa.ForeignKeyConstraint(["friend_group_id"], ["friend_groups.id"], name=op.f("fk_posts_friend_group_id")),
+        sa.ForeignKeyConstraint(["school_id"], ["schools.id"], name=op.f("fk_posts_school_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_posts")),
+        sa.UniqueConstraint("author_id", "kind", "client_id", name=op.f("uq_posts_author_id_kind_client_id")),
+    )
+    op.create_index(op.f("ix_posts_friend_group_id"), "posts", ["friend_group_id"], unique=False)
+    op.create_index(op.f("ix_posts_school_id"), "posts", ["school_id"], unique=False)
+    op.create_table(
+        "announcements",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("is_edited", sa.Boolean(), nullable=False),
+        sa.Column("is_pinned", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(["id"], ["posts.id"], name=op.f("fk_announcements_id"), ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_announcements")),
+    )
+    op.create_table(
+        "audience_classes",
+        sa.Column("post_id", sa.Uuid(), nullable=False),
+        sa.Column("class_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["class_id"], ["classes.id"], name=op.f("fk_audience_classes_class_id")),
+        sa.ForeignKeyConstraint(
+            ["post_id"], ["posts.id"], name=op.f("fk_audience_classes_post_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("post_id", "class_id", name=op.f("pk_audience_classes")),
+    )
+    op.create_index(op.f("ix_audience_classes_class_id"), "audience_classes", ["class_id"], unique=False)
+    op.create_table(
+        "audience_grades",
+        sa.Column("post_id", sa.Uuid(), nullable=False),
+        sa.Column("school_year", sa.Integer(), nullable=False),
+        sa.Column("grade", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("grade BETWEEN 1 AND 10", name=op.f("ck_audience_grades_grade_range")),
+        sa.ForeignKeyConstraint(["post_id"], ["posts.id"], name=op.f("fk_audience_grades_post_id"), ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("post_id", "school_year", "grade", name=op.f("pk_audience_grades")),
+    )
+    op.create_table(
+        "comments",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("post_id", sa.Uuid(), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=False),
+        sa.Column("client_id", sa.Text(), nullable=False),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("photo_id", sa.Uuid(), nullable=True),
+        sa.Column("is_edited", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["author_id"], ["users.id"], name=op.f("fk_comments_author_id")),
+        sa.ForeignKeyConstraint(["photo_id"], ["photos.id"], name=op.f("fk_comments_photo_id"), ondelete="SET NULL"),
+        sa.ForeignKeyConstraint(["post_id"], ["posts.id"], name=op.f("fk_comments_post_id"), ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_comments")),
+        sa.UniqueConstraint("author_id", "client_id", name=op.f("uq_comments_author_id_client_id")),
+        sa.UniqueConstraint("photo_id", name=op.f("uq_comments_photo_id")),
+    )
+    op.create_index(op.f("ix_comments_post_id"), "comments", ["post_id"], unique=False)
+    op.create_table(
+        "events",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("starts_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("ends_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("place", sa.Text(), nullable=True),
+        sa.Column("description", sa.Text(), nullable=False),
+        sa.CheckConstraint("ends_at > starts_at", name=op.f("ck_events_end_after_start")),
+        sa.ForeignKeyConstraint(["id"], ["posts.id"], name=op.f("fk_events_id"), ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_events")),
+    )
+    op.create_table(
+        "post_photos",
+        sa.Column("photo_id", sa.Uuid(), nullable=False),
+        sa.Column("post_id", sa.Uuid(), nullable=False),
+        sa.Column("sort_index", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(["photo_id"], ["photos.id"], name=op.f("fk_post_photos_photo_id"), ondelete="CASCADE"),
+        sa.ForeignKeyConstraint(["post_id"], ["posts.id"], name=op.f("fk_post_photos_post_id"), ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("photo_id", name=op.f("pk_post_photos")),
+    )
+    op.create_index(op.f("ix_post_photos_post_id"), "post_photos", ["post_id"], unique=False)
     op.create_table(
         "reactions",
         sa.Column("post_id", sa.Uuid(), nullable=False),
@@ -645,67 +767,6 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("announcement_id", "user_id", name=op.f("pk_announcement_reads")),
     )
     op.create_index(op.f("ix_announcement_reads_user_id"), "announcement_reads", ["user_id"], unique=False)
-    op.create_table(
-        "conversation_members",
-        sa.Column("conversation_id", sa.Uuid(), nullable=False),
-        sa.Column("user_id", sa.Uuid(), nullable=False),
-        sa.Column("first_sequence_number", sa.Integer(), nullable=False),
-        sa.Column("left_at", sa.DateTime(timezone=True), nullable=True),
-        sa.ForeignKeyConstraint(
-            ["conversation_id"], ["conversations.id"], name=op.f("fk_conversation_members_conversation_id")
-        ),
-        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_conversation_members_user_id")),
-        sa.PrimaryKeyConstraint("conversation_id", "user_id", name=op.f("pk_conversation_members")),
-    )
-    op.create_index(op.f("ix_conversation_members_user_id"), "conversation_members", ["user_id"], unique=False)
-    op.create_table(
-        "conversation_states",
-        sa.Column("conversation_id", sa.Uuid(), nullable=False),
-        sa.Column("user_id", sa.Uuid(), nullable=False),
-        sa.Column("last_read_sequence_number", sa.Integer(), nullable=False),
-        sa.Column("is_muted", sa.Boolean(), nullable=False),
-        sa.ForeignKeyConstraint(
-            ["conversation_id"], ["conversations.id"], name=op.f("fk_conversation_states_conversation_id")
-        ),
-        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_conversation_states_user_id")),
-        sa.PrimaryKeyConstraint("conversation_id", "user_id", name=op.f("pk_conversation_states")),
-    )
-    op.create_table(
-        "invite_declines",
-        sa.Column("invite_id", sa.Uuid(), nullable=False),
-        sa.Column("user_id", sa.Uuid(), nullable=False),
-        sa.ForeignKeyConstraint(
-            ["invite_id"], ["invites.id"], name=op.f("fk_invite_declines_invite_id"), ondelete="CASCADE"
-        ),
-        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_invite_declines_user_id"), ondelete="CASCADE"),
-        sa.PrimaryKeyConstraint("invite_id", "user_id", name=op.f("pk_invite_declines")),
-    )
-    op.create_table(
-        "messages",
-        sa.Column("id", sa.Uuid(), nullable=False),
-        sa.Column("conversation_id", sa.Uuid(), nullable=False),
-        sa.Column("sequence_number", sa.Integer(), nullable=False),
-        sa.Column("sender_id", sa.Uuid(), nullable=False),
-        sa.Column("client_id", sa.Text(), nullable=False),
-        sa.Column("text", sa.Text(), nullable=False),
-        sa.Column("photo_id", sa.Uuid(), nullable=True),
-        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
-        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
-        sa.ForeignKeyConstraint(["conversation_id"], ["conversations.id"], name=op.f("fk_messages_conversation_id")),
-        sa.ForeignKeyConstraint(["photo_id"], ["photos.id"], name=op.f("fk_messages_photo_id"), ondelete="SET NULL"),
-        sa.ForeignKeyConstraint(["sender_id"], ["users.id"], name=op.f("fk_messages_sender_id")),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_messages")),
-        sa.UniqueConstraint(
-            "conversation_id", "sequence_number", name=op.f("uq_messages_conversation_id_sequence_number")
-        ),
-        sa.UniqueConstraint(
-            "sender_id", "client_id", "conversation_id", name=op.f("uq_messages_sender_id_client_id_conversation_id")
-        ),
-    )
-    op.create_index(
-        op.f("ix_messages_conversation_id_created_at"), "messages", ["conversation_id", "created_at"], unique=False
-    )
-    op.create_index(op.f("ix_messages_photo_id"), "messages", ["photo_id"], unique=False)
     op.create_table(
         "money_collections",
         sa.Column("announcement_id", sa.Uuid(), nullable=False),

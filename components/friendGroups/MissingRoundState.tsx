@@ -1,0 +1,13 @@
+import { useTranslation } from "react-i18next"
+import { EmptyState } from "@/components/ui/EmptyState"
+
+export function MissingRoundState() {
+	const { t } = useTranslation()
+	return (
+		<EmptyState
+			illustration="people"
+			title={t("friendGroups.missingTitle")}
+			message={t("friendGroups.missingMessage")}
+		/>
+	)
+}

@@ -1,0 +1,63 @@
+import { useNavigation } from "@react-navigation/native"
+import { useState } from "react"
+import { useTranslation } from "react-i18next"
+import { ActionSheet, type SheetAction } from "@/components/ui/ActionSheet"
+import { IconButton } from "@/components/ui/IconButton"
+import { useConfirmedMutation } from "@/hooks/useConfirmedMutation"
+import type { FriendGroupRoundEntity } from "@/types/api"
+
+interface RoundMenuButtonProps {
+	round: FriendGroupRoundEntity
+}
+
+export function RoundMenuButton({ round }: RoundMenuButtonProps) {
+	const { t } = useTranslation()
+	const navigation = useNavigation()
+	const [isOpen, setIsOpen] = useState(false)
+	const { classId, id: roundId } = round
+	const { mutate: deleteRound } = useConfirmedMutation(
+		{
+			title: t("friendGroups.deleteTitle"),
+			message: t("friendGroups.deleteMessage"),
+			confirmLabel: t("common.delete"),
+		},
+		(api) =>
+			api.DELETE("/friend-group-rounds/{round_id}", { params: { path: { round_id: roundId } } }),
+		{ removedEntity: round, onSuccess: () => navigation.isFocused() && navigation.goBack() },
+	)
+
+	const createAction: SheetAction = {
+		label: t("friendGroups.createNext"),
+		icon: "shuffle",
+		onPress: () => navigation.navigate("FriendGroupEditor", { classId }),
+	}
+	const editorActions: SheetAction[] = [
+		{
+			label: t("friendGroups.edit"),
+			icon: "create-outline",
+			onPress: () => navigation.navigate("FriendGroupEditor", { classId, roundId }),
+		},
+		createAction,
+		{
+			label: t("friendGroups.delete"),
+			icon: "trash-outline",
+			destructive: true,
+			onPress: deleteRound,
+		},
+	]
+
+	return (
+		<>
+			<IconButton
+				icon="ellipsis-horizontal"
+				label={t("common.moreActions")}
+				onPress={() => setIsOpen(true)}
+			/>
+			<ActionSheet
+				visible={isOpen}
+				actions={round.canEdit ? editorActions : [createAction]}
+				onClose={() => setIsOpen(false)}
+			/>
+		</>
+	)
+}
