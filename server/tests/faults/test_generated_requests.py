@@ -44,7 +44,7 @@ def test_responses_follow_the_openapi_document(app, schema, method, rule):
 
     def check_case(case):
         case.path_parameters = {name: str(value) for name, value in path_parameters.items()}
-        response = case.call(app=app, headers={"Authorization": f"Bearer {owner.token}"})
+        response = case.call(app=app, headers={"Authorization": f"Bearer {owner.token}", "Accept-Encoding": "identity"})
         case.validate_response(response, checks=CHECKS)
 
     valid_input = {"body": request["json"]} if "json" in request else {}
@@ -52,5 +52,7 @@ def test_responses_follow_the_openapi_document(app, schema, method, rule):
 
     if operation.body or operation.query:
         cases = st.one_of([operation.as_strategy(generation_mode=mode) for mode in GenerationMode])
-        limits = settings(max_examples=6, deadline=None, phases=[Phase.generate], suppress_health_check=list(HealthCheck))
+        limits = settings(
+            max_examples=6, deadline=None, phases=[Phase.generate], suppress_health_check=list(HealthCheck)
+        )
         seed(0)(limits(given(cases)(check_case)))()
