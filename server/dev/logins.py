@@ -3,7 +3,7 @@
 import re
 import unicodedata
 from dataclasses import dataclass
-from uuid import NAMESPACE_OID, uuid5
+from uuid import NAMESPACE_OID, UUID, uuid5
 
 from sqlalchemy.orm import Session
 
@@ -11,7 +11,10 @@ from ransel.auth.identities import VerifiedIdentity, hash_subject
 from ransel.auth.models import Provider
 from ransel.auth.schemas import SignInResult
 from ransel.auth.service import sign_in
+from ransel.auth.sessions import create_auth_session
+from ransel.auth.tokens import create_token
 from ransel.core.translations import DEFAULT_LANGUAGE
+from ransel.users.models import User
 
 LISTED_LOGINS = {
     "Ingrid Solheim": "Emma in 3A and Jonas in Blåbær",
@@ -58,3 +61,8 @@ def build_identity(login: Login, provider: Provider) -> VerifiedIdentity:
 def sign_in_by_name(session: Session, name: str) -> SignInResult:
     """Sign in as if `name` had been chosen on the local provider's Vipps page."""
     return sign_in(session, build_identity(build_login(name), Provider.VIPPS), "Test login", DEFAULT_LANGUAGE)
+
+
+def create_user_token(session: Session, user_id: UUID) -> str:
+    """Return a session token for a generated user, who has no test login."""
+    return create_token(create_auth_session(session, session.get_one(User, user_id), "Test login"))
