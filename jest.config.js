@@ -25,7 +25,7 @@ function buildProject(platform) {
 	return {
 		...omit(preset, ["watchPlugins"]),
 		testMatch: ["**/*.test.{ts,tsx}", `**/*.test.${platform}.{ts,tsx}`],
-		testPathIgnorePatterns: ["/node_modules/", "<rootDir>/test/e2e/"],
+		testPathIgnorePatterns: ["/node_modules/", "<rootDir>/test/(e2e|locales)/"],
 		modulePathIgnorePatterns: ["<rootDir>/server/", "<rootDir>/dist/", "<rootDir>/dev/dist/"],
 		setupFilesAfterEnv: ["<rootDir>/test/setup.ts"],
 		moduleNameMapper: {
@@ -43,4 +43,14 @@ function buildProject(platform) {
 	}
 }
 
-module.exports = { projects: ["ios", "android"].map(buildProject), testTimeout: 30_000 }
+const localesProject = {
+	displayName: "locales",
+	roots: ["<rootDir>/test/locales"],
+	moduleNameMapper: { "^@/(.*)$": "<rootDir>/$1" },
+	transformIgnorePatterns: ["/node_modules/(?!@formatjs)"],
+}
+
+module.exports = {
+	projects: [...["ios", "android"].map(buildProject), localesProject],
+	testTimeout: 30_000,
+}

@@ -10,8 +10,10 @@ type DateFormat = "dayMonth" | "shortDayMonth" | "shortDate" | "longDate"
 
 /** Includes the year only for a date outside the current year. */
 function formatDate(date: DateInput, format: DateFormat): string {
-	const key = dayjs().isSame(date, "year") ? format : (`${format}WithYear` as const)
-	return dayjs(date).format(i18n.t(`dates.formats.${key}`))
+	const isCurrentYear = dayjs().isSame(date, "year")
+	return dayjs(date).format(
+		i18n.t(isCurrentYear ? `dates.formats.${format}` : `dates.formats.${format}WithYear`),
+	)
 }
 
 function appendTime(day: string, date: DateInput): string {

@@ -1,11 +1,9 @@
 import { tokenize } from "linkifyjs"
 import { useMemo } from "react"
 import { Text } from "react-native"
+import { isAllowedUrl } from "@/helpers/links"
 import { openLink } from "@/services/device/links"
 import { AppText, type AppTextProps } from "./AppText"
-
-// Another user wrote the text, so it must not be able to open local files or other apps' schemes.
-const ALLOWED_URL_PATTERN = /^(https?|mailto):/i
 
 interface LinkedTextProps extends Omit<AppTextProps, "children"> {
 	text: string
@@ -19,7 +17,7 @@ export function LinkedText({ text, ...textProps }: LinkedTextProps) {
 		<AppText {...textProps}>
 			{tokens.map((token, index) => {
 				const url = token.toHref("https")
-				if (!token.isLink || !ALLOWED_URL_PATTERN.test(url)) return token.toString()
+				if (!token.isLink || !isAllowedUrl(url)) return token.toString()
 				return (
 					<Text
 						key={index}

@@ -31,6 +31,7 @@ export function GalleryScreen({ navigation, route }: RootScreenProps<"Gallery">)
 		<View className="flex-1 bg-black">
 			<StatusBar style="light" />
 			<FlatList
+				testID="gallery-pages"
 				horizontal
 				pagingEnabled
 				scrollEnabled={!isZoomed}

@@ -5,6 +5,7 @@ from functools import cache
 from pathlib import Path
 
 DEFAULT_LANGUAGE = "nb"
+LANGUAGE_ALIASES = {"no": "nb", "tl": "fil", "ku": "ckb"}
 RIGHT_TO_LEFT_LANGUAGES = {"ar", "ckb", "fa", "ps", "ur"}
 LOCALES_DIRECTORY = Path(__file__).parent.parent / "locales"
 
@@ -22,7 +23,8 @@ class Translator:
     """Translates to the first of `locales`, such as "en" or "nb-NO", that has texts. Templates get it as `t`."""
 
     def __init__(self, *locales: str) -> None:
-        languages = (locale.partition("-")[0].lower() for locale in locales)
+        codes = (locale.partition("-")[0].lower() for locale in locales)
+        languages = (LANGUAGE_ALIASES.get(code, code) for code in codes)
         self.language = next((language for language in languages if language in _load_catalogs()), DEFAULT_LANGUAGE)
         self.direction = "rtl" if self.language in RIGHT_TO_LEFT_LANGUAGES else "ltr"
 

@@ -10,7 +10,7 @@ const VARIANTS = [
 // A skeleton's animation never ends.
 const MAX_FRAME_COUNT = 6
 
-async function captureStableFrame(page: Page, path: string) {
+export async function captureStableFrame(page: Page, path: string) {
 	let previousImage: Buffer | undefined
 	for (let frameIndex = 0; frameIndex < MAX_FRAME_COUNT; frameIndex++) {
 		const image = await page.screenshot({ path, animations: "disabled" })

@@ -1,0 +1,50 @@
+import type { Page } from "@playwright/test"
+import { noop } from "es-toolkit"
+import { API_URL } from "@/test/e2e/support/addresses"
+import { openScreen, restartApp } from "@/test/e2e/support/app"
+import { expect, test } from "@/test/e2e/support/fixtures"
+import { captureStableFrame } from "@/test/e2e/support/screenshots"
+import { getData, getUser } from "@/test/e2e/support/users"
+
+/** Leaves the change at the head of the queue, so that no write reaches the demo data. */
+async function selectLanguage(page: Page, locale: string) {
+	await page.route(`${API_URL}/me`, noop)
+	await page.evaluate(
+		(locale) =>
+			globalThis.testControls?.storeWrites([{ kind: "preferences", changes: { locale } }]),
+		locale,
+	)
+	await restartApp(page)
+}
+
+for (const code of ["se", "de", "ta", "ti", "ar"]) {
+	test(`main screens in ${code}`, async ({ openApp }) => {
+		const user = await getUser("Ingrid Solheim")
+		const { entities } = await getData(user.api.GET("/sync"))
+		const event = entities.find(
+			(entity) => entity.type === "event" && entity.place === "Solbakkjordet",
+		)!
+		const schoolClass = entities.find(
+			(entity) => entity.type === "class" && entity.label.startsWith("3A"),
+		)!
+		const conversation = entities.find(
+			(entity) => entity.type === "conversation" && entity.classId === schoolClass.id,
+		)!
+		const page = await openApp(user)
+		await page.setViewportSize({ width: 320, height: 900 })
+		await selectLanguage(page, code)
+
+		async function captureScreen(name: string, demoText: string) {
+			await expect(page.getByText(demoText).filter({ visible: true }).first()).toBeVisible()
+			await captureStableFrame(page, `screenshots/languages/${name}-${code}-320.png`)
+		}
+
+		await captureScreen("home", "3A Solbakken")
+		await openScreen(page, "EventDetail", { eventId: event.id })
+		await captureScreen("event", "Solbakkjordet")
+		await openScreen(page, "ClassList", { classId: schoolClass.id })
+		await captureScreen("class-list", "Áilu")
+		await openScreen(page, "Conversation", { conversationId: conversation.id })
+		await captureScreen("thread", "blå vott")
+	})
+}
