@@ -50,3 +50,9 @@ test("poll options are trimmed, and blank ones are omitted", () => {
 
 	expect(toAnnouncementUpdate(data!).poll).toEqual({ options: ["Ute", "Inne"], multi: false })
 })
+
+test("a removed collection is neither validated nor sent", () => {
+	const { data } = parseValues({ collection: { amount: "mye", vippsNumber: "" } })
+
+	expect(toAnnouncementUpdate(data!).collection).toBeNull()
+})

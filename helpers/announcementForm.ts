@@ -7,10 +7,17 @@ import {
 	toAudienceSelection,
 	type AudienceSelection,
 } from "./audience"
+import {
+	buildCollectionSchema,
+	toCollectionFormValues,
+	toCollectionInput,
+	type CollectionFormValues,
+} from "./collections"
 import { MAX_LONG_TEXT_LENGTH, MAX_NAME_LENGTH } from "./limits"
 import { buildTextSchema } from "./validation"
 
 export const MIN_POLL_OPTIONS = 2
+const EMPTY_COLLECTION: CollectionFormValues = { amount: "", vippsNumber: "" }
 
 export interface AnnouncementFormValues {
 	text: string
@@ -19,10 +26,21 @@ export interface AnnouncementFormValues {
 	/** Empty if there is no poll. */
 	pollOptions: { text: string }[]
 	isMultipleChoice: boolean
+	hasCollection: boolean
+	/** Kept while `hasCollection` is false, so that removing the collection loses no typed text. */
+	collection: CollectionFormValues
 }
 
 export function buildEmptyFormValues(audience: AudienceSelection): AnnouncementFormValues {
-	return { text: "", audience, photos: [], pollOptions: [], isMultipleChoice: false }
+	return {
+		text: "",
+		audience,
+		photos: [],
+		pollOptions: [],
+		isMultipleChoice: false,
+		hasCollection: false,
+		collection: EMPTY_COLLECTION,
+	}
 }
 
 export function toFormValues({
@@ -30,6 +48,7 @@ export function toFormValues({
 	audience,
 	engagement,
 	poll,
+	collection,
 }: AnnouncementEntity): AnnouncementFormValues {
 	return {
 		text,
@@ -37,6 +56,8 @@ export function toFormValues({
 		photos: engagement.photos,
 		pollOptions: poll?.options.map((option) => ({ text: option.text })) ?? [],
 		isMultipleChoice: poll?.multi ?? false,
+		hasCollection: !!collection,
+		collection: collection ? toCollectionFormValues(collection) : EMPTY_COLLECTION,
 	}
 }
 
@@ -52,6 +73,7 @@ export function toAnnouncementUpdate(values: AnnouncementFormValues): Announceme
 		audience: toAudienceInput(values.audience),
 		photoIds: values.photos.map(({ id }) => id),
 		poll: options.length > 0 ? { options, multi: values.isMultipleChoice } : null,
+		collection: values.hasCollection ? toCollectionInput(values.collection) : null,
 	}
 }
 
@@ -65,12 +87,19 @@ export function buildAnnouncementSchema(
 			photos: z.array(z.custom<PhotoReference>()),
 			pollOptions: z.array(z.object({ text: buildTextSchema(t, MAX_NAME_LENGTH) })),
 			isMultipleChoice: z.boolean(),
+			hasCollection: z.boolean(),
+			collection: z.custom<CollectionFormValues>(),
 		})
 		.superRefine((values, context) => {
-			const addError = (path: (string | number)[], message: string) =>
+			const addError = (path: PropertyKey[], message: string) =>
 				context.addIssue({ code: "custom", path, message })
 			const optionKeys = values.pollOptions.map(({ text }) => text.toLowerCase())
 
+			if (values.hasCollection) {
+				if (!values.text) addError(["text"], t("errors.collection_purpose_missing"))
+				const issues = buildCollectionSchema(t).safeParse(values.collection).error?.issues ?? []
+				for (const { path, message } of issues) addError(["collection", ...path], message)
+			}
 			if (optionKeys.length === 0) {
 				if (!values.text && values.photos.length === 0)
 					addError(["text"], t("errors.empty_announcement"))

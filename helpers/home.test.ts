@@ -35,3 +35,13 @@ test("the child filter omits announcements to other classes", () => {
 
 	expect(content.announcements).toEqual([announcement])
 })
+
+test("selects at most two pinned announcements, before the newer ones", () => {
+	const announcements = range(5).map((index) =>
+		buildAnnouncement({ text: String(index), isPinned: index < 3 }),
+	)
+
+	const texts = selectHomeContent([], announcements).announcements.map(({ text }) => text)
+
+	expect(texts).toEqual(["2", "1", "4", "3"])
+})

@@ -1,8 +1,11 @@
 import type { AnnouncementEntity, ClassEntity, EventEntity } from "@/types/api"
 import { includesClass } from "./announcementFilters"
+import { sortAnnouncements } from "./announcementOrder"
 import { listUnansweredInvitations, listUpcomingEvents, type Invitation } from "./events"
 
 const SECTION_ITEM_COUNT = 5
+// More pinned announcements would leave no room for new ones.
+const MAX_PINNED_COUNT = 2
 
 interface ChildFilter {
 	childId: string
@@ -23,6 +26,17 @@ function isForAnyClass({ audience }: AnnouncementEntity, classes: ClassEntity[])
 	)
 }
 
+function selectAnnouncements(
+	announcements: AnnouncementEntity[],
+	filter?: ChildFilter,
+): AnnouncementEntity[] {
+	return sortAnnouncements(announcements)
+		.filter((announcement) => !announcement.isReadOnly)
+		.filter((announcement) => !filter || isForAnyClass(announcement, filter.classes))
+		.filter(({ isPinned }, index) => !isPinned || index < MAX_PINNED_COUNT)
+		.slice(0, SECTION_ITEM_COUNT)
+}
+
 /** Takes `events` in order of their start, and `announcements` oldest first. */
 export function selectHomeContent(
 	events: EventEntity[],
@@ -36,10 +50,6 @@ export function selectHomeContent(
 		events: listUpcomingEvents(events)
 			.filter((event) => !filter || event.ownRsvps.some(matchesChild))
 			.slice(0, SECTION_ITEM_COUNT),
-		announcements: announcements
-			.filter((announcement) => !announcement.isReadOnly)
-			.filter((announcement) => !filter || isForAnyClass(announcement, filter.classes))
-			.slice(-SECTION_ITEM_COUNT)
-			.reverse(),
+		announcements: selectAnnouncements(announcements, filter),
 	}
 }

@@ -5,10 +5,12 @@ export function normalizeSearchText(text: string): string {
 	return deburr(text).toLowerCase().replace(/\s+/g, " ").trim()
 }
 
+export function listSearchTerms(query: string): string[] {
+	return normalizeSearchText(query).split(" ").filter(Boolean)
+}
+
 /** Tells whether `text` contains every word of `query`, in any order. An empty query matches. */
 export function matchesSearch(text: string, query: string): boolean {
 	const normalizedText = normalizeSearchText(text)
-	return normalizeSearchText(query)
-		.split(" ")
-		.every((term) => normalizedText.includes(term))
+	return listSearchTerms(query).every((term) => normalizedText.includes(term))
 }

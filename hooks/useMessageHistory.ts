@@ -20,15 +20,18 @@ interface MessageHistory {
 	loadOlderMessages: () => void
 }
 
-/** Pages back from `lastSequenceNumber`: through the stored messages first, then the server's. */
+/**
+ * Starts with the page that ends at `initialSequenceNumber`, and all later messages. Pages back
+ * through the stored messages first, then the server's.
+ */
 export function useMessageHistory(
 	{ id, firstSequenceNumber }: ConversationEntity,
-	lastSequenceNumber: number,
+	initialSequenceNumber: number,
 ): MessageHistory {
 	const { api, sync } = useSession()
 	const isOnline = useIsOnline()
 	const resetCount = useStore(sync.resetCount)
-	const [rangeStart, setRangeStart] = useState(lastSequenceNumber - PAGE_SIZE + 1)
+	const [rangeStart, setRangeStart] = useState(initialSequenceNumber - PAGE_SIZE + 1)
 
 	const { data } = useDatabaseQuery(
 		["message"],

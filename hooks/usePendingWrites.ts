@@ -3,6 +3,8 @@ import { listPendingWrites } from "@/services/database/pendingWrites"
 import type { PendingWrite, WriteKind } from "@/types/writes"
 import { useDatabaseQuery } from "./useDatabaseQuery"
 
+const READ_MARKER_KINDS: WriteKind[] = ["read", "notificationRead", "announcementRead"]
+
 /** Returns the queued writes of `kind`, or of all kinds, oldest first. Failed ones are included. */
 export function usePendingWrites<Kind extends WriteKind>(kind?: Kind): PendingWrite<Kind>[] {
 	const { data } = useDatabaseQuery(["write_queue"], ["pendingWrites"], listPendingWrites)
@@ -15,6 +17,5 @@ export function usePendingWrites<Kind extends WriteKind>(kind?: Kind): PendingWr
 
 /** Returns the number of the user's changes that signing out would discard. */
 export function useUnsentWriteCount(): number {
-	return usePendingWrites().filter(({ kind }) => kind !== "read" && kind !== "notificationRead")
-		.length
+	return usePendingWrites().filter(({ kind }) => !READ_MARKER_KINDS.includes(kind)).length
 }

@@ -6,7 +6,8 @@ import { RenameConversationScreen } from "@/screens/conversations/RenameConversa
 import { Stack } from "./stack"
 
 export type ConversationParamList = {
-	Conversation: { conversationId: string }
+	/** With `targetSequenceNumber`, the thread opens at that message. */
+	Conversation: { conversationId: string; targetSequenceNumber?: number }
 	ConversationSettings: { conversationId: string }
 	NewConversation: undefined
 	AddMembers: { conversationId: string }

@@ -7,6 +7,8 @@ export type Write =
 	| { kind: "rsvp"; eventId: string; childId: string; answer: RsvpInput["answer"] }
 	| { kind: "comment"; postId: string; text: string; photo?: PhotoReference }
 	| { kind: "vote"; announcementId: string; optionIndexes: number[] }
+	| { kind: "payment"; announcementId: string; vippsNumber: string | null }
+	| { kind: "announcementRead"; ids: string[] }
 	| { kind: "reaction"; postId: string; emoji: ReactionEmoji | null }
 	| {
 			kind: "preferences"

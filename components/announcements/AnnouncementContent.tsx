@@ -5,8 +5,12 @@ import { ReactionBar } from "@/components/posts/ReactionBar"
 import { WithheldPhotosNotice } from "@/components/posts/WithheldPhotosNotice"
 import { Card } from "@/components/ui/Card"
 import { LinkedText } from "@/components/ui/LinkedText"
+import { useSession } from "@/contexts/SessionContext"
 import type { AnnouncementEntity } from "@/types/api"
 import { AnnouncementByline } from "./AnnouncementByline"
+import { AnnouncementTags } from "./AnnouncementTags"
+import { Collection } from "./Collection"
+import { PayerSection } from "./PayerSection"
 import { Poll } from "./Poll"
 import { PollVoterSection } from "./PollVoterSection"
 
@@ -17,13 +21,15 @@ interface AnnouncementContentProps {
 }
 
 export function AnnouncementContent({ announcement }: AnnouncementContentProps) {
-	const { text, poll } = announcement
+	const { userId } = useSession()
+	const { author, text, poll, collection } = announcement
 	const { photos, arePhotosWithheld } = announcement.engagement
 
 	return (
 		<>
 			<Card className="gap-3">
 				<AnnouncementByline announcement={announcement} />
+				<AnnouncementTags announcement={announcement} />
 				{!!text && <LinkedText selectable text={text} />}
 				{photos.length < MIN_GRID_PHOTO_COUNT ? (
 					<PhotoStrip photos={photos} />
@@ -32,9 +38,11 @@ export function AnnouncementContent({ announcement }: AnnouncementContentProps) 
 				)}
 				{arePhotosWithheld && <WithheldPhotosNotice />}
 				{poll && <Poll announcement={announcement} storedPoll={poll} />}
+				{collection && <Collection announcement={announcement} collection={collection} />}
 				<ReactionBar post={announcement} />
 			</Card>
 			{poll && <PollVoterSection announcement={announcement} storedPoll={poll} />}
+			{collection && author.id === userId && <PayerSection collection={collection} />}
 			<CommentSection post={announcement} />
 		</>
 	)

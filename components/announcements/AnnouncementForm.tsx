@@ -16,6 +16,7 @@ import { useAnnouncementForm, type AnnouncementFormOptions } from "@/hooks/useAn
 import { useAudienceSize } from "@/hooks/useAudienceSize"
 import { useIsOnline } from "@/hooks/useIsOnline"
 import { usePhotoUploads } from "@/hooks/usePhotoUploads"
+import { CollectionFields } from "./CollectionFields"
 import { PollFields } from "./PollFields"
 
 interface AnnouncementFormProps extends AnnouncementFormOptions {
@@ -70,6 +71,10 @@ export function AnnouncementForm({ title, onDiscard, ...options }: AnnouncementF
 			) : (
 				<PollFields control={control} />
 			)}
+			<CollectionFields
+				control={control}
+				isRemovable={!announcement?.collection?.payments.length}
+			/>
 			<SectionTitle title={t("announcements.audienceTitle")} />
 			<AudiencePicker
 				value={audience.value}

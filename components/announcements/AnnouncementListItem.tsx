@@ -9,6 +9,8 @@ import { Card } from "@/components/ui/Card"
 import { LinkedText } from "@/components/ui/LinkedText"
 import type { AnnouncementEntity } from "@/types/api"
 import { AnnouncementByline } from "./AnnouncementByline"
+import { AnnouncementTags } from "./AnnouncementTags"
+import { Collection } from "./Collection"
 import { CommentCountButton } from "./CommentCountButton"
 import { Poll } from "./Poll"
 
@@ -22,7 +24,7 @@ interface AnnouncementListItemProps {
 export function AnnouncementListItem({ announcement }: AnnouncementListItemProps) {
 	const { t } = useTranslation()
 	const navigation = useNavigation()
-	const { id, text, poll, engagement } = announcement
+	const { id, text, poll, collection, engagement } = announcement
 	const isShortened =
 		text.length > MAX_UNSHORTENED_LENGTH || text.split("\n").length > PREVIEW_LINE_COUNT
 	const handleOpen = () => navigation.navigate("AnnouncementDetail", { announcementId: id })
@@ -32,6 +34,7 @@ export function AnnouncementListItem({ announcement }: AnnouncementListItemProps
 			{/* As a button it would hide the links from screen readers, which have the comment button. */}
 			<Pressable accessible={false} onPress={handleOpen} className="gap-3 active:opacity-70">
 				<AnnouncementByline announcement={announcement} />
+				<AnnouncementTags announcement={announcement} />
 				{!!text && (
 					<View className="gap-1">
 						<LinkedText text={text} numberOfLines={isShortened ? PREVIEW_LINE_COUNT : undefined} />
@@ -46,6 +49,7 @@ export function AnnouncementListItem({ announcement }: AnnouncementListItemProps
 			<PhotoStrip photos={engagement.photos} />
 			{engagement.arePhotosWithheld && <WithheldPhotosNotice />}
 			{poll && <Poll announcement={announcement} storedPoll={poll} />}
+			{collection && <Collection announcement={announcement} collection={collection} />}
 			<ReactionBar post={announcement}>
 				<CommentCountButton announcement={announcement} onPress={handleOpen} />
 			</ReactionBar>

@@ -10,8 +10,10 @@ import { SyncBanner } from "@/components/sync/SyncBanner"
 import { Screen } from "@/components/ui/Screen"
 import { ScreenHeader } from "@/components/ui/ScreenHeader"
 import { ScrollContent } from "@/components/ui/ScrollContent"
+import { useAnnouncementReadTracking } from "@/hooks/useAnnouncementReadTracking"
 import { useConfirmedMutation } from "@/hooks/useConfirmedMutation"
 import { useEntity } from "@/hooks/useEntities"
+import { usePinAction } from "@/hooks/usePinAction"
 import { useSyncStatus } from "@/hooks/useSyncStatus"
 import type { RootScreenProps } from "@/types/navigation"
 
@@ -24,6 +26,8 @@ export function AnnouncementDetailScreen({
 	const announcement = useEntity("announcement", announcementId)
 	const { refresh } = useSyncStatus()
 	const scrollViewRef = useRef<ScrollView>(null)
+	const pinAction = usePinAction(announcementId, !!announcement?.isPinned)
+	useAnnouncementReadTracking(announcement ? [announcement] : [])
 	const deletion = useConfirmedMutation(
 		{
 			title: t("announcements.deleteTitle"),
@@ -43,6 +47,7 @@ export function AnnouncementDetailScreen({
 	const menuButton = announcement && (
 		<PostMenuButton
 			post={announcement}
+			extraActions={announcement.canPin ? [pinAction] : []}
 			onEdit={() => navigation.navigate("AnnouncementEditor", { announcementId })}
 			onDelete={deletion.mutate}
 		/>

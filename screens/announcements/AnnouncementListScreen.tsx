@@ -13,7 +13,9 @@ import { Screen } from "@/components/ui/Screen"
 import { ScreenHeader } from "@/components/ui/ScreenHeader"
 import { ScrollContent } from "@/components/ui/ScrollContent"
 import { listAnnouncementFilters } from "@/helpers/announcementFilters"
+import { sortAnnouncements } from "@/helpers/announcementOrder"
 import { useActiveClasses } from "@/hooks/useActiveClasses"
+import { useAnnouncementReadTracking } from "@/hooks/useAnnouncementReadTracking"
 import { useEntities } from "@/hooks/useEntities"
 import { useRefreshControl } from "@/hooks/useRefreshControl"
 import { useSyncStatus } from "@/hooks/useSyncStatus"
@@ -22,6 +24,8 @@ import type { TabScreenProps } from "@/types/navigation"
 
 // Within this offset from the top, the list scrolls to show a new announcement.
 const AUTOSCROLL_THRESHOLD = 100
+// An announcement counts as read when it is whole, or fills half the list, for one second.
+const VIEWABILITY_CONFIG = { viewAreaCoveragePercentThreshold: 50, minimumViewTime: 1000 }
 
 function renderItem({ item }: ListRenderItemInfo<AnnouncementEntity>) {
 	return (
@@ -38,12 +42,22 @@ export function AnnouncementListScreen({ navigation }: TabScreenProps<"Announcem
 	const { refresh } = useSyncStatus()
 	const refreshControl = useRefreshControl(refresh)
 	const [filterId, setFilterId] = useState<string | null>(null)
+	// The list reports changed indexes, and not a new announcement at a visible index.
+	const [visibleIndexes, setVisibleIndexes] = useState<number[]>([])
 
 	const filters = listAnnouncementFilters(announcements ?? [], classes ?? [])
 	const filter = filters.find(({ id }) => id === filterId)
-	const items = (announcements ?? []).filter((item) => !filter || filter.matches(item)).reverse()
+	const items = sortAnnouncements(announcements ?? []).filter(
+		(item) => !filter || filter.matches(item),
+	)
+	useAnnouncementReadTracking(visibleIndexes.flatMap((index) => items[index] ?? []))
 	const canPost = !!classes?.length
 	const handleCreate = () => navigation.navigate("AnnouncementEditor")
+
+	function handleSelectFilter(id: string | null) {
+		setFilterId(id)
+		if (id !== filterId) setVisibleIndexes([])
+	}
 
 	const header = (
 		<ScreenHeader
@@ -66,7 +80,7 @@ export function AnnouncementListScreen({ navigation }: TabScreenProps<"Announcem
 					allLabel={t("announcements.filterAll")}
 					filters={filters}
 					selectedId={filter?.id}
-					onSelect={setFilterId}
+					onSelect={handleSelectFilter}
 				/>
 			)}
 		</ScreenHeader>
@@ -82,6 +96,10 @@ export function AnnouncementListScreen({ navigation }: TabScreenProps<"Announcem
 					keyExtractor={({ id }) => id}
 					getItemType={({ poll }) => (poll ? "poll" : "text")}
 					maintainVisibleContentPosition={{ autoscrollToTopThreshold: AUTOSCROLL_THRESHOLD }}
+					viewabilityConfig={VIEWABILITY_CONFIG}
+					onViewableItemsChanged={({ viewableItems }) =>
+						setVisibleIndexes(viewableItems.flatMap(({ index }) => index ?? []))
+					}
 					refreshControl={refreshControl}
 					contentContainerStyle={{ padding: 16, paddingBottom: 4 }}
 				/>

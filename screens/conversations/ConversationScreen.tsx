@@ -13,7 +13,7 @@ import { useSyncStatus } from "@/hooks/useSyncStatus"
 import type { RootScreenProps } from "@/types/navigation"
 
 export function ConversationScreen({ route }: RootScreenProps<"Conversation">) {
-	const { conversationId } = route.params
+	const { conversationId, targetSequenceNumber } = route.params
 	const conversation = useConversation(conversationId)
 	const readState = useReadStates()?.[conversationId]
 	const { isFirstLoad } = useSyncStatus()
@@ -34,7 +34,13 @@ export function ConversationScreen({ route }: RootScreenProps<"Conversation">) {
 				/>
 			}
 		>
-			<MessageList ref={listRef} conversation={conversation} readState={readState} />
+			<MessageList
+				key={targetSequenceNumber}
+				ref={listRef}
+				conversation={conversation}
+				readState={readState}
+				targetSequenceNumber={targetSequenceNumber}
+			/>
 		</Screen>
 	)
 }

@@ -1,6 +1,8 @@
 import { fireEvent, screen } from "@testing-library/react-native"
 import { buildClass, buildFamily } from "@/test/factories/classes"
+import { buildMessage } from "@/test/factories/conversations"
 import { buildChild, buildGuardian } from "@/test/factories/people"
+import { buildAnnouncement } from "@/test/factories/posts"
 import { renderScreen } from "@/test/support/renderScreen"
 
 async function searchFor(query: string) {
@@ -26,7 +28,7 @@ async function searchFor(query: string) {
 			buildChild({ firstName: "Bjørn", classIds: [department.id], guardianIds: [secondKari.id] }),
 		],
 	})
-	fireEvent.changeText(screen.getByLabelText("Søk etter barn eller foresatte"), query)
+	fireEvent.changeText(screen.getByLabelText("Søk i Ransel"), query)
 }
 
 test("tells two guardians with the same name apart by child and class", async () => {
@@ -56,6 +58,28 @@ test("opens the details of a guardian who shares with the whole school", async (
 
 test("says when nothing matches", async () => {
 	await searchFor("xyz")
+
+	expect(await screen.findByText("Ingen treff")).toBeOnTheScreen()
+})
+
+test("shows three results of a section until it is expanded", async () => {
+	const announcements = [1, 2, 3, 4].map((number) => buildAnnouncement({ text: `Tur ${number}` }))
+	const entities = [...announcements, buildMessage({ text: "God tur" })]
+	await renderScreen("Search", { params: { query: "tur" }, entities })
+	expect(await screen.findAllByText(/Tur \d/)).toHaveLength(3)
+
+	fireEvent.press(screen.getByText("Se alle"))
+
+	expect(await screen.findAllByText(/Tur \d/)).toHaveLength(4)
+})
+
+test("finds no message from a blocked user", async () => {
+	const message = buildMessage({ text: "God tur" })
+	const { sender, sentAt } = message
+	await renderScreen("Search", {
+		params: { query: "tur" },
+		entities: [message, { type: "block", id: sender.id, person: sender, createdAt: sentAt }],
+	})
 
 	expect(await screen.findByText("Ingen treff")).toBeOnTheScreen()
 })

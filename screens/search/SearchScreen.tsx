@@ -10,6 +10,7 @@ import { ScreenHeader } from "@/components/ui/ScreenHeader"
 import { ScrollContent } from "@/components/ui/ScrollContent"
 import { SearchField } from "@/components/ui/SearchField"
 import { getFullName } from "@/helpers/names"
+import { useContentSearch } from "@/hooks/useContentSearch"
 import { usePeopleSearch, type PersonResult } from "@/hooks/usePeopleSearch"
 import type { RootScreenProps } from "@/types/navigation"
 
@@ -18,10 +19,12 @@ export function SearchScreen({ navigation, route }: RootScreenProps<"Search">) {
 	const [query, setQuery] = useState(route.params?.query ?? "")
 	const [guardianId, setGuardianId] = useState<string | null>(null)
 	const deferredQuery = useDeferredValue(query.trim())
-	const results = usePeopleSearch(deferredQuery)
-	const emptyStateKey = deferredQuery === "" ? "prompt" : "noResults"
+	const people = usePeopleSearch(deferredQuery)
+	const content = useContentSearch(deferredQuery)
+	const results = people && content && { person: people, ...content }
+	const emptyStateKey = deferredQuery === "" ? "intro" : "noMatches"
 
-	function handleSelect(result: PersonResult) {
+	function handleSelectPerson(result: PersonResult) {
 		if (result.type === "guardian") setGuardianId(result.id)
 		else navigation.push("ClassList", { classId: result.classId, query: getFullName(result) })
 	}
@@ -32,7 +35,7 @@ export function SearchScreen({ navigation, route }: RootScreenProps<"Search">) {
 				<ScreenHeader title={t("common.search")}>
 					<SearchField
 						autoFocus
-						placeholder={t("search.placeholder")}
+						placeholder={t("search.everythingPlaceholder")}
 						value={query}
 						onChangeText={setQuery}
 					/>
@@ -40,13 +43,17 @@ export function SearchScreen({ navigation, route }: RootScreenProps<"Search">) {
 			}
 			banner={<SyncBanner />}
 		>
-			{results?.length ? (
-				<SearchResultList results={results} onSelect={handleSelect} />
+			{results && Object.values(results).some((items) => items.length > 0) ? (
+				<SearchResultList
+					results={results}
+					query={deferredQuery}
+					onSelectPerson={handleSelectPerson}
+				/>
 			) : (
 				<ScrollContent>
 					<FirstLoadFallback isReading={!results} skeleton="rows">
 						<EmptyState
-							illustration={emptyStateKey === "prompt" ? "people" : "search"}
+							illustration="search"
 							title={t(`search.${emptyStateKey}.title`)}
 							message={t(`search.${emptyStateKey}.message`)}
 						/>

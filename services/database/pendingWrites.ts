@@ -13,11 +13,13 @@ function getReplacementKey(write: Write): string | null {
 		case "read":
 			return `read:${write.conversationId}`
 		case "notificationRead":
-			return `notificationRead:${write.ids.join()}`
+		case "announcementRead":
+			return `${write.kind}:${write.ids.join()}`
 		case "rsvp":
 			return `rsvp:${write.eventId}:${write.childId}`
 		case "vote":
-			return `vote:${write.announcementId}`
+		case "payment":
+			return `${write.kind}:${write.announcementId}`
 		case "reaction":
 			return `reaction:${write.postId}`
 		case "preferences":

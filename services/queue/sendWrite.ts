@@ -41,6 +41,13 @@ function sendOverHttp(api: ApiClient, write: PendingWrite): Promise<ApiResult<un
 				params: { path: { announcement_id: write.announcementId } },
 				body: { optionIndexes: write.optionIndexes },
 			})
+		case "payment":
+			return api.PUT("/announcements/{announcement_id}/payment", {
+				params: { path: { announcement_id: write.announcementId } },
+				body: { vippsNumber: write.vippsNumber },
+			})
+		case "announcementRead":
+			return api.POST("/announcements/read", { body: { ids: write.ids } })
 		case "reaction":
 			return api.PUT("/posts/{post_id}/reaction", {
 				params: { path: { post_id: write.postId } },

@@ -66,7 +66,7 @@ test("unverified class with a hidden duplicate", async ({ openApp }) => {
 test("search", async ({ openApp }) => {
 	const page = await openApp(await getUser("Ingrid Solheim"))
 	await openScreen(page, "Search")
-	await expect(page.getByText("Hvem leter du etter?")).toBeVisible()
+	await expect(page.getByText("Hva leter du etter?")).toBeVisible()
 	await captureState(page, "search/prompt")
 
 	await page.getByRole("searchbox").fill("li")

@@ -38,21 +38,28 @@ const SCROLL_ANCHORING = {
 interface MessageListProps {
 	conversation: ConversationEntity
 	readState: ReadState
+	/** The message to open at and highlight. By default the list opens at its end. */
+	targetSequenceNumber?: number
 	ref: RefObject<FlashListRef<ThreadRow> | null>
 }
 
-export function MessageList({ conversation, readState, ref }: MessageListProps) {
+export function MessageList({
+	conversation,
+	readState,
+	targetSequenceNumber,
+	ref,
+}: MessageListProps) {
 	const { t } = useTranslation()
 	const profile = useProfile()
 	const describeGuardian = useDescribeGuardian()
 	const blockedUserIds = useBlockedUserIds()
 	const pendingWrites = usePendingWrites("message")
-	const [isAtBottom, setIsAtBottom] = useState(true)
+	const [isAtBottom, setIsAtBottom] = useState(!targetSequenceNumber)
 	const [selectedMessage, setSelectedMessage] = useState<ThreadMessage | null>(null)
 	const readSnapshot = useReadTracking(readState, isAtBottom)
 	const { messages, status, loadOlderMessages } = useMessageHistory(
 		conversation,
-		readState.lastSequenceNumber,
+		targetSequenceNumber ?? readState.lastSequenceNumber,
 	)
 
 	const rows = useMemo(() => {
@@ -93,9 +100,16 @@ export function MessageList({ conversation, readState, ref }: MessageListProps) 
 		)
 	}
 
+	const targetRow = targetSequenceNumber
+		? rows.find(({ message }) => message.sequenceNumber === targetSequenceNumber)
+		: undefined
+
 	return (
 		<>
 			<FlashList
+				// A target before a gap in the stored messages appears only once the gap is fetched.
+				key={targetRow?.message.key}
+				initialScrollIndex={targetRow && rows.indexOf(targetRow)}
 				ref={ref}
 				testID="message-list"
 				data={rows}
@@ -104,6 +118,9 @@ export function MessageList({ conversation, readState, ref }: MessageListProps) 
 				maintainVisibleContentPosition={SCROLL_ANCHORING}
 				onStartReached={loadOlderMessages}
 				onStartReachedThreshold={1}
+				// A thread that fits on the screen has no scroll events.
+				onEndReached={() => setIsAtBottom(true)}
+				onEndReachedThreshold={BOTTOM_THRESHOLD}
 				onScroll={({ nativeEvent }) => handleScroll(nativeEvent)}
 				keyboardShouldPersistTaps="handled"
 				keyboardDismissMode="on-drag"
@@ -115,13 +132,15 @@ export function MessageList({ conversation, readState, ref }: MessageListProps) 
 					/>
 				}
 				renderItem={({ item }) => (
-					<MessageRow
-						row={item}
-						dayLabel={item.isFirstOfDay ? formatDay(item.message.sentAt) : undefined}
-						senderLabel={getSenderLabel(item.message)}
-						isBlocked={blockedUserIds.has(item.message.sender.id)}
-						onLongPress={handleLongPress}
-					/>
+					<View className={item === targetRow ? "bg-warning-tint pt-1" : undefined}>
+						<MessageRow
+							row={item}
+							dayLabel={item.isFirstOfDay ? formatDay(item.message.sentAt) : undefined}
+							senderLabel={getSenderLabel(item.message)}
+							isBlocked={blockedUserIds.has(item.message.sender.id)}
+							onLongPress={handleLongPress}
+						/>
+					</View>
 				)}
 			/>
 			{!isAtBottom && (

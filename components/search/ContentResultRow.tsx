@@ -1,0 +1,49 @@
+import { useNavigation } from "@react-navigation/native"
+import { EventDateTile } from "@/components/events/EventDateTile"
+import { Avatar } from "@/components/ui/Avatar"
+import { ListItem } from "@/components/ui/ListItem"
+import { formatListTimestamp } from "@/helpers/dates"
+import { getFullName } from "@/helpers/names"
+import type { ContentResult } from "@/hooks/useContentSearch"
+import { Excerpt } from "./Excerpt"
+
+interface ContentResultRowProps {
+	result: ContentResult
+	query: string
+}
+
+export function ContentResultRow({ result: { item, text }, query }: ContentResultRowProps) {
+	const navigation = useNavigation()
+	const excerptProps = { subtitle: <Excerpt text={text} query={query} />, subtitleLines: 2 }
+
+	if (item.type === "event") {
+		return (
+			<ListItem
+				title={item.title}
+				leading={<EventDateTile event={item} />}
+				onPress={() => navigation.navigate("EventDetail", { eventId: item.id })}
+				{...excerptProps}
+			/>
+		)
+	}
+
+	const isMessage = item.type === "message"
+	const author = isMessage ? item.sender : item.author
+	const name = getFullName(author)
+	const handleOpen = () =>
+		isMessage
+			? navigation.navigate("Conversation", {
+					conversationId: item.conversationId,
+					targetSequenceNumber: item.sequenceNumber,
+				})
+			: navigation.navigate("AnnouncementDetail", { announcementId: item.id })
+
+	return (
+		<ListItem
+			title={`${name} · ${formatListTimestamp(isMessage ? item.sentAt : item.createdAt)}`}
+			leading={<Avatar name={name} id={author.id} />}
+			onPress={handleOpen}
+			{...excerptProps}
+		/>
+	)
+}

@@ -1,0 +1,18 @@
+import { AppText } from "@/components/ui/AppText"
+import { buildExcerpt } from "@/helpers/searchIndex"
+
+interface ExcerptProps {
+	text: string
+	query: string
+}
+
+/** Goes inside an `AppText`. */
+export function Excerpt({ text, query }: ExcerptProps) {
+	return buildExcerpt(text, query).map((word, index) =>
+		word.isMatch ? (
+			<AppText key={index} variant="captionStrong" color="primary">{`${word.text} `}</AppText>
+		) : (
+			`${word.text} `
+		),
+	)
+}

@@ -1,0 +1,35 @@
+import { useIsFocused } from "@react-navigation/native"
+import { useEffect, useEffectEvent } from "react"
+import { AppState } from "react-native"
+import { useSession } from "@/contexts/SessionContext"
+import { showErrorToast } from "@/services/api/errors"
+import { insertReadMarkers } from "@/services/database/announcementReads"
+import type { AnnouncementEntity } from "@/types/api"
+
+/** Marks `announcements` as read while the screen is focused and the app is in the foreground. */
+export function useAnnouncementReadTracking(announcements: AnnouncementEntity[]): void {
+	const { userId, database, queue } = useSession()
+	const isFocused = useIsFocused()
+	const ids = announcements
+		.filter(({ author, isReadOnly }) => author.id !== userId && !isReadOnly)
+		.map(({ id }) => id)
+	const idsKey = ids.join()
+
+	const markRead = useEffectEvent(async () => {
+		if (AppState.currentState === "background") return
+		try {
+			if (await database.write((transaction) => insertReadMarkers(transaction, ids))) {
+				void queue.flush()
+			}
+		} catch (error) {
+			showErrorToast(error)
+		}
+	})
+
+	useEffect(() => {
+		if (!isFocused || !idsKey) return
+		void markRead()
+		const subscription = AppState.addEventListener("change", () => void markRead())
+		return () => subscription.remove()
+	}, [isFocused, idsKey])
+}
