@@ -12,7 +12,7 @@ const MIN_TITLE_WIDTH = 120
 interface ListItemProps extends AccessibilityProps {
 	title: string
 	titleColor?: ColorName
-	subtitle?: string
+	subtitle?: ReactNode
 	/** Truncates the subtitle to this number of lines. */
 	subtitleLines?: number
 	/** The current value of a setting, shown at the end of the row. */
