@@ -41,6 +41,7 @@ export const CATEGORY_BY_KIND: Record<NotificationKind, NotificationCategory> = 
 	guardianInvite: "family",
 	guardianJoined: "family",
 	schoolYear: "family",
+	friendGroups: "announcements",
 	councilMatter: "council",
 	councilMatterStatus: "council",
 	boardSeatClaim: "council",

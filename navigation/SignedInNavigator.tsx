@@ -6,6 +6,7 @@ import { classRoutes } from "./classRoutes"
 import { conversationRoutes } from "./conversationRoutes"
 import { councilRoutes } from "./councilRoutes"
 import { eventRoutes } from "./eventRoutes"
+import { friendGroupRoutes } from "./friendGroupRoutes"
 import { linking } from "./linking"
 import { MainTabs } from "./MainTabs"
 import { notificationRoutes } from "./notificationRoutes"
@@ -40,6 +41,7 @@ export function SignedInNavigator() {
 			{notificationRoutes}
 			{classRoutes}
 			{childRoutes}
+			{friendGroupRoutes}
 			{councilRoutes}
 			{settingsRoutes}
 		</RootStack>

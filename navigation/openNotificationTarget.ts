@@ -27,6 +27,8 @@ export function openNotificationTarget({ kind, targetId }: NotificationTarget): 
 			return navigationRef.navigate("ReceivedInvites")
 		case "guardianJoined":
 			return navigationRef.navigate("ChildDetail", { childId: targetId })
+		case "friendGroups":
+			return navigationRef.navigate("FriendGroups", { roundId: targetId })
 		case "councilMatter":
 		case "councilMatterStatus":
 			return navigationRef.navigate("CouncilMatter", { matterId: targetId })

@@ -8,6 +8,7 @@ const TARGET_PARAM_BY_ROUTE: Record<string, string> = {
 	Conversation: "conversationId",
 	CouncilMatter: "matterId",
 	EventDetail: "eventId",
+	FriendGroups: "roundId",
 }
 
 export const isNavigatorReady = new Store(false)

@@ -7,6 +7,7 @@ import type { ClassParamList } from "@/navigation/classRoutes"
 import type { ConversationParamList } from "@/navigation/conversationRoutes"
 import type { CouncilParamList } from "@/navigation/councilRoutes"
 import type { EventParamList } from "@/navigation/eventRoutes"
+import type { FriendGroupParamList } from "@/navigation/friendGroupRoutes"
 import type { NotificationParamList } from "@/navigation/notificationRoutes"
 import type { OnboardingParamList } from "@/navigation/onboardingRoutes"
 import type { PhotoParamList } from "@/navigation/photoRoutes"
@@ -30,6 +31,7 @@ export type RootStackParamList = {
 	NotificationParamList &
 	ClassParamList &
 	ChildParamList &
+	FriendGroupParamList &
 	CouncilParamList &
 	SettingsParamList
 

@@ -21,6 +21,7 @@ from ransel.core.settings import get_settings
 from ransel.council import routes as council
 from ransel.events import routes as events
 from ransel.feedback import routes as feedback
+from ransel.friend_groups import routes as friend_groups
 from ransel.invites import routes as invites
 from ransel.mail import routes as mail
 from ransel.moderation import routes as moderation
@@ -53,6 +54,7 @@ ROUTE_MODULES = (
     notifications,
     mail,
     council,
+    friend_groups,
     moderation,
     feedback,
 )

@@ -24,6 +24,7 @@ const INDEXERS: { [Type in EntityType]: (entity: EntityOfType<Type>) => EntityIn
 	councilMatter: (matter) => ({ parentId: matter.schoolId, ...indexByCreation(matter) }),
 	councilRole: (role) => ({ parentId: role.schoolId }),
 	event: (event) => ({ sortKey: Date.parse(event.start) }),
+	friendGroupRound: (round) => ({ parentId: round.classId, ...indexByCreation(round) }),
 	guardian: indexById,
 	invite: indexByCreation,
 	message: (message) => ({ parentId: message.conversationId, sortKey: message.sequenceNumber }),

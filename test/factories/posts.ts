@@ -17,6 +17,8 @@ export function buildAudience(schoolClass: ClassSummary = buildClassSummary()): 
 		classes: [schoolClass],
 		grades: [],
 		isWholeSchool: false,
+		friendGroupId: null,
+		friendGroupNumber: null,
 		schoolId: schoolClass.schoolId,
 		schoolKind: schoolClass.schoolKind,
 		schoolName: schoolClass.schoolName,

@@ -6,12 +6,13 @@ from dev.demo.conversations import seed_conversations
 from dev.demo.council import seed_council
 from dev.demo.events import seed_events
 from dev.demo.families import seed_families
+from dev.demo.friend_groups import seed_friend_groups
 from dev.demo.notifications import seed_notifications
 from dev.demo.schools import SCHOOL_ID, seed_schools
 from ransel.core.database import get_engine
 from ransel.schools.models import School
 
-AREA_SEEDERS = (seed_children, seed_council, seed_events, seed_announcements, seed_conversations, seed_notifications)
+AREA_SEEDERS = (seed_children, seed_council, seed_events, seed_announcements, seed_conversations, seed_friend_groups, seed_notifications)
 
 
 def seed_demo() -> None:

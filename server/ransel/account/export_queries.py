@@ -11,6 +11,7 @@ from ransel.conversations.models import Conversation, ConversationMember, Conver
 from ransel.council.models import CouncilMatter, CouncilRole
 from ransel.events.models import Event, Rsvp, Task, TaskTaker
 from ransel.feedback.models import Feedback
+from ransel.friend_groups.models import FriendGroup, FriendGroupMember, FriendGroupRound
 from ransel.invites.models import Invite
 from ransel.moderation.models import Block, Report
 from ransel.notifications.models import Notification, NotificationRecipient, PushDevice
@@ -92,6 +93,14 @@ EXPORT_QUERIES: dict[str, Executable] = {
     "messages": select(Message.conversation_id, Message.text, Message.photo_id, Message.created_at)
     .where(Message.sender_id == _USER_ID, Message.deleted_at.is_(None))
     .order_by(Message.created_at),
+    "friendGroupRounds": select(FriendGroupRound.class_id, FriendGroupRound.created_at).where(
+        FriendGroupRound.creator_id == _USER_ID
+    ),
+    "friendGroups": select(Placement.child_id, Placement.class_id, FriendGroup.number, FriendGroup.created_at)
+    .join_from(FriendGroupMember, FriendGroup)
+    .join(Placement, Placement.id == FriendGroupMember.placement_id)
+    .join(Guardianship, Guardianship.child_id == Placement.child_id)
+    .where(Guardianship.user_id == _USER_ID),
     "councilMatters": select(
         CouncilMatter.school_id, CouncilMatter.title, CouncilMatter.description, CouncilMatter.created_at
     ).where(CouncilMatter.proposer_id == _USER_ID),

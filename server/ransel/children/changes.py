@@ -15,6 +15,7 @@ from ransel.conversations.changes import record_class_conversation_members
 from ransel.council.changes import record_family_roles
 from ransel.events.changes import record_family_events
 from ransel.events.task_release import release_family_tasks
+from ransel.friend_groups.changes import build_member_condition, track_friend_groups
 from ransel.photos.changes import record_family_photos
 from ransel.schools.models import SchoolAffiliation
 from ransel.sync.changes import record_change, reset_scopes
@@ -32,8 +33,9 @@ def track_family_change(session: Session, child: Child) -> Iterator[None]:
     lock_child(session, child.id)
     previous_guardians = list_child_guardians(session, [child.id])
     record_family(session, child)
-    yield
-    session.flush()
+    with track_friend_groups(session, build_member_condition(Child.id == child.id)):
+        yield
+        session.flush()
     release_family_tasks(session, previous_guardians)
     record_family(session, child, previous_guardians)
 

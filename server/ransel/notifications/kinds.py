@@ -26,6 +26,8 @@ class NotificationKind(StrEnum):
     GUARDIAN_JOINED = "guardianJoined"
     # The class of the school year that ends
     SCHOOL_YEAR = "schoolYear"
+    # A friend group round
+    FRIEND_GROUPS = "friendGroups"
     # A council matter
     COUNCIL_MATTER = "councilMatter"
     COUNCIL_MATTER_STATUS = "councilMatterStatus"

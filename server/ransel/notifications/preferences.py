@@ -37,6 +37,7 @@ PREFERENCE_BY_KIND = {
     NotificationKind.GUARDIAN_INVITE: Preference.FAMILY,
     NotificationKind.GUARDIAN_JOINED: Preference.FAMILY,
     NotificationKind.SCHOOL_YEAR: Preference.FAMILY,
+    NotificationKind.FRIEND_GROUPS: Preference.ANNOUNCEMENTS,
     NotificationKind.COUNCIL_MATTER: Preference.COUNCIL,
     NotificationKind.COUNCIL_MATTER_STATUS: Preference.COUNCIL,
     NotificationKind.BOARD_SEAT_CLAIM: Preference.COUNCIL,

@@ -28,10 +28,11 @@ class EntityType(StrEnum):
     COUNCIL_MATTER = "councilMatter"
     COUNCIL_ROLE = "councilRole"
     BLOCK = "block"
+    FRIEND_GROUP_ROUND = "friendGroupRound"
 
 
 class ScopeOwner:
-    """A user, class, school or conversation: a model whose readers share one change log."""
+    """A user, class, friend group, school or conversation: a model whose readers share one change log."""
 
     scope_id: Mapped[int] = mapped_column(server_default=scope_id_sequence.next_value(), unique=True)
 

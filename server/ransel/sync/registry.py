@@ -5,6 +5,7 @@ from ransel.comments import sync as comments
 from ransel.conversations import sync as conversations
 from ransel.council import sync as council
 from ransel.events import sync as events
+from ransel.friend_groups import sync as friend_groups
 from ransel.invites import sync as invites
 from ransel.moderation import sync as moderation
 from ransel.notifications import sync as notifications
@@ -21,5 +22,6 @@ SOURCES = [
     *conversations.SOURCES,
     *notifications.SOURCES,
     *council.SOURCES,
+    *friend_groups.SOURCES,
     *moderation.SOURCES,
 ]

@@ -11,6 +11,7 @@ from ransel.conversations.schemas import ConversationEntity, MessageEntity
 from ransel.core.schemas import Schema
 from ransel.council.schemas import CouncilEntity, CouncilMatterEntity, CouncilRoleEntity
 from ransel.events.schemas import EventEntity
+from ransel.friend_groups.schemas import FriendGroupRoundEntity
 from ransel.invites.schemas import InviteEntity
 from ransel.moderation.schemas import BlockEntity
 from ransel.notifications.schemas import NotificationEntity
@@ -34,6 +35,7 @@ Entity = Annotated[
     | CouncilEntity
     | CouncilMatterEntity
     | CouncilRoleEntity
+    | FriendGroupRoundEntity
     | BlockEntity,
     Field(discriminator="type"),
 ]
