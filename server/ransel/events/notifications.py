@@ -6,7 +6,7 @@ from sqlalchemy.orm import Session
 from ransel.core.clock import get_now
 from ransel.events.models import Event
 from ransel.notifications.kinds import NotificationKind
-from ransel.notifications.service import notify_users
+from ransel.notifications.service import delete_notifications, notify_users
 from ransel.posts.recipients import list_recipient_ids, list_sibling_guardians
 from ransel.users.models import User
 
@@ -27,3 +27,9 @@ def notify_invitees(
     notify_users(session, user_ids & recipient_ids, kind, target_id=event.id, actor=actor, subject=subject)
     sibling_guardian_ids = user_ids - recipient_ids - {event.author_id}
     notify_users(session, sibling_guardian_ids, kind, target_id=event.id, subject=subject)
+
+
+def notify_cancellation(session: Session, event: Event, actor: User | None) -> None:
+    """Replace the event's earlier notifications, so that no invitation or reminder is delivered afterwards."""
+    delete_notifications(session, event.id)
+    notify_invitees(session, event, list_invited_user_ids(session, event), NotificationKind.EVENT_CANCELLATION, actor)

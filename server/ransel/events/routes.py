@@ -4,7 +4,7 @@ from apiflask import APIBlueprint
 
 from ransel.auth.guard import get_current_user
 from ransel.core.request import get_session
-from ransel.events import participation, service
+from ransel.events import cancellation, participation, rsvp_reminders, service
 from ransel.events.schemas import EventEntity, EventInput, EventUpdate, InviteeList, RsvpInput
 from ransel.events.serializers import serialize_events, serialize_invitee_lists
 from ransel.sync.responses import serialize_entity
@@ -33,6 +33,20 @@ def update_event(event_id: UUID, json_data: EventUpdate) -> EventEntity:
 def delete_event(event_id: UUID) -> str:
     service.delete_event(get_session(), get_current_user(), event_id)
     return ""
+
+
+@blueprint.post("/events/<uuid:event_id>/cancellation")
+@blueprint.output(EventEntity)
+def cancel_event(event_id: UUID) -> EventEntity:
+    cancellation.cancel_event(get_session(), get_current_user(), event_id)
+    return serialize_entity(serialize_events, event_id)
+
+
+@blueprint.post("/events/<uuid:event_id>/rsvp-reminder")
+@blueprint.output(EventEntity)
+def send_rsvp_reminder(event_id: UUID) -> EventEntity:
+    rsvp_reminders.send_rsvp_reminder(get_session(), get_current_user(), event_id)
+    return serialize_entity(serialize_events, event_id)
 
 
 @blueprint.get("/events/<uuid:event_id>/invitees")

@@ -1,5 +1,5 @@
-from datetime import datetime
-from typing import Literal
+from datetime import date, datetime
+from typing import Annotated, Literal
 from uuid import UUID
 
 from pydantic import Field
@@ -10,6 +10,20 @@ from ransel.core.schemas import ClientId, LongText, Name, Schema, ShortText, Tim
 from ransel.events.models import RsvpAnswer
 from ransel.posts.schemas import Audience, AudienceInput
 from ransel.users.schemas import Person
+
+Day = Annotated[date, Field(ge=date(2000, 1, 2), lt=date(2099, 12, 31))]
+
+
+class DateRange(Schema):
+    """Dates in Europe/Oslo, both inclusive."""
+
+    first: Day
+    last: Day
+
+
+class Shift(Schema):
+    start: Timestamp
+    end: Timestamp
 
 
 class InvitedChild(Schema):
@@ -52,6 +66,7 @@ class EventTask(Schema):
     id: UUID
     title: str
     slots: int
+    shift: Shift | None
     taker_count: int
     takers: list[Person] = Field(description="A sibling-only guardian gets no taker but themselves.")
     is_taken_by_me: bool
@@ -61,9 +76,14 @@ class EventEntity(Schema):
     type: Literal["event"]
     id: UUID
     author: Person | None
+    co_organizers: list[Person] = Field(description="Only those who are on the viewer's lists of the invited classes.")
     title: str
     start: datetime
     end: datetime
+    all_day_dates: DateRange | None
+    rsvp_deadline: date | None = Field(description="The last day to answer. A later answer is still accepted.")
+    reminded_at: datetime | None = Field(description="The time of the last RSVP reminder. Null unless `canEdit`.")
+    is_cancelled: bool
     place: str | None
     description: str
     audience: Audience | None
@@ -91,16 +111,22 @@ class TaskInput(Schema):
     id: UUID | None = Field(None, description="The id of an existing task, which keeps its takers.")
     title: Name
     slots: int = Field(ge=1, le=MAX_SLOTS_PER_TASK)
+    shift: Shift | None = None
 
 
 class EventUpdate(Schema):
+    """`audience`, `includeSiblings` and `coOrganizerIds` apply only when the author sends them."""
+
     title: Name
     start: Timestamp
     end: Timestamp
+    all_day_dates: DateRange | None = Field(default=None, description="Replaces `start` and `end`.")
+    rsvp_deadline: Day | None = None
     place: ShortText | None = None
     description: LongText = ""
     audience: AudienceInput
     include_siblings: bool = False
+    co_organizer_ids: list[UUID] = Field(default_factory=list)
     tasks: list[TaskInput] = Field(default_factory=list, max_length=MAX_TASKS_PER_EVENT)
 
 

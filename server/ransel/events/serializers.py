@@ -5,14 +5,24 @@ from uuid import UUID
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
-from ransel.access.events import is_invitee
+from ransel.access.events import is_invitee, is_organizer, load_co_organizers
 from ransel.access.invitees import CountedInvitee, RsvpRow, load_invitees
 from ransel.access.posts import PostAccess, list_readable_posts
 from ransel.access.viewer import Viewer
 from ransel.children.models import Child
 from ransel.comments.engagement import load_engagement
 from ransel.events.models import Event, RsvpAnswer, Task
-from ransel.events.schemas import EventEntity, EventTask, InvitedChild, Invitee, InviteeList, OwnRsvp, RsvpCounts
+from ransel.events.schemas import (
+    DateRange,
+    EventEntity,
+    EventTask,
+    InvitedChild,
+    Invitee,
+    InviteeList,
+    OwnRsvp,
+    RsvpCounts,
+    Shift,
+)
 from ransel.posts.schemas import Audience
 from ransel.users.schemas import Person
 
@@ -22,14 +32,27 @@ def serialize_events(session: Session, viewer: Viewer, event_ids: Collection[UUI
     invitees = load_invitees(session, viewer, events)
     children = _load_named_children(session, invitees.values())
     engagement = load_engagement(session, viewer, {event.id: access for event, access in events})
+    co_organizers = load_co_organizers(
+        session, {event.id: invitees[event.id] for event, access in events if access.can_write}
+    )
+    editable_ids = {
+        event.id
+        for event, access in events
+        if not event.cancelled_at and is_organizer(viewer.user, access, co_organizers[event.id])
+    }
     return [
         EventEntity(
             type="event",
             id=event.id,
             author=None if access.is_sibling_only else Person.from_user(event.author),
+            co_organizers=[Person.from_user(user) for user in co_organizers[event.id]],
             title=event.title,
             start=event.starts_at,
             end=event.ends_at,
+            all_day_dates=DateRange(first=event.first_day, last=event.last_day) if event.is_all_day else None,
+            rsvp_deadline=event.rsvp_deadline,
+            reminded_at=event.reminded_at if event.id in editable_ids else None,
+            is_cancelled=event.cancelled_at is not None,
             place=event.place,
             description=event.description,
             audience=None if access.is_sibling_only else Audience.from_post(event),
@@ -44,9 +67,9 @@ def serialize_events(session: Session, viewer: Viewer, event_ids: Collection[UUI
                 _serialize_task(viewer, access, task) for task in event.tasks if access.covers_time(task.created_at)
             ],
             engagement=engagement[event.id],
-            can_edit=access.can_edit,
+            can_edit=event.id in editable_ids,
             can_delete=access.is_author,
-            can_take_tasks=is_invitee(access),
+            can_take_tasks=is_invitee(access) and not event.cancelled_at,
             is_read_only=access.is_read_only,
             is_sibling_only=access.is_sibling_only,
         )
@@ -118,6 +141,7 @@ def _serialize_task(viewer: Viewer, access: PostAccess, task: Task) -> EventTask
         id=task.id,
         title=task.title,
         slots=task.slots,
+        shift=Shift(start=task.starts_at, end=task.ends_at) if task.starts_at and task.ends_at else None,
         taker_count=len(takers),
         takers=[Person.from_user(user) for user in takers if not access.is_sibling_only or user.id == viewer.user.id],
         is_taken_by_me=any(user.id == viewer.user.id for user in takers),

@@ -1,7 +1,7 @@
-"""E-mail about event invitations, changes and cancellations that a user has not seen in the app."""
+"""E-mail about event invitations, reminders, changes and cancellations that a user has not seen in the app."""
 
 from collections.abc import Collection
-from datetime import timedelta
+from datetime import datetime, time, timedelta
 from uuid import UUID
 
 from sqlalchemy import Select, exists, func, select, update
@@ -19,7 +19,9 @@ from ransel.notifications.serializers import serialize_notifications
 from ransel.users.models import User
 
 UNREAD_DELAY = timedelta(minutes=15)
-TIME_FORMAT = "%d.%m.%Y %H:%M"
+DATE_FORMAT = "%d.%m.%Y"
+TIME_FORMAT = f"{DATE_FORMAT} %H:%M"
+RSVP_REQUEST_KINDS = (NotificationKind.EVENT_INVITATION, NotificationKind.EVENT_REMINDER)
 
 
 def send_event_mail(session: Session) -> None:
@@ -55,12 +57,15 @@ def _list_rows(session: Session, viewer: Viewer, notification_ids: Collection[UU
         .outerjoin_from(Notification, Event, Event.id == Notification.target_id)
         .where(
             Notification.id.in_([notification.id for notification in notifications if not notification.is_read]),
-            (Notification.kind != NotificationKind.EVENT_INVITATION) | ~is_answered,
-            starts_at > get_now(),
+            Notification.kind.not_in(RSVP_REQUEST_KINDS) | ~is_answered,
+            (starts_at > get_now()) | (Event.is_all_day & (Event.ends_at > get_now())),
         )
         .order_by(starts_at, Notification.created_at)
     )
-    return [
-        (f"mail.{kind.name.lower()}", start.astimezone(OSLO).strftime(TIME_FORMAT))
-        for kind, start in session.execute(query)
-    ]
+    return [(f"mail.{kind.name.lower()}", _format_start(start)) for kind, start in session.execute(query)]
+
+
+def _format_start(start: datetime) -> str:
+    """Only the start remains of a deleted event, so midnight identifies an all-day one."""
+    local_start = start.astimezone(OSLO)
+    return local_start.strftime(DATE_FORMAT if local_start.time() == time.min else TIME_FORMAT)

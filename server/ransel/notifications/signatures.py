@@ -1,4 +1,4 @@
-"""Signed tokens for requests without a session token: the background fetch, and links in e-mail."""
+"""Signed tokens for requests without a session token: the background fetch, links in e-mail, and calendar feeds."""
 
 from datetime import timedelta
 from enum import StrEnum, auto
@@ -14,6 +14,7 @@ class SignaturePurpose(StrEnum):
     PUSH = auto()
     EMAIL_CONFIRMATION = auto()
     UNSUBSCRIPTION = auto()
+    CALENDAR_FEED = auto()
 
 
 def create_signed_token(purpose: SignaturePurpose, owner_id: UUID, value: str) -> str:

@@ -5,13 +5,9 @@ import pytest
 from ransel.events.models import Event
 from ransel.events.service import remove_event
 from tests.support.database import SCHOOL_ID
-from tests.support.events import build_schedule, create_event, update_event
+from tests.support.events import build_schedule, create_event, list_notification_kinds, update_event
 from tests.support.factories import join_class
 from tests.support.guardian import expect_success
-
-
-def list_notification_kinds(guardian, event):
-    return sorted(notification["kind"] for notification in guardian.list_entities("notification", targetId=event["id"]))
 
 
 def test_invitation_notifies_the_audience_except_the_author(guardian, classmate):

@@ -39,6 +39,18 @@ def update_event(author, event, **fields):
     return author.put(f"/events/{event['id']}", event | fields)
 
 
+def cancel_event(organizer, event):
+    return organizer.post(f"/events/{event['id']}/cancellation")
+
+
+def send_rsvp_reminder(organizer, event):
+    return organizer.post(f"/events/{event['id']}/rsvp-reminder")
+
+
+def list_notification_kinds(guardian, event):
+    return sorted(notification["kind"] for notification in guardian.list_entities("notification", targetId=event["id"]))
+
+
 def send_rsvp(guardian, event, answer="yes", child_id=None):
     """Answer for the guardian's first invited child by default."""
     child_id = child_id or guardian.get_entity("event", id=event["id"])["ownRsvps"][0]["childId"]

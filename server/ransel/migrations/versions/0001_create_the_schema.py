@@ -715,6 +715,11 @@ def upgrade() -> None:
         sa.Column("ends_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("place", sa.Text(), nullable=True),
         sa.Column("description", sa.Text(), nullable=False),
+        sa.Column("is_all_day", sa.Boolean(), server_default="false", nullable=False),
+        sa.Column("rsvp_deadline", sa.Date(), nullable=True),
+        sa.Column("reminded_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("cancelled_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("revision", sa.Integer(), server_default="0", nullable=False),
         sa.CheckConstraint("ends_at > starts_at", name=op.f("ck_events_end_after_start")),
         sa.ForeignKeyConstraint(["id"], ["posts.id"], name=op.f("fk_events_id"), ondelete="CASCADE"),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_events")),
@@ -770,6 +775,18 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_announcement_reads_user_id"), "announcement_reads", ["user_id"], unique=False)
     op.create_table(
+        "co_organizers",
+        sa.Column("event_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["event_id"], ["events.id"], name=op.f("fk_co_organizers_event_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_co_organizers_user_id")),
+        sa.PrimaryKeyConstraint("event_id", "user_id", name=op.f("pk_co_organizers")),
+    )
+    op.create_index(op.f("ix_co_organizers_user_id"), "co_organizers", ["user_id"], unique=False)
+    op.create_table(
         "money_collections",
         sa.Column("announcement_id", sa.Uuid(), nullable=False),
         sa.Column("suggested_amount", sa.Integer(), nullable=False),
@@ -813,7 +830,11 @@ def upgrade() -> None:
         sa.Column("sort_index", sa.Integer(), nullable=False),
         sa.Column("title", sa.Text(), nullable=False),
         sa.Column("slots", sa.Integer(), nullable=False),
+        sa.Column("starts_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("ends_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("(starts_at IS NULL) = (ends_at IS NULL)", name=op.f("ck_tasks_has_both_times_or_none")),
+        sa.CheckConstraint("ends_at > starts_at", name=op.f("ck_tasks_end_after_start")),
         sa.CheckConstraint("slots > 0", name=op.f("ck_tasks_has_slots")),
         sa.ForeignKeyConstraint(["event_id"], ["events.id"], name=op.f("fk_tasks_event_id"), ondelete="CASCADE"),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_tasks")),

@@ -34,3 +34,13 @@ def build_rsvp(scenario):
 @access_case("DELETE /tasks/<uuid:task_id>/takers/me", MEMBERS)
 def build_taker_change(scenario):
     return {"path": build_taker_path(create_event(scenario.owner))}
+
+
+@access_case("POST /events/<uuid:event_id>/cancellation", OWNER_ONLY)
+def build_event_cancellation(scenario):
+    return {"path": f"/events/{create_event(scenario.owner)['id']}/cancellation"}
+
+
+@access_case("POST /events/<uuid:event_id>/rsvp-reminder", OWNER_ONLY)
+def build_rsvp_reminder(scenario):
+    return {"path": f"/events/{create_event(scenario.owner)['id']}/rsvp-reminder"}

@@ -1,0 +1,45 @@
+"""Calendar providers store the feed, so it has no people, classes, answers, tasks or descriptions."""
+
+from collections.abc import Iterable
+from datetime import UTC, timedelta
+
+import icalendar
+
+from ransel.core.clock import get_now
+from ransel.core.translations import Translator
+from ransel.events.models import Event
+
+CALENDAR_NAME = "Ransel"
+REFRESH_INTERVAL = timedelta(hours=1)
+
+
+def serialize_calendar(events: Iterable[Event], t: Translator) -> bytes:
+    calendar = icalendar.Calendar()
+    calendar.add("version", "2.0")
+    calendar.add("prodid", "-//Ransel//Calendar feed//EN")
+    calendar.add("name", CALENDAR_NAME)
+    calendar.add("x-wr-calname", CALENDAR_NAME)
+    calendar.refresh_interval = REFRESH_INTERVAL
+    for event in events:
+        calendar.add_component(_serialize_event(event, t))
+    content: bytes = calendar.to_ical()
+    return content
+
+
+def _serialize_event(event: Event, t: Translator) -> icalendar.Event:
+    component = icalendar.Event()
+    component.add("uid", str(event.id))
+    component.add("dtstamp", get_now())
+    component.add("sequence", event.revision)
+    component.add("status", "CANCELLED" if event.cancelled_at else "CONFIRMED")
+    # Some calendar apps ignore STATUS in a subscription.
+    component.add("summary", t("calendar.cancelled_title", title=event.title) if event.cancelled_at else event.title)
+    if event.place:
+        component.add("location", event.place)
+    if event.is_all_day:
+        component.add("dtstart", event.first_day)
+        component.add("dtend", event.last_day + timedelta(days=1))
+    else:
+        component.add("dtstart", event.starts_at.astimezone(UTC))
+        component.add("dtend", event.ends_at.astimezone(UTC))
+    return component
