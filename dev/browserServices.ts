@@ -1,4 +1,5 @@
 import type { AppServices } from "@/types/services"
+import { browserCalendar } from "./browserCalendar"
 import { BrowserDatePicker } from "./BrowserDatePicker"
 import { browserFileSharing } from "./browserFileSharing"
 import { setBrowserLayoutDirection } from "./browserLayoutDirection"
@@ -14,6 +15,7 @@ export const browserServices: Partial<AppServices> = {
 	},
 	DatePicker: BrowserDatePicker,
 	setLayoutDirection: setBrowserLayoutDirection,
+	deviceCalendar: browserCalendar,
 	fileSharing: browserFileSharing,
 	photoTransfer: browserPhotoTransfer,
 	notificationScheduler: browserNotificationScheduler,

@@ -3,6 +3,7 @@ import type { DatePickerProps } from "@/components/ui/NativeDatePicker"
 import type { Direction } from "@/lib/languages"
 import type { Session } from "@/services/session/session"
 import type { SchoolRecord } from "./api"
+import type { DeviceCalendar } from "./deviceCalendar"
 import type { FileSharing } from "./fileSharing"
 import type { NotificationScheduler, PushGateway } from "./notifications"
 import type { PhotoTransfer } from "./photoTransfer"
@@ -39,6 +40,7 @@ export interface AppServices {
 	DatePicker: ComponentType<DatePickerProps>
 	/** Reloads the app on a phone if `direction` differs from the current one. */
 	setLayoutDirection: (direction: Direction) => Promise<void>
+	deviceCalendar: DeviceCalendar
 	fileSharing: FileSharing
 	photoTransfer: PhotoTransfer
 	notificationScheduler: NotificationScheduler

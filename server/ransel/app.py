@@ -6,6 +6,7 @@ from ransel.account import routes as account
 from ransel.announcements import routes as announcements
 from ransel.auth import routes as auth
 from ransel.auth.guard import guard_request
+from ransel.calendar_feed import routes as calendar_feed
 from ransel.children import routes as children
 from ransel.class_invites import routes as class_invites
 from ransel.classes import routes as classes
@@ -47,6 +48,7 @@ ROUTE_MODULES = (
     invites,
     posts,
     events,
+    calendar_feed,
     announcements,
     comments,
     photos,

@@ -2,6 +2,7 @@ import { trimEnd } from "es-toolkit"
 import { NativeDatePicker } from "@/components/ui/NativeDatePicker"
 import { createServerPushGateway } from "@/services/notifications/serverPushGateway"
 import type { AppServices } from "@/types/services"
+import { deviceCalendar } from "./deviceCalendar"
 import { fileSharing } from "./fileSharing"
 import { setLayoutDirection } from "./layoutDirection"
 import { notificationScheduler } from "./notificationScheduler"
@@ -20,6 +21,7 @@ export function createDeviceServices({
 		sqlDriver,
 		DatePicker: NativeDatePicker,
 		setLayoutDirection,
+		deviceCalendar,
 		fileSharing,
 		photoTransfer,
 		notificationScheduler,

@@ -4,6 +4,7 @@ from sqlalchemy.orm import Session
 from ransel.announcements.models import Announcement, AnnouncementRead, Payment, Vote
 from ransel.announcements.service import remove_announcement
 from ransel.auth.identities import delete_user_credentials
+from ransel.calendar_feed.models import CalendarFeed
 from ransel.children.guardians import remove_user_from_families
 from ransel.comments.models import Comment, Reaction
 from ransel.conversations.messages import erase_message
@@ -13,6 +14,7 @@ from ransel.core.database import acquire_lock
 from ransel.council.matters import remove_matter
 from ransel.council.models import CouncilMatter, MatterStatus
 from ransel.events.erasure import erase_user_events
+from ransel.events.models import CoOrganizer
 from ransel.feedback.models import Feedback
 from ransel.invites.models import InviteDecline
 from ransel.mail.models import DigestState
@@ -31,6 +33,8 @@ _OWNER_COLUMNS = (
     Comment.author_id,
     Reaction.user_id,
     Vote.user_id,
+    CoOrganizer.user_id,
+    CalendarFeed.user_id,
     Payment.user_id,
     AnnouncementRead.user_id,
     ConversationState.user_id,

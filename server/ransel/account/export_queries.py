@@ -4,12 +4,13 @@ from sqlalchemy import Executable, Uuid, bindparam, select
 
 from ransel.announcements.models import Announcement, AnnouncementRead, MoneyCollection, Payment, PollOption, Vote
 from ransel.auth.models import AuthSession, Identity
+from ransel.calendar_feed.models import CalendarFeed
 from ransel.children.models import Child, Guardianship, HideFlag
 from ransel.classes.models import Placement, SchoolClass
 from ransel.comments.models import Comment, Reaction
 from ransel.conversations.models import Conversation, ConversationMember, ConversationState, Message
 from ransel.council.models import CouncilMatter, CouncilRole
-from ransel.events.models import Event, Rsvp, Task, TaskTaker
+from ransel.events.models import CoOrganizer, Event, Rsvp, Task, TaskTaker
 from ransel.feedback.models import Feedback
 from ransel.friend_groups.models import FriendGroup, FriendGroupMember, FriendGroupRound
 from ransel.invites.models import Invite
@@ -53,10 +54,12 @@ EXPORT_QUERIES: dict[str, Executable] = {
     "events": select(Event.id, Event.title, Event.starts_at, Event.ends_at, Event.place, Event.description)
     .where(Event.author_id == _USER_ID)
     .order_by(Event.starts_at),
-    "eventTasks": select(Task.event_id, Task.title, Task.slots)
+    "eventTasks": select(Task.event_id, Task.title, Task.slots, Task.starts_at, Task.ends_at)
     .join(Event)
     .where(Event.author_id == _USER_ID)
     .order_by(Task.event_id, Task.sort_index),
+    "coOrganizedEvents": select(CoOrganizer.event_id, CoOrganizer.created_at).where(CoOrganizer.user_id == _USER_ID),
+    "calendarFeeds": select(CalendarFeed.created_at).where(CalendarFeed.user_id == _USER_ID),
     "rsvps": select(Rsvp.event_id, Rsvp.child_id, Rsvp.answer, Rsvp.answered_at).where(Rsvp.responder_id == _USER_ID),
     "takenTasks": select(Task.event_id, Task.title, TaskTaker.created_at)
     .join(Task.takers)

@@ -26,7 +26,8 @@ def user(guardian, classmate, session):
     for content_type in CONTENT_TYPES:
         create_content(user, content_type, f"Own {content_type}")
 
-    event = create_event(guardian, title="Dugnad")
+    event = create_event(guardian, title="Dugnad", coOrganizerIds=[user.id])
+    expect_success(user.put("/me/calendar-feed"))
     expect_success(send_rsvp(user, event))
     expect_success(user.put(build_taker_path(event)))
     poll = create_announcement(guardian, text="Hvilken dag?", poll={"options": ["Mandag", "Tirsdag"]})
