@@ -1,8 +1,8 @@
 import { clsx } from "clsx"
 import { Text, type TextProps } from "react-native"
 import { useLanguage } from "@/contexts/LanguageContext"
-import { getFontClass } from "@/helpers/fonts"
 import type { ColorName } from "@/helpers/theme"
+import { getFontClass } from "./fontClasses"
 
 const VARIANTS = {
 	display: { weight: "extrabold", sizeClass: "text-3xl" },

@@ -1,9 +1,9 @@
 import { Text, View } from "react-native"
 import { useLanguage } from "@/contexts/LanguageContext"
 import { formatDayMonth, formatMonthAbbreviation, type DateInput } from "@/helpers/dates"
-import { getFontClass } from "@/helpers/fonts"
 import type { Tone } from "@/helpers/theme"
 import { dayjs } from "@/lib/dayjs"
+import { getFontClass } from "./fontClasses"
 
 const MAX_FONT_SCALE = 1.3
 

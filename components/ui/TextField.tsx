@@ -3,9 +3,9 @@ import { useState, type ReactNode, type Ref } from "react"
 import { TextInput, View, type TextInputProps } from "react-native"
 import { useLanguage } from "@/contexts/LanguageContext"
 import { useColors } from "@/contexts/ThemeContext"
-import { getInputFontClass } from "@/helpers/fonts"
 import { AppText } from "./AppText"
 import { FieldError } from "./FieldError"
+import { getInputFontClass } from "./fontClasses"
 import { Icon, type IconName } from "./Icon"
 
 export interface TextFieldProps extends Omit<TextInputProps, "style"> {

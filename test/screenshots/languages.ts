@@ -39,7 +39,7 @@ for (const code of ["se", "de", "ta", "ti", "ar"]) {
 			await captureStableFrame(page, `screenshots/languages/${name}-${code}-320.png`)
 		}
 
-		await captureScreen("home", "3A Solbakken")
+		await captureScreen("home", "Foreldremøte")
 		await openScreen(page, "EventDetail", { eventId: event.id })
 		await captureScreen("event", "Solbakkjordet")
 		await openScreen(page, "ClassList", { classId: schoolClass.id })
