@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next"
-import { View } from "react-native"
 import { Tag } from "@/components/ui/Tag"
 import { listRepeatedPairs, type Grouping } from "@/helpers/friendGroups"
+import { useScreenReaderMessage } from "@/hooks/useScreenReaderMessage"
 
 interface RepeatedPairTagProps {
 	groups: Grouping
@@ -11,18 +11,18 @@ interface RepeatedPairTagProps {
 export function RepeatedPairTag({ groups, earlierGroups }: RepeatedPairTagProps) {
 	const { t } = useTranslation()
 	const count = groups.flatMap((childIds) => listRepeatedPairs(childIds, earlierGroups)).length
+	const hasRepeats = count > 0
+	const label = hasRepeats
+		? t("friendGroups.editor.repeatedPairs", { count })
+		: t("friendGroups.editor.noRepeatedPairs")
+	useScreenReaderMessage(label)
 
 	return (
-		<View role="status" aria-live="polite" className="items-center">
-			{count > 0 ? (
-				<Tag
-					tone="warning"
-					icon="repeat"
-					label={t("friendGroups.editor.repeatedPairs", { count })}
-				/>
-			) : (
-				<Tag tone="success" icon="checkmark" label={t("friendGroups.editor.noRepeatedPairs")} />
-			)}
-		</View>
+		<Tag
+			tone={hasRepeats ? "warning" : "success"}
+			icon={hasRepeats ? "repeat" : "checkmark"}
+			label={label}
+			className="self-center"
+		/>
 	)
 }
