@@ -1,4 +1,4 @@
-from calendar import FRIDAY, SATURDAY, THURSDAY, TUESDAY, WEDNESDAY
+from calendar import FRIDAY, SATURDAY, SUNDAY, THURSDAY, TUESDAY, WEDNESDAY
 from collections.abc import Sequence
 from datetime import datetime, time, timedelta
 from typing import NamedTuple
@@ -13,9 +13,10 @@ from ransel.comments.reactions import set_reaction
 from ransel.comments.schemas import CommentInput
 from ransel.comments.service import add_comment
 from ransel.core.clock import OSLO, get_now, get_today
+from ransel.events.cancellation import cancel_event
 from ransel.events.models import Event, RsvpAnswer
 from ransel.events.participation import set_rsvp, take_task
-from ransel.events.schemas import EventInput, TaskInput
+from ransel.events.schemas import DateRange, EventInput, Shift, TaskInput
 from ransel.events.service import create_event
 from ransel.posts.schemas import AudienceInput
 
@@ -24,6 +25,8 @@ class DemoTask(NamedTuple):
     title: str
     slots: int
     taker_names: Sequence[str] = ()
+    # The hours at which a shift starts and ends.
+    shift_hours: tuple[int, int] | None = None
 
 
 class DemoEvent(NamedTuple):
@@ -40,6 +43,10 @@ class DemoEvent(NamedTuple):
     yes_count: int
     no_count: int
     is_school_wide: bool = False
+    is_all_day: bool = False
+    is_cancelled: bool = False
+    deadline_days_before: int | None = None
+    co_organizer_names: Sequence[str] = ()
     unanswered_child_name: str | None = None
     attending_sibling_names: Sequence[str] = ()
     tasks: Sequence[DemoTask] = ()
@@ -62,6 +69,41 @@ EVENTS = [
         no_count=4,
         tasks=[DemoTask("Poppe popkorn", 2, ["Henrik Solheim", "Li Wang"])],
         comments=[("Marte Haugen", "Så god idé! Vi tar med Ludo og Uno.")],
+    ),
+    DemoEvent(
+        title="Loppemarked",
+        author_name="Ingrid Solheim",
+        co_organizer_names=["Marte Haugen"],
+        class_label="3A",
+        weeks_from_now=6,
+        weekday=SATURDAY,
+        start_time=time(0),
+        duration_hours=24,
+        is_all_day=True,
+        deadline_days_before=7,
+        place="Aulaen",
+        description="Vi samler inn penger til leirskolen. Ta en vakt hvis du kan.",
+        yes_count=12,
+        no_count=2,
+        tasks=[
+            DemoTask("Kiosk", 2, ["Kari Aas", "Nils Gaup"], (10, 12)),
+            DemoTask("Kiosk", 2, ["Li Wang"], (12, 14)),
+            DemoTask("Rydde", 3, [], (14, 16)),
+        ],
+    ),
+    DemoEvent(
+        title="Skøytetur",
+        author_name="Marte Haugen",
+        class_label="3A",
+        weeks_from_now=5,
+        weekday=SUNDAY,
+        start_time=time(12),
+        duration_hours=2,
+        is_cancelled=True,
+        place="Kunstisbanen",
+        description="Banen er stengt den helgen, så vi finner en ny dag.",
+        yes_count=6,
+        no_count=1,
     ),
     DemoEvent(
         title="Vinterfest",
@@ -118,6 +160,7 @@ EVENTS = [
         description="Ta med akebrett, hjelm og noe å sitte på. Vi tenner bål og griller pølser.",
         yes_count=14,
         no_count=3,
+        deadline_days_before=2,
         unanswered_child_name="Emma Solheim",
         attending_sibling_names=["Olav Lie", "Thea Strand"],
         tasks=[DemoTask("Ta med ved", 1, ["Nils Gaup"]), DemoTask("Grille pølser", 3, ["Anna Nowak"])],
@@ -142,22 +185,36 @@ def seed_events(session: Session, demo: Demo) -> None:
             _seed_rsvps(session, demo, demo_event, event)
             _seed_takers(session, demo, demo_event, event)
             _seed_comments(session, demo, demo_event, event)
+            if demo_event.is_cancelled:
+                cancel_event(session, author, event.id)
 
 
 def _build_event_input(demo: Demo, demo_event: DemoEvent, start: datetime) -> EventInput:
     school_class = demo.classes[demo_event.class_label]
     class_ids = [] if demo_event.is_school_wide else [school_class.id]
+    day = start.date()
+    days_before = demo_event.deadline_days_before
     return EventInput(
         client_id=str(uuid4()),
         title=demo_event.title,
         start=start,
         end=start + timedelta(hours=demo_event.duration_hours),
+        all_day_dates=DateRange(first=day, last=day) if demo_event.is_all_day else None,
+        rsvp_deadline=day - timedelta(days=days_before) if days_before else None,
+        co_organizer_ids=[demo.users[name].id for name in demo_event.co_organizer_names],
         place=demo_event.place,
         description=demo_event.description,
         audience=AudienceInput(school_id=school_class.school_id, class_ids=class_ids),
         include_siblings=bool(demo_event.attending_sibling_names),
-        tasks=[TaskInput(title=task.title, slots=task.slots) for task in demo_event.tasks],
+        tasks=[_build_task_input(task, start) for task in demo_event.tasks],
     )
+
+
+def _build_task_input(task: DemoTask, event_start: datetime) -> TaskInput:
+    if task.shift_hours is None:
+        return TaskInput(title=task.title, slots=task.slots)
+    start, end = (event_start.replace(hour=hour) for hour in task.shift_hours)
+    return TaskInput(title=task.title, slots=task.slots, shift=Shift(start=start, end=end))
 
 
 def _seed_rsvps(session: Session, demo: Demo, demo_event: DemoEvent, event: Event) -> None:

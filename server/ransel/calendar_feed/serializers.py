@@ -13,6 +13,13 @@ CALENDAR_NAME = "Ransel"
 REFRESH_INTERVAL = timedelta(hours=1)
 
 
+class _VerbatimText(icalendar.vText):
+    r"""`vText` turns a typed `\N` into a line break, so it only gets the parts between backslashes."""
+
+    def to_ical(self) -> bytes:
+        return rb"\\".join(icalendar.vText(part).to_ical() for part in self.split("\\"))
+
+
 def serialize_calendar(events: Iterable[Event], t: Translator) -> bytes:
     calendar = icalendar.Calendar()
     calendar.add("version", "2.0")
@@ -33,9 +40,10 @@ def _serialize_event(event: Event, t: Translator) -> icalendar.Event:
     component.add("sequence", event.revision)
     component.add("status", "CANCELLED" if event.cancelled_at else "CONFIRMED")
     # Some calendar apps ignore STATUS in a subscription.
-    component.add("summary", t("calendar.cancelled_title", title=event.title) if event.cancelled_at else event.title)
+    title = t("calendar.cancelled_title", title=event.title) if event.cancelled_at else event.title
+    component.add("summary", _VerbatimText(title))
     if event.place:
-        component.add("location", event.place)
+        component.add("location", _VerbatimText(event.place))
     if event.is_all_day:
         component.add("dtstart", event.first_day)
         component.add("dtend", event.last_day + timedelta(days=1))

@@ -14,7 +14,7 @@ from ransel.events.notifications import notify_invitees
 from ransel.notifications.kinds import NotificationKind
 from ransel.posts.changes import record_post
 from ransel.posts.models import Post
-from ransel.posts.recipients import IS_CLASS_IN_AUDIENCE
+from ransel.posts.recipients import IS_PLACEMENT_IN_AUDIENCE
 from ransel.users.models import User
 
 REMINDER_INTERVAL = timedelta(hours=24)
@@ -34,5 +34,5 @@ def send_rsvp_reminder(session: Session, user: User, event_id: UUID) -> None:
     record_post(session, event)
 
     is_answered = exists().where(Rsvp.event_id == event_id, Rsvp.child_id == Placement.child_id)
-    query = select_active_guardian_ids().join(Post, IS_CLASS_IN_AUDIENCE).where(Post.id == event_id, ~is_answered)
+    query = select_active_guardian_ids().join(Post, IS_PLACEMENT_IN_AUDIENCE).where(Post.id == event_id, ~is_answered)
     notify_invitees(session, event, set(session.scalars(query)), NotificationKind.EVENT_REMINDER, user)

@@ -2,15 +2,8 @@ import pytest
 
 from tests.support.database import SCHOOL_ID
 from tests.support.events import create_event, send_rsvp, summarize_invitees
-from tests.support.factories import create_guardian, join_class
+from tests.support.factories import join_class
 from tests.support.guardian import expect_success
-
-
-@pytest.fixture
-def hidden_guardian(guardian):
-    hidden_guardian = create_guardian("Hanne", "Lund")
-    join_class(hidden_guardian, approver=guardian, firstName="Vilde", hidden=True)
-    return hidden_guardian
 
 
 @pytest.mark.parametrize("fields", [{}, {"audience": {"schoolId": SCHOOL_ID}, "includeSiblings": True}])

@@ -5,7 +5,7 @@ import time_machine
 
 from ransel.core.clock import get_now
 from ransel.mail.tasks import send_event_mail
-from tests.support.events import create_event, send_rsvp, update_event
+from tests.support.events import create_event, send_rsvp, send_rsvp_reminder, update_event
 from tests.support.families import add_co_guardian
 from tests.support.guardian import Guardian, expect_success
 from tests.support.mail import get_content, get_email, get_link
@@ -117,3 +117,20 @@ def test_opening_the_unsubscribe_link_only_shows_a_form(smtp, client, classmate)
 
     assert "Stopp e-postene" in client.get(get_link(smtp.messages[0])).text
     assert classmate.get_entity("profile")["notifPrefs"]["eventEmail"]
+
+
+def test_rsvp_reminder_is_mailed(smtp, guardian, event):
+    expect_success(send_rsvp_reminder(guardian, event))
+
+    run_task()
+
+    assert "Påminnelse om å svare" in get_content(smtp.messages[0], "plain")
+
+
+def test_all_day_event_is_mailed_without_a_time(smtp, guardian, event):
+    expect_success(update_event(guardian, event, allDayDates={"first": "2090-05-17", "last": "2090-05-17"}))
+
+    run_task()
+
+    content = get_content(smtp.messages[0], "plain")
+    assert ("17.05.2090" in content, "00:00" in content) == (True, False)

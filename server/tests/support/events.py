@@ -47,6 +47,10 @@ def send_rsvp_reminder(organizer, event):
     return organizer.post(f"/events/{event['id']}/rsvp-reminder")
 
 
+def enable_calendar_feed(guardian):
+    return expect_success(guardian.put("/me/calendar-feed"))["url"]
+
+
 def list_notification_kinds(guardian, event):
     return sorted(notification["kind"] for notification in guardian.list_entities("notification", targetId=event["id"]))
 

@@ -1,4 +1,12 @@
-from tests.support.events import build_event_body, build_schedule, build_taker_path, send_rsvp, update_event
+from tests.support.events import (
+    build_event_body,
+    build_schedule,
+    build_taker_path,
+    cancel_event,
+    send_rsvp,
+    send_rsvp_reminder,
+    update_event,
+)
 from tests.sync.simulation import MissingEntityError, sync_action
 
 
@@ -45,3 +53,19 @@ def toggle_task(step):
     if not event["tasks"]:
         raise MissingEntityError
     return step.actor.request("DELETE" if event["tasks"][0]["isTakenByMe"] else "PUT", build_taker_path(event))
+
+
+@sync_action
+def set_co_organizer(step):
+    event = step.choose_entity("event", canEdit=True)
+    return update_event(step.actor, event, coOrganizerIds=[step.choose_entity("guardian")["id"]])
+
+
+@sync_action
+def remind_invitees(step):
+    return send_rsvp_reminder(step.actor, step.choose_entity("event", canEdit=True))
+
+
+@sync_action
+def cancel_organized_event(step):
+    return cancel_event(step.actor, step.choose_entity("event", canEdit=True))
