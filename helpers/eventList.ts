@@ -3,6 +3,7 @@ import type { TFunction } from "i18next"
 import { dayjs } from "@/lib/dayjs"
 import type { EventEntity } from "@/types/api"
 import { countDaysFromToday } from "./dates"
+import { getEventStart } from "./eventDates"
 import { isUnanswered, isUpcoming, listOwnTasks, listUpcomingEvents } from "./events"
 
 export const EVENT_FILTERS = ["upcoming", "unanswered", "tasks", "past"] as const
@@ -32,7 +33,7 @@ export function filterEvents(events: EventEntity[], filter: EventFilter): EventE
 
 function getGroupTitle(t: TFunction, event: EventEntity): string {
 	const now = dayjs()
-	const start = dayjs(event.start)
+	const start = dayjs(getEventStart(event))
 	const month = start.format(now.isSame(start, "year") ? "MMMM" : "MMMM YYYY")
 	if (!isUpcoming(event)) return upperFirst(month)
 

@@ -17,3 +17,12 @@ test("a custom time becomes 1 hour before when the event now ends before it", ()
 		at: "2027-01-14T09:00:00.000Z",
 	})
 })
+
+test("a preset becomes the evening before when the event now lasts all day", () => {
+	const event = buildEvent({ allDayDates: { first: "2027-03-28", last: "2027-03-28" } })
+
+	expect(resolveReminderTime({ ...customTime, offset: "15m" }, event)).toEqual({
+		offset: "eveningBefore",
+		at: "2027-03-27T17:00:00.000Z",
+	})
+})

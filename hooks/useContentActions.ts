@@ -8,7 +8,7 @@ export interface ContentHandlers {
 	onDelete: () => void
 }
 
-/** Returns the menu of a post or comment: edit and delete for its author, and report for others. */
+/** Returns the menu of a post or comment: edit if allowed, then delete for its author or report. */
 export function useContentActions(
 	targetType: ReportTargetType,
 	content: { id: string; canEdit: boolean; canDelete: boolean },
@@ -28,6 +28,6 @@ export function useContentActions(
 		onPress: onDelete,
 	}
 
-	if (!content.canDelete) return [reportAction]
-	return content.canEdit ? [editAction, deleteAction] : [deleteAction]
+	const lastAction = content.canDelete ? deleteAction : reportAction
+	return content.canEdit ? [editAction, lastAction] : [lastAction]
 }

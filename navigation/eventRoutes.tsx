@@ -1,10 +1,12 @@
+import { CalendarFeedScreen } from "@/screens/events/CalendarFeedScreen"
 import { EventDetailScreen } from "@/screens/events/EventDetailScreen"
 import { EventEditorScreen } from "@/screens/events/EventEditorScreen"
 import { Stack } from "./stack"
 
 export type EventParamList = {
 	EventDetail: { eventId: string }
-	EventEditor: { eventId?: string } | undefined
+	EventEditor: { eventId?: string; sourceEventId?: string; friendGroupId?: string } | undefined
+	CalendarFeed: undefined
 }
 
 export const eventRoutes = (
@@ -19,5 +21,6 @@ export const eventRoutes = (
 			component={EventEditorScreen}
 			options={{ presentation: "modal" }}
 		/>
+		<Stack.Screen name="CalendarFeed" component={CalendarFeedScreen} />
 	</Stack.Group>
 )

@@ -18,6 +18,9 @@ export function EventContent({ event }: EventContentProps) {
 	return (
 		<>
 			<EventSummary event={event} />
+			{event.isCancelled && (
+				<Notice tone="danger" icon="close-circle" message={t("errors.event_cancelled")} />
+			)}
 			<RsvpCard event={event} />
 			<EventDescriptionCard event={event} />
 			<TaskSection event={event} />

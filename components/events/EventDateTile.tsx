@@ -1,4 +1,5 @@
 import { DateTile } from "@/components/ui/DateTile"
+import { getEventStart } from "@/helpers/eventDates"
 import { useClassTone } from "@/hooks/useOwnChildren"
 import type { EventEntity } from "@/types/api"
 
@@ -8,5 +9,5 @@ interface EventDateTileProps {
 
 export function EventDateTile({ event }: EventDateTileProps) {
 	const tone = useClassTone(event.audience?.classIds ?? [])
-	return <DateTile date={event.start} tone={tone} />
+	return <DateTile date={getEventStart(event)} tone={tone} />
 }

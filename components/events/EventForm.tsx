@@ -1,76 +1,37 @@
-import { zodResolver } from "@hookform/resolvers/zod"
-import { randomUUID } from "expo-crypto"
 import { useState, type ReactNode } from "react"
-import { useForm, useWatch } from "react-hook-form"
+import { useWatch } from "react-hook-form"
 import { useTranslation } from "react-i18next"
 import { RestoredDraftNotice } from "@/components/posts/RestoredDraftNotice"
 import { OfflineNotice } from "@/components/sync/OfflineNotice"
 import { Button } from "@/components/ui/Button"
 import { FieldError } from "@/components/ui/FieldError"
 import { FormScreen } from "@/components/ui/FormScreen"
-import {
-	buildEventSchema,
-	toEventUpdate,
-	type EventDraft,
-	type EventFormValues,
-} from "@/helpers/eventForm"
+import { ListCard } from "@/components/ui/ListCard"
+import { SectionTitle } from "@/components/ui/SectionTitle"
 import { useAudienceSize } from "@/hooks/useAudienceSize"
-import { useFormDraft } from "@/hooks/useFormDraft"
+import { useEventForm, type EventFormOptions } from "@/hooks/useEventForm"
 import { useIsOnline } from "@/hooks/useIsOnline"
-import { useMutation } from "@/hooks/useMutation"
-import { useNameDisclosure } from "@/hooks/useNameDisclosure"
-import { getErrorMessage } from "@/services/api/errors"
-import type { EventEntity, EventUpdate } from "@/types/api"
+import { useProfile } from "@/hooks/useProfile"
+import { CoOrganizerField } from "./CoOrganizerField"
+import { DeadlineField } from "./DeadlineField"
 import { EventAudienceFields } from "./EventAudienceFields"
 import { EventDetailFields } from "./EventDetailFields"
 import { TaskFields } from "./TaskFields"
 
-interface EventFormProps {
+interface EventFormProps extends EventFormOptions {
 	header: ReactNode
-	/** Null for a new event. */
-	event: EventEntity | null
-	initialValues: EventFormValues
-	draft: EventDraft | null
-	onDraftChange: (draft: EventDraft) => void
 	onDiscardDraft: () => void
-	onSaved: (event: EventEntity) => void
 }
 
-export function EventForm({
-	header,
-	event,
-	initialValues,
-	draft,
-	onDraftChange,
-	onDiscardDraft,
-	onSaved,
-}: EventFormProps) {
+export function EventForm({ header, onDiscardDraft, ...options }: EventFormProps) {
 	const { t } = useTranslation()
+	const { event, draft } = options
 	const isOnline = useIsOnline()
-	const confirmDisclosure = useNameDisclosure()
+	const profile = useProfile()
 	const [isDraftRestored] = useState(!!draft)
-	const [clientId] = useState(() => draft?.clientId ?? randomUUID())
-	const form = useForm({
-		defaultValues: draft?.values ?? initialValues,
-		resolver: zodResolver(buildEventSchema(t)),
-	})
-	useFormDraft(form, (values) => onDraftChange({ clientId, values }))
+	const { form, isSaving, submitForm } = useEventForm(options)
 	const familyCount = useAudienceSize(useWatch({ control: form.control, name: "audience" }))
-
-	const { mutate, isMutating } = useMutation(
-		(api, body: EventUpdate) =>
-			event
-				? api.PUT("/events/{event_id}", { params: { path: { event_id: event.id } }, body })
-				: api.POST("/events", { body: { ...body, clientId } }),
-		{
-			onSuccess: onSaved,
-			onError: (error) => form.setError("root", { message: getErrorMessage(error) }),
-		},
-	)
-
-	async function saveEvent(values: EventFormValues) {
-		if (await confirmDisclosure(values.audience)) await mutate(toEventUpdate(values))
-	}
+	const isAuthor = !event || event.author?.id === profile.id
 
 	const { root: serverError, ...fieldErrors } = form.formState.errors
 	const hasFieldErrors = form.formState.isSubmitted && Object.keys(fieldErrors).length > 0
@@ -89,17 +50,22 @@ export function EventForm({
 					/>
 					<Button
 						label={event ? t("common.save") : inviteLabel}
-						loading={isMutating}
+						loading={isSaving}
 						disabled={!isOnline}
-						onPress={form.handleSubmit(saveEvent)}
+						onPress={submitForm}
 					/>
 				</>
 			}
 		>
 			{isDraftRestored && <RestoredDraftNotice onDiscard={onDiscardDraft} />}
 			<EventDetailFields form={form} />
-			<EventAudienceFields control={form.control} savedAudience={event?.audience} />
-			<TaskFields control={form.control} savedTasks={event?.tasks ?? []} />
+			{isAuthor && <EventAudienceFields control={form.control} savedAudience={event?.audience} />}
+			<TaskFields form={form} savedTasks={event?.tasks ?? []} />
+			<SectionTitle title={t("common.moreActions")} />
+			<ListCard>
+				<DeadlineField control={form.control} />
+				{isAuthor && <CoOrganizerField control={form.control} />}
+			</ListCard>
 		</FormScreen>
 	)
 }

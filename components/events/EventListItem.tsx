@@ -5,8 +5,8 @@ import { AppText } from "@/components/ui/AppText"
 import { AvatarStack } from "@/components/ui/AvatarStack"
 import { Card } from "@/components/ui/Card"
 import { formatAudience } from "@/helpers/audience"
-import { formatWeekdayTime } from "@/helpers/dates"
-import { isUpcoming } from "@/helpers/events"
+import { formatEventWeekday } from "@/helpers/eventDates"
+import { isScheduled } from "@/helpers/events"
 import { getInviteeName } from "@/helpers/invitees"
 import type { EventEntity } from "@/types/api"
 import { EventDateTile } from "./EventDateTile"
@@ -31,11 +31,12 @@ export function EventListItem({ event, onPress }: EventListItemProps) {
 				<View className="flex-1">
 					<AppText variant="bodyStrong">{event.title}</AppText>
 					<AppText variant="caption" color="muted" numberOfLines={2}>
-						{compact([formatWeekdayTime(event.start), placeOrAudience]).join(" · ")}
+						{compact([formatEventWeekday(event), placeOrAudience]).join(" · ")}
 					</AppText>
 				</View>
+				{event.isCancelled && <EventStatusTag event={event} />}
 			</View>
-			{isUpcoming(event) && (
+			{isScheduled(event) && (
 				<View className="flex-row flex-wrap items-center justify-between gap-2">
 					<View className="flex-row items-center gap-1.5">
 						{attendees.length > 0 && <AvatarStack people={attendees} />}

@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native"
 import { compact } from "es-toolkit"
 import { ListItem } from "@/components/ui/ListItem"
 import { formatAudience } from "@/helpers/audience"
-import { formatWeekdayTime } from "@/helpers/dates"
+import { formatEventWeekday } from "@/helpers/eventDates"
 import type { EventEntity } from "@/types/api"
 import { EventDateTile } from "./EventDateTile"
 import { EventStatusTag } from "./EventStatusTag"
@@ -19,7 +19,7 @@ export function EventRow({ event }: EventRowProps) {
 	return (
 		<ListItem
 			title={event.title}
-			subtitle={compact([formatWeekdayTime(event.start), audienceLabel]).join(" · ")}
+			subtitle={compact([formatEventWeekday(event), audienceLabel]).join(" · ")}
 			leading={<EventDateTile event={event} />}
 			onPress={() => navigation.navigate("EventDetail", { eventId: event.id })}
 		>

@@ -4,7 +4,7 @@ import { AudienceTag } from "@/components/posts/AudienceTag"
 import { ReminderRow } from "@/components/reminders/ReminderRow"
 import { AppText } from "@/components/ui/AppText"
 import { Tag } from "@/components/ui/Tag"
-import { formatDateTimeRange } from "@/helpers/dates"
+import { formatEventRange } from "@/helpers/eventDates"
 import { isUpcoming } from "@/helpers/events"
 import { openMap } from "@/services/device/links"
 import type { EventEntity } from "@/types/api"
@@ -37,7 +37,7 @@ export function EventSummary({ event }: EventSummaryProps) {
 					</View>
 				</View>
 			</View>
-			<EventInfoRow icon="time-outline" text={formatDateTimeRange(event.start, event.end)} />
+			<EventInfoRow icon="time-outline" text={formatEventRange(event)} />
 			{!!place && (
 				<EventInfoRow
 					icon="location-outline"

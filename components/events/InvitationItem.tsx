@@ -6,7 +6,7 @@ import { Button } from "@/components/ui/Button"
 import { IconTile } from "@/components/ui/IconTile"
 import { ListItem } from "@/components/ui/ListItem"
 import { formatAudience } from "@/helpers/audience"
-import { formatDateTime } from "@/helpers/dates"
+import { formatDeadline, formatEventStart } from "@/helpers/eventDates"
 import type { Invitation } from "@/helpers/events"
 import { useOwnChildren } from "@/hooks/useOwnChildren"
 import { useSubmitRsvp } from "@/hooks/useSubmitRsvp"
@@ -21,12 +21,13 @@ export function InvitationItem({ event, childId }: Invitation) {
 
 	const question = t("events.rsvp.question", { name: child.firstName, title: event.title })
 	const audienceLabel = event.audience && formatAudience(event.audience)
+	const deadline = event.rsvpDeadline && formatDeadline(event.rsvpDeadline)
 
 	return (
 		<View role="group" aria-label={question} className="pb-3">
 			<ListItem
 				title={question}
-				subtitle={compact([formatDateTime(event.start), audienceLabel]).join(" · ")}
+				subtitle={compact([formatEventStart(event), audienceLabel, deadline]).join(" · ")}
 				leading={<IconTile icon="mail-open" />}
 				showChevron={false}
 				onPress={() => navigation.navigate("EventDetail", { eventId: event.id })}

@@ -1,5 +1,4 @@
 import { useState } from "react"
-import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 import { GuardianSheet } from "@/components/classes/GuardianSheet"
 import { Avatar } from "@/components/ui/Avatar"
@@ -10,10 +9,10 @@ import type { Person } from "@/types/api"
 
 interface OrganizerRowProps {
 	organizer: Person
+	roleLabel: string
 }
 
-export function OrganizerRow({ organizer }: OrganizerRowProps) {
-	const { t } = useTranslation()
+export function OrganizerRow({ organizer, roleLabel }: OrganizerRowProps) {
 	const [isSheetOpen, setIsSheetOpen] = useState(false)
 	const guardian = useEntity("guardian", organizer.id)
 	const name = getFullName(organizer)
@@ -22,7 +21,7 @@ export function OrganizerRow({ organizer }: OrganizerRowProps) {
 		<View className="-my-3">
 			<ListItem
 				title={name}
-				subtitle={t("events.detail.organizer")}
+				subtitle={roleLabel}
 				leading={<Avatar name={name} id={organizer.id} />}
 				onPress={guardian ? () => setIsSheetOpen(true) : undefined}
 			/>

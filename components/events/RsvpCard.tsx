@@ -1,7 +1,10 @@
 import { Card } from "@/components/ui/Card"
+import { isScheduled } from "@/helpers/events"
 import { useOwnChildren } from "@/hooks/useOwnChildren"
 import type { EventEntity } from "@/types/api"
 import { InviteeSummary } from "./InviteeSummary"
+import { RsvpDeadline } from "./RsvpDeadline"
+import { RsvpReminderButton } from "./RsvpReminderButton"
 import { RsvpRow } from "./RsvpRow"
 
 interface RsvpCardProps {
@@ -13,11 +16,17 @@ export function RsvpCard({ event }: RsvpCardProps) {
 
 	return (
 		<Card className="gap-3">
+			{!!event.rsvpDeadline && isScheduled(event) && !event.isReadOnly && (
+				<RsvpDeadline deadline={event.rsvpDeadline} />
+			)}
 			{event.ownRsvps.map((rsvp) => {
 				const child = children?.find(({ id }) => id === rsvp.childId)
 				return child && <RsvpRow key={child.id} event={event} rsvp={rsvp} child={child} />
 			})}
 			{event.counts && <InviteeSummary event={event} counts={event.counts} />}
+			{event.canEdit && isScheduled(event) && !!event.counts?.unanswered && (
+				<RsvpReminderButton event={event} />
+			)}
 		</Card>
 	)
 }

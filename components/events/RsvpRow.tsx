@@ -47,7 +47,7 @@ export function RsvpRow({ event, rsvp, child }: RsvpRowProps) {
 						)}
 					</View>
 				</View>
-				{event.isReadOnly ? (
+				{event.isReadOnly || event.isCancelled ? (
 					<RsvpTag answer={rsvp.answer} />
 				) : (
 					<RsvpButtons childName={child.firstName} value={rsvp.answer} onChange={submitRsvp} />

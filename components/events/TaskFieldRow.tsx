@@ -1,4 +1,4 @@
-import { useController, type Control } from "react-hook-form"
+import { useController, type UseFormReturn } from "react-hook-form"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 import { AppText } from "@/components/ui/AppText"
@@ -11,16 +11,18 @@ import type { EventFormValues } from "@/helpers/eventForm"
 import { MAX_SLOTS_PER_TASK } from "@/helpers/limits"
 import { formatNames, getFullName } from "@/helpers/names"
 import type { EventTask } from "@/types/api"
+import { ShiftFields } from "./ShiftFields"
 
 interface TaskFieldRowProps {
-	control: Control<EventFormValues>
+	form: UseFormReturn<EventFormValues>
 	index: number
 	savedTask: EventTask | undefined
 	onRemove: () => void
 }
 
-export function TaskFieldRow({ control, index, savedTask, onRemove }: TaskFieldRowProps) {
+export function TaskFieldRow({ form, index, savedTask, onRemove }: TaskFieldRowProps) {
 	const { t } = useTranslation()
+	const { control } = form
 	const confirm = useConfirm()
 	const { value: slots, onChange } = useController({ control, name: `tasks.${index}.slots` }).field
 	const takers = savedTask?.takers ?? []
@@ -67,6 +69,7 @@ export function TaskFieldRow({ control, index, savedTask, onRemove }: TaskFieldR
 				/>
 			</View>
 			{slots < takers.length && <FieldError message={t("errors.too_few_slots")} />}
+			<ShiftFields form={form} taskIndex={index} />
 		</View>
 	)
 }

@@ -1,4 +1,4 @@
-import { useFieldArray, type Control } from "react-hook-form"
+import { useFieldArray, type UseFormReturn } from "react-hook-form"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 import { AppText } from "@/components/ui/AppText"
@@ -11,13 +11,13 @@ import type { EventTask } from "@/types/api"
 import { TaskFieldRow } from "./TaskFieldRow"
 
 interface TaskFieldsProps {
-	control: Control<EventFormValues>
+	form: UseFormReturn<EventFormValues>
 	savedTasks: EventTask[]
 }
 
-export function TaskFields({ control, savedTasks }: TaskFieldsProps) {
+export function TaskFields({ form, savedTasks }: TaskFieldsProps) {
 	const { t } = useTranslation()
-	const { fields, append, remove } = useFieldArray({ control, name: "tasks" })
+	const { fields, append, remove } = useFieldArray({ control: form.control, name: "tasks" })
 
 	return (
 		<>
@@ -26,7 +26,7 @@ export function TaskFields({ control, savedTasks }: TaskFieldsProps) {
 				{fields.map((field, index) => (
 					<TaskFieldRow
 						key={field.id}
-						control={control}
+						form={form}
 						index={index}
 						savedTask={savedTasks.find(({ id }) => id === field.taskId)}
 						onRemove={() => remove(index)}
@@ -46,7 +46,7 @@ export function TaskFields({ control, savedTasks }: TaskFieldsProps) {
 							label={t("events.editor.addTask")}
 							onPress={() =>
 								append(
-									{ taskId: null, title: "", slots: 1 },
+									{ taskId: null, title: "", slots: 1, shift: null },
 									{ focusName: `tasks.${fields.length}.title` },
 								)
 							}

@@ -2,6 +2,7 @@ import { compact } from "es-toolkit"
 import { useTranslation } from "react-i18next"
 import { Button } from "@/components/ui/Button"
 import { ListItem } from "@/components/ui/ListItem"
+import { formatTask } from "@/helpers/events"
 import { formatNames, getFullName } from "@/helpers/names"
 import { useIsOnline } from "@/hooks/useIsOnline"
 import { useMutation } from "@/hooks/useMutation"
@@ -28,6 +29,7 @@ export function TaskRow({ event, task }: TaskRowProps) {
 			? api.DELETE("/tasks/{task_id}/takers/me", options)
 			: api.PUT("/tasks/{task_id}/takers/me", options)
 	})
+	const title = formatTask(task, event)
 	const action = getTaskAction(task)
 	const actionLabel = t(`events.tasks.${action}`)
 	const slotCount = t("events.tasks.slotCount", { takerCount: task.takerCount, slots: task.slots })
@@ -38,7 +40,7 @@ export function TaskRow({ event, task }: TaskRowProps) {
 
 	return (
 		<ListItem
-			title={task.title}
+			title={title}
 			subtitle={compact([formatNames(task.takers.map(getFullName)), slotCount]).join(" · ")}
 		>
 			{event.canTakeTasks && (
@@ -46,7 +48,7 @@ export function TaskRow({ event, task }: TaskRowProps) {
 					small
 					variant={action === "take" ? "tonal" : "secondary"}
 					label={actionLabel}
-					aria-label={`${actionLabel}: ${task.title}`}
+					aria-label={`${actionLabel}: ${title}`}
 					loading={isMutating}
 					disabled={action === "full" || !isOnline}
 					onPress={handlePress}

@@ -2,7 +2,9 @@ import { useTranslation } from "react-i18next"
 import { OfflineNotice } from "@/components/sync/OfflineNotice"
 import { ListCard } from "@/components/ui/ListCard"
 import { SectionTitle } from "@/components/ui/SectionTitle"
+import { isScheduled } from "@/helpers/events"
 import type { EventEntity } from "@/types/api"
+import { OpenSlotsNotice } from "./OpenSlotsNotice"
 import { TaskRow } from "./TaskRow"
 
 interface TaskSectionProps {
@@ -16,6 +18,7 @@ export function TaskSection({ event }: TaskSectionProps) {
 	return (
 		<>
 			<SectionTitle title={t("events.tasks.title")} />
+			{event.canEdit && isScheduled(event) && <OpenSlotsNotice event={event} />}
 			<ListCard>
 				{event.tasks.map((task) => (
 					<TaskRow key={task.id} event={event} task={task} />

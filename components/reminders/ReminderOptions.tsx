@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next"
 import { ChoiceRow } from "@/components/ui/ChoiceRow"
 import { DividedList } from "@/components/ui/DividedList"
 import { formatDateTime } from "@/helpers/dates"
-import { getPresetTime, PRESET_OFFSETS, type ReminderTime } from "@/helpers/reminders"
+import { getPresetTime, listPresetOffsets, type ReminderTime } from "@/helpers/reminders"
 import { dayjs } from "@/lib/dayjs"
 import type { EventEntity } from "@/types/api"
 import { CustomReminderForm } from "./CustomReminderForm"
@@ -26,7 +26,7 @@ export function ReminderOptions({ event, value, onChange }: ReminderOptionsProps
 					checked={!selectedOffset}
 					onPress={() => onChange(null)}
 				/>
-				{PRESET_OFFSETS.map((offset) => {
+				{listPresetOffsets(event).map((offset) => {
 					const time = getPresetTime(offset, event)
 					const isPast = dayjs().isAfter(time.at)
 					return (

@@ -5,7 +5,7 @@ import { EventInfoRow } from "@/components/events/EventInfoRow"
 import { PermissionNotice } from "@/components/notifications/PermissionNotice"
 import { BottomSheet } from "@/components/ui/BottomSheet"
 import { formatShortDate, formatTime } from "@/helpers/dates"
-import { isUpcoming } from "@/helpers/events"
+import { isScheduled } from "@/helpers/events"
 import type { ReminderTime } from "@/helpers/reminders"
 import { useNotificationPermission } from "@/hooks/useNotificationPermission"
 import { useReminder } from "@/hooks/useReminder"
@@ -23,7 +23,7 @@ export function ReminderRow({ event }: ReminderRowProps) {
 	const { permission, requestPermission } = useNotificationPermission()
 	const [isSheetOpen, setIsSheetOpen] = useState(false)
 
-	if (!isUpcoming(event)) return null
+	if (!isScheduled(event)) return null
 	if (reminder === undefined)
 		return <EventInfoRow icon="alarm-outline" text={t("reminders.title")} />
 

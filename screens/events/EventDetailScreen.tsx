@@ -2,9 +2,9 @@ import { useRef, useState } from "react"
 import { useTranslation } from "react-i18next"
 import { View, type ScrollView } from "react-native"
 import { EventContent } from "@/components/events/EventContent"
+import { EventMenuButton } from "@/components/events/EventMenuButton"
 import { MissingEventState } from "@/components/events/MissingEventState"
 import { CommentComposer } from "@/components/posts/CommentComposer"
-import { PostMenuButton } from "@/components/posts/PostMenuButton"
 import { FirstLoadFallback } from "@/components/sync/FirstLoadFallback"
 import { SyncBanner } from "@/components/sync/SyncBanner"
 import { Screen } from "@/components/ui/Screen"
@@ -42,8 +42,8 @@ export function EventDetailScreen({ navigation, route }: RootScreenProps<"EventD
 	}
 
 	const menuButton = event && (
-		<PostMenuButton
-			post={event}
+		<EventMenuButton
+			event={event}
 			onEdit={() => navigation.navigate("EventEditor", { eventId })}
 			onDelete={deleteEvent}
 		/>

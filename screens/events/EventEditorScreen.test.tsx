@@ -1,9 +1,10 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native"
 import { buildFamily } from "@/test/factories/classes"
+import { buildEvent } from "@/test/factories/events"
 import { buildErrorResponse, mockRoute } from "@/test/support/mockApi"
 import { renderScreen } from "@/test/support/renderScreen"
 
-test("a server error keeps the form, and the retry has the same clientId", async () => {
+async function submitWithServerError() {
 	mockRoute("get", "/classes", () => ({ classes: [] }))
 	mockRoute("post", "/audience-size", () => ({ familyCount: 24 }))
 	const requests = mockRoute("post", "/events", () => buildErrorResponse(500, "internal_error"))
@@ -13,8 +14,29 @@ test("a server error keeps the form, and the retry has the same clientId", async
 
 	fireEvent.press(submitButton)
 	await screen.findByText("Noe gikk galt hos oss. Prøv igjen om litt.")
+	return { requests, submitButton }
+}
+
+test("a server error keeps the form, and the retry has the same clientId", async () => {
+	const { requests, submitButton } = await submitWithServerError()
+
 	fireEvent.press(submitButton)
 
 	await waitFor(() => expect(requests).toHaveLength(2))
 	expect(requests[1]?.body).toEqual({ ...requests[0]?.body, title: "Akedag" })
+})
+
+test("a retry applies later edits to the event that the first request stored", async () => {
+	const { submitButton } = await submitWithServerError()
+	const storedEvent = buildEvent({ title: "Akedag" })
+	mockRoute("post", "/events", () => storedEvent)
+	const updates = mockRoute("put", "/events/{event_id}", () => storedEvent)
+
+	fireEvent.changeText(screen.getByLabelText("Tittel"), "Skidag")
+	fireEvent.press(submitButton)
+
+	await screen.findByText("Invitasjonen er sendt")
+	expect(updates).toMatchObject([
+		{ params: { event_id: storedEvent.id }, body: { title: "Skidag" } },
+	])
 })

@@ -7,7 +7,12 @@ import { FirstLoadFallback } from "@/components/sync/FirstLoadFallback"
 import { FormScreen } from "@/components/ui/FormScreen"
 import { ScreenHeader } from "@/components/ui/ScreenHeader"
 import { toAudienceSelection } from "@/helpers/audience"
-import { buildNewEventValues, toEventFormValues, type EventDraft } from "@/helpers/eventForm"
+import {
+	buildDuplicateValues,
+	buildNewEventValues,
+	toEventFormValues,
+	type EventDraft,
+} from "@/helpers/eventForm"
 import { useDefaultAudience } from "@/hooks/useDefaultAudience"
 import { useEntity } from "@/hooks/useEntities"
 import { useDraft } from "@/hooks/useStoredValue"
@@ -17,16 +22,28 @@ import type { RootScreenProps } from "@/types/navigation"
 
 export function EventEditorScreen({ navigation, route }: RootScreenProps<"EventEditor">) {
 	const { t } = useTranslation()
-	const eventId = route.params?.eventId
+	const { eventId, sourceEventId, friendGroupId } = route.params ?? {}
 	const event = useEntity("event", eventId)
-	const defaultAudience = useDefaultAudience()
-	const [draft, setDraft] = useDraft<EventDraft>(`event:${eventId ?? "new"}`)
+	const sourceEvent = useEntity("event", sourceEventId)
+	const defaultAudience = useDefaultAudience(friendGroupId)
+	const [draft, setDraft] = useDraft<EventDraft>(
+		sourceEventId ? `eventCopy:${sourceEventId}` : `event:${eventId ?? friendGroupId ?? "new"}`,
+	)
 	const [formKey, setFormKey] = useState(0)
 
-	const isReading = event === undefined || draft === undefined || defaultAudience === undefined
+	const isReading =
+		event === undefined ||
+		sourceEvent === undefined ||
+		draft === undefined ||
+		defaultAudience === undefined
+	const newValues =
+		defaultAudience &&
+		(sourceEvent
+			? buildDuplicateValues(sourceEvent, defaultAudience)
+			: buildNewEventValues(defaultAudience))
 	const initialValues = eventId
 		? event?.audience && toEventFormValues(event, toAudienceSelection(event.audience))
-		: defaultAudience && buildNewEventValues(defaultAudience)
+		: newValues
 	const header = (
 		<ScreenHeader
 			variant="close"

@@ -9,6 +9,7 @@ import { EventListItem } from "@/components/events/EventListItem"
 import { FirstLoadFallback } from "@/components/sync/FirstLoadFallback"
 import { SyncBanner } from "@/components/sync/SyncBanner"
 import { Button } from "@/components/ui/Button"
+import { IconButton } from "@/components/ui/IconButton"
 import { Screen } from "@/components/ui/Screen"
 import { ScreenHeader } from "@/components/ui/ScreenHeader"
 import { ScrollContent } from "@/components/ui/ScrollContent"
@@ -40,9 +41,16 @@ export function EventListScreen({ navigation }: TabScreenProps<"EventList">) {
 			variant="large"
 			title={t("tabs.events")}
 			actions={
-				defaultAudience && (
-					<Button small icon="add" label={t("events.list.new")} onPress={handleCreate} />
-				)
+				<>
+					<IconButton
+						icon="link"
+						label={t("calendarFeed.title")}
+						onPress={() => navigation.navigate("CalendarFeed")}
+					/>
+					{defaultAudience && (
+						<Button small icon="add" label={t("events.list.new")} onPress={handleCreate} />
+					)}
+				</>
 			}
 		>
 			<EventFilterChips

@@ -2,7 +2,7 @@ import type { Reader, Transaction } from "./database"
 
 export interface Reminder {
 	eventId: string
-	offset: "15m" | "1h" | "1d" | "custom"
+	offset: "15m" | "1h" | "1d" | "sameMorning" | "eveningBefore" | "custom"
 	/** An ISO 8601 instant. */
 	at: string
 	/** Null while the reminder is not scheduled with the operating system. */

@@ -132,6 +132,14 @@ describe("with a reminder 1 hour before", () => {
 		expect([shownRequests.size, scheduledRequests.size]).toEqual([0, 1])
 	})
 
+	test("is cancelled when its event is cancelled", async () => {
+		publishChanges([{ ...event, isCancelled: true }])
+
+		await syncAndReconcile()
+
+		expect(listTriggers()).toEqual([])
+	})
+
 	test("is cancelled and deleted with its event", async () => {
 		publishChanges([], [{ type: "event", id: event.id }])
 

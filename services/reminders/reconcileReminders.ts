@@ -1,6 +1,6 @@
 import { partition, sortBy } from "es-toolkit"
-import { formatDateTime } from "@/helpers/dates"
-import { isUpcoming } from "@/helpers/events"
+import { formatEventStart } from "@/helpers/eventDates"
+import { isScheduled } from "@/helpers/events"
 import { resolveReminderTime } from "@/helpers/reminders"
 import type { Database, Transaction } from "@/services/database/database"
 import { getEntity } from "@/services/database/entities"
@@ -35,7 +35,7 @@ function buildNotification(event: EventEntity): LocalNotification {
 		kind: "reminder",
 		targetId: event.id,
 		title: event.title,
-		body: [formatDateTime(event.start), event.place].filter(Boolean).join(" · "),
+		body: [formatEventStart(event), event.place].filter(Boolean).join(" · "),
 	}
 }
 
@@ -44,7 +44,7 @@ async function updateReminders(transaction: Transaction): Promise<ReminderEntry[
 	const entries: ReminderEntry[] = []
 	for (let reminder of await listReminders(transaction)) {
 		const event = await getEntity(transaction, "event", reminder.eventId)
-		if (!event || !isUpcoming(event)) {
+		if (!event || !isScheduled(event)) {
 			await deleteReminder(transaction, reminder.eventId)
 			continue
 		}

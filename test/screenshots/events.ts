@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto"
 import type { Locator, Page } from "@playwright/test"
 import { goOffline, openScreen, restartApp } from "@/test/e2e/support/app"
-import { createEvent, selectEventPhoto } from "@/test/e2e/support/events"
+import { createEvent, selectEventAction, selectEventPhoto } from "@/test/e2e/support/events"
 import { expect, test } from "@/test/e2e/support/fixtures"
 import { captureState } from "@/test/e2e/support/screenshots"
 import {
@@ -131,4 +131,37 @@ test("sibling-only event", async ({ openApp }) => {
 	const page = await openApp(siblingGuardian)
 	await openScreen(page, "EventDetail", { eventId: event.id })
 	await captureWhenVisible(page.getByText("invitert som søsken"), "detail-sibling-only")
+})
+
+test("organizing an event with shifts", async ({ openApp }) => {
+	const page = await openApp(await getUser("Ingrid Solheim"))
+	await openEventByPlace(page, "Aulaen")
+	await captureWhenVisible(page.getByText("Minn på dem som ikke har svart"), "detail-organizer")
+
+	await page.getByRole("button", { name: "Ta oppgave: Rydde" }).scrollIntoViewIfNeeded()
+	await captureWhenVisible(page.getByText("Mangler 4 personer"), "detail-shifts")
+
+	await selectEventAction(page, "Rediger")
+	const coOrganizerButton = page.getByRole("button", { name: "Medarrangører" })
+	await coOrganizerButton.scrollIntoViewIfNeeded()
+	await captureWhenVisible(coOrganizerButton, "editor-options")
+
+	await coOrganizerButton.click()
+	await captureWhenVisible(page.getByRole("checkbox", { name: "Anna Nowak" }), "co-organizers")
+})
+
+test("cancelled event", async ({ openApp }) => {
+	const page = await openApp(await getUser("Ingrid Solheim"))
+	await openEventByPlace(page, "Kunstisbanen")
+	await captureWhenVisible(page.getByText("Arrangementet er avlyst."), "detail-cancelled")
+})
+
+test("calendar feed", async ({ openApp }) => {
+	const page = await openApp((await createTwoFamilies()).kari)
+	await openScreen(page, "CalendarFeed")
+	await captureWhenVisible(page.getByText("Ransel i familiekalenderen"), "feed-off")
+
+	await page.getByRole("button", { name: "Lag min private lenke" }).click()
+	await expect(page.getByRole("button", { name: "Slå av lenken" })).toBeEnabled()
+	await captureWhenVisible(page.getByText("Din private lenke"), "feed-on")
 })

@@ -30,3 +30,8 @@ export async function selectEventPhoto(page: Page) {
 	await page.getByRole("button", { name: "Velg fra bildene dine" }).click()
 	await (await fileChooser).setFiles(PHOTO_PATH)
 }
+
+export async function selectEventAction(page: Page, name: string) {
+	await page.getByRole("button", { name: "Flere valg" }).click()
+	await page.getByRole("button", { name }).click()
+}

@@ -1,0 +1,74 @@
+import { zodResolver } from "@hookform/resolvers/zod"
+import { randomUUID } from "expo-crypto"
+import { useState } from "react"
+import { useForm, type UseFormReturn } from "react-hook-form"
+import { useTranslation } from "react-i18next"
+import {
+	buildEventSchema,
+	toEventUpdate,
+	type EventDraft,
+	type EventFormValues,
+} from "@/helpers/eventForm"
+import { getErrorMessage } from "@/services/api/errors"
+import { unwrap } from "@/services/api/unwrap"
+import type { EventEntity } from "@/types/api"
+import { useFormDraft } from "./useFormDraft"
+import { useMutation } from "./useMutation"
+import { useNameDisclosure } from "./useNameDisclosure"
+
+export interface EventFormOptions {
+	/** Null for a new event. */
+	event: EventEntity | null
+	initialValues: EventFormValues
+	draft: EventDraft | null
+	onDraftChange: (draft: EventDraft) => void
+	onSaved: (event: EventEntity) => void
+}
+
+interface EventFormState {
+	form: UseFormReturn<EventFormValues>
+	isSaving: boolean
+	submitForm: () => Promise<void>
+}
+
+export function useEventForm({
+	event,
+	initialValues,
+	draft,
+	onDraftChange,
+	onSaved,
+}: EventFormOptions): EventFormState {
+	const { t } = useTranslation()
+	const confirmDisclosure = useNameDisclosure()
+	const [clientId] = useState(() => draft?.clientId ?? randomUUID())
+	const wasSubmitted = !!draft?.wasSubmitted
+	const form = useForm({
+		defaultValues: draft?.values ?? initialValues,
+		resolver: zodResolver(buildEventSchema(t)),
+	})
+	useFormDraft(form, (values) => onDraftChange({ clientId, wasSubmitted, values }))
+
+	const { mutate, isMutating } = useMutation(
+		async (api, values: EventFormValues) => {
+			const body = toEventUpdate(values)
+			const updateEvent = ({ id }: EventEntity) =>
+				api.PUT("/events/{event_id}", { params: { path: { event_id: id } }, body })
+			if (event) return updateEvent(event)
+
+			onDraftChange({ clientId, wasSubmitted: true, values })
+			const creation = api.POST("/events", { body: { ...body, clientId } })
+			// A repeated `clientId` returns what the first request stored, without later changes.
+			return wasSubmitted ? updateEvent(await unwrap(creation)) : creation
+		},
+		{
+			onSuccess: onSaved,
+			onError: (error) => form.setError("root", { message: getErrorMessage(error) }),
+		},
+	)
+
+	const submitForm = form.handleSubmit(async (values) => {
+		if (await confirmDisclosure(values.audience)) await mutate(values)
+	})
+
+	return { form, isSaving: isMutating, submitForm }
+}
