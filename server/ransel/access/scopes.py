@@ -6,7 +6,7 @@ from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Integer, any_, bindparam, func, select, union
+from sqlalchemy import ARRAY, Integer, Text, any_, bindparam, func, literal_column, select, union
 from sqlalchemy.orm import Session
 
 from ransel.access.members import select_active_guardian_ids
@@ -24,6 +24,8 @@ class ReadableScope:
     id: int
     version: int
     reset_version: int
+    # Versions are comparable only within one epoch, which all scopes share.
+    database_epoch: str
     # Entities that entered the scope after this time are not readable.
     ended_at: datetime | None
     # The user's own scope, and those of their current classes, friend groups and schools.
@@ -39,8 +41,13 @@ _READABLE_SCOPE_IDS = union(
     .where(ConversationMember.user_id == bindparam("user_id"), ConversationMember.left_at.is_(None)),
 ).subquery()
 
+# A restored backup reuses versions that phones have seen. A physical restore or a failover changes the server's start
+# time, and pg_restore changes the table's OID.
+_DATABASE_EPOCH = literal_column("left(md5(concat(pg_postmaster_start_time(), 'scopes'::regclass::oid)), 8)", Text)
+
 _SCOPE_VERSION_QUERY = (
     select(_READABLE_SCOPE_IDS.c.id, func.coalesce(Scope.version, 0), func.coalesce(Scope.reset_version, 0))
+    .add_columns(_DATABASE_EPOCH)
     .outerjoin_from(_READABLE_SCOPE_IDS, Scope, Scope.id == _READABLE_SCOPE_IDS.c.id)
     .order_by(_READABLE_SCOPE_IDS.c.id.desc())
 )
@@ -74,8 +81,8 @@ def list_readable_scopes(session: Session, viewer: Viewer) -> list[ReadableScope
 
     parameters = {"scope_ids": [viewer.user.scope_id, *end_times], "user_id": viewer.user.id}
     return [
-        ReadableScope(scope_id, version, reset_version, end_times.get(scope_id), scope_id in primary_scope_ids)
-        for scope_id, version, reset_version in session.execute(_SCOPE_VERSION_QUERY, parameters)
+        ReadableScope(scope_id, version, reset_version, epoch, end_times.get(scope_id), scope_id in primary_scope_ids)
+        for scope_id, version, reset_version, epoch in session.execute(_SCOPE_VERSION_QUERY, parameters)
     ]
 
 

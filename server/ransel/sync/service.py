@@ -1,88 +1,98 @@
 """The read side of sync. The caller provides a REPEATABLE READ transaction, so access, versions and rows agree."""
 
-from collections import defaultdict
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, or_, select
 from sqlalchemy.orm import Session
 
 from ransel.access.scopes import ReadableScope, list_readable_scopes
 from ransel.access.viewer import Viewer, load_viewer
-from ransel.sync.cursor import Versions, decode_cursor, encode_cursor
-from ransel.sync.models import Change, EntityType
+from ransel.sync.change_log import HISTORY_TYPES, EntityKey, list_history_page, list_home_post_keys, list_recorded_keys
+from ransel.sync.cursor import Cursor, decode_cursor, encode_cursor
+from ransel.sync.models import EntityType
 from ransel.sync.registry import SOURCES
 from ransel.sync.schemas import Entity, EntityReference, SyncPage
 from ransel.users.models import User
 
 SCOPES_PER_PAGE = 40
+LOWEST_ID = UUID(int=0)
 
-EntityIds = defaultdict[EntityType, set[UUID]]
 
-
-def build_sync_page(session: Session, user: User, cursor: str) -> SyncPage:
+def build_sync_page(session: Session, user: User, since: str) -> SyncPage:
     viewer = load_viewer(session, user)
     scopes = list_readable_scopes(session, viewer)
-    versions = _get_valid_versions(cursor, scopes)
+    cursor = _get_valid_cursor(since, scopes)
+    versions, history_start_id = cursor.versions, cursor.history_start_id
 
     changed_scopes = [scope for scope in scopes if scope.version > versions.get(scope.id, scope.version)]
     new_scopes = [scope for scope in scopes if scope.id not in versions]
     # Home needs only the primary scopes, so they get a page of their own.
     snapshot_scopes = [scope for scope in new_scopes if scope.is_primary] or new_scopes[:SCOPES_PER_PAGE]
+    has_more_scopes = len(snapshot_scopes) < len(new_scopes)
 
-    changed_ids = _list_recorded_ids(session, changed_scopes, versions, list(EntityType))
-    snapshot_ids = _list_snapshot_ids(session, viewer, snapshot_scopes)
+    changed_keys = list_recorded_keys(session, changed_scopes, versions, list(EntityType))
+    # A history that has not started yet will cover these scopes too.
+    snapshot_keys = _list_snapshot_keys(session, viewer, snapshot_scopes, omit_history=history_start_id == LOWEST_ID)
+    if not versions:
+        snapshot_keys += list_home_post_keys(session, snapshot_scopes)
+    elif history_start_id and not has_more_scopes:
+        history_keys, history_start_id = list_history_page(session, scopes, history_start_id)
+        snapshot_keys += history_keys
 
-    entities: list[Entity] = []
-    removed_entities: list[EntityReference] = []
-    for source in SOURCES:
-        entity_type = source.entity_type
-        if entity_ids := changed_ids[entity_type] | snapshot_ids[entity_type]:
-            visible_entities = source.serialize(session, viewer, entity_ids)
-            removed_ids = changed_ids[entity_type] - {entity.id for entity in visible_entities}
-            entities += visible_entities
-            removed_entities += [EntityReference(type=entity_type, id=entity_id) for entity_id in removed_ids]
-
+    entities, removed_entities = _serialize_entities(session, viewer, changed_keys, snapshot_keys)
+    next_versions = versions | {scope.id: scope.version for scope in changed_scopes + snapshot_scopes}
     return SyncPage(
-        cursor=encode_cursor(versions | {scope.id: scope.version for scope in changed_scopes + snapshot_scopes}),
+        cursor=encode_cursor(Cursor(cursor.database_epoch, next_versions, history_start_id)),
         is_reset=not versions,
-        has_more=len(snapshot_scopes) < len(new_scopes),
+        has_more=has_more_scopes or history_start_id is not None,
         entities=entities,
         removed_entities=removed_entities,
     )
 
 
-def _get_valid_versions(cursor: str, scopes: list[ReadableScope]) -> Versions:
-    """Return the cursor's versions, or none if it is unreadable, behind a reset, ahead of us, or has a lost scope."""
-    versions = decode_cursor(cursor) or {}
+def _get_valid_cursor(since: str, scopes: list[ReadableScope]) -> Cursor:
+    """Start over if `since` is unreadable, of another epoch, behind a reset, ahead of us, or has a lost scope."""
+    cursor = decode_cursor(since)
+    database_epoch = scopes[0].database_epoch
     valid_ranges = {scope.id: range(scope.reset_version, scope.version + 1) for scope in scopes}
-    is_valid = all(version in valid_ranges.get(scope_id, ()) for scope_id, version in versions.items())
-    return versions if is_valid else {}
+    if (
+        cursor
+        and cursor.database_epoch == database_epoch
+        and all(version in valid_ranges.get(scope_id, ()) for scope_id, version in cursor.versions.items())
+    ):
+        return cursor
+    return Cursor(database_epoch, {}, LOWEST_ID)
 
 
-def _list_snapshot_ids(session: Session, viewer: Viewer, scopes: list[ReadableScope]) -> EntityIds:
-    complete_types = [source.entity_type for source in SOURCES if source.list_snapshot_ids is None]
-    entity_ids = _list_recorded_ids(session, scopes, {}, complete_types)
-    scope_ids = [scope.id for scope in scopes]
+def _list_snapshot_keys(
+    session: Session, viewer: Viewer, scopes: list[ReadableScope], *, omit_history: bool
+) -> list[EntityKey]:
+    if not scopes:
+        return []
+    sources = [source for source in SOURCES if not (omit_history and source.entity_type in HISTORY_TYPES)]
+    complete_types = [source.entity_type for source in sources if source.list_snapshot_ids is None]
+    keys = list_recorded_keys(session, scopes, {}, complete_types)
+    for source in sources:
+        if source.list_snapshot_ids:
+            entity_ids = source.list_snapshot_ids(session, viewer, [scope.id for scope in scopes])
+            keys += [(source.entity_type, entity_id) for entity_id in entity_ids]
+    return keys
+
+
+def _serialize_entities(
+    session: Session, viewer: Viewer, changed_keys: list[EntityKey], snapshot_keys: list[EntityKey]
+) -> tuple[list[Entity], list[EntityReference]]:
+    """Return the visible entities, and references to the changed ones that are not visible."""
+    entities: list[Entity] = []
+    removed_entities: list[EntityReference] = []
     for source in SOURCES:
-        if scope_ids and source.list_snapshot_ids:
-            entity_ids[source.entity_type].update(source.list_snapshot_ids(session, viewer, scope_ids))
-    return entity_ids
+        changed_ids = _filter_ids(changed_keys, source.entity_type)
+        if entity_ids := changed_ids | _filter_ids(snapshot_keys, source.entity_type):
+            visible_entities = source.serialize(session, viewer, entity_ids)
+            removed_ids = changed_ids - {entity.id for entity in visible_entities}
+            entities += visible_entities
+            removed_entities += [EntityReference(type=source.entity_type, id=entity_id) for entity_id in removed_ids]
+    return entities, removed_entities
 
 
-def _list_recorded_ids(
-    session: Session, scopes: list[ReadableScope], versions: Versions, entity_types: list[EntityType]
-) -> EntityIds:
-    entity_ids: EntityIds = defaultdict(set)
-    if scopes:
-        query = select(Change.entity_type, Change.entity_id).where(
-            Change.entity_type.in_(entity_types),
-            or_(*(_build_scope_filter(scope, versions.get(scope.id, 0)) for scope in scopes)),
-        )
-        for entity_type, entity_id in session.execute(query):
-            entity_ids[entity_type].add(entity_id)
-    return entity_ids
-
-
-def _build_scope_filter(scope: ReadableScope, after_version: int) -> ColumnElement[bool]:
-    condition = and_(Change.scope_id == scope.id, Change.version > after_version)
-    return and_(condition, Change.created_at <= scope.ended_at) if scope.ended_at else condition
+def _filter_ids(keys: list[EntityKey], expected_type: EntityType) -> set[UUID]:
+    return {entity_id for entity_type, entity_id in keys if entity_type == expected_type}

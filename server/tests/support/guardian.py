@@ -36,15 +36,18 @@ class Guardian:
         """Apply pages as the app does until none is left, and return them."""
         pages = []
         while not pages or pages[-1]["hasMore"]:
-            page = expect_success(self.get("/sync", query_string={"since": self.cursor}))
-            if page["isReset"]:
-                self.entities = {}
-            for reference in page["removedEntities"]:
-                self.entities.pop((reference["type"], reference["id"]), None)
-            self.entities |= {(entity["type"], entity["id"]): entity for entity in page["entities"]}
-            self.cursor = page["cursor"]
-            pages.append(page)
+            pages.append(self.sync_page())
         return pages
+
+    def sync_page(self):
+        page = expect_success(self.get("/sync", query_string={"since": self.cursor}))
+        if page["isReset"]:
+            self.entities = {}
+        for reference in page["removedEntities"]:
+            self.entities.pop((reference["type"], reference["id"]), None)
+        self.entities |= {(entity["type"], entity["id"]): entity for entity in page["entities"]}
+        self.cursor = page["cursor"]
+        return page
 
     def list_entities(self, entity_type, **expected_fields):
         """Sync, and return the stored entities of `entity_type` that have `expected_fields`."""

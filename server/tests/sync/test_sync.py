@@ -1,7 +1,15 @@
+from dataclasses import replace
+from uuid import uuid4
+
 import pytest
 
-from ransel.sync.cursor import decode_cursor, encode_cursor
+from ransel.sync.cursor import Cursor, decode_cursor, encode_cursor
 from tests.support.factories import create_guardian, join_class, run_concurrently
+
+
+def replace_versions(text, version):
+    cursor = decode_cursor(text)
+    return encode_cursor(replace(cursor, versions=dict.fromkeys(cursor.versions, version)))
 
 
 def test_first_sync_is_a_reset(outsider):
@@ -40,14 +48,21 @@ def test_unreadable_cursor_gives_a_reset(guardian, cursor):
 
 def test_cursor_ahead_of_the_server_gives_a_reset(guardian):
     guardian.sync()
-    guardian.cursor = encode_cursor(dict.fromkeys(decode_cursor(guardian.cursor), 1_000))
+    guardian.cursor = replace_versions(guardian.cursor, 1_000)
+
+    assert guardian.sync()[0]["isReset"]
+
+
+def test_cursor_of_another_database_epoch_gives_a_reset(guardian):
+    guardian.sync()
+    guardian.cursor = encode_cursor(replace(decode_cursor(guardian.cursor), database_epoch="0"))
 
     assert guardian.sync()[0]["isReset"]
 
 
 def test_another_users_cursor_grants_no_access(guardian, outsider):
     guardian.sync()
-    outsider.cursor = encode_cursor(dict.fromkeys(decode_cursor(guardian.cursor), 0))
+    outsider.cursor = replace_versions(guardian.cursor, 0)
 
     outsider.sync()
 
@@ -55,9 +70,9 @@ def test_another_users_cursor_grants_no_access(guardian, outsider):
 
 
 def test_cursor_for_300_conversations_fits_the_default_request_line():
-    versions = dict.fromkeys(range(5_000_000, 5_000_310), 60_000)
+    cursor = Cursor("0123abcd", dict.fromkeys(range(5_000_000, 5_000_310), 60_000), uuid4())
 
-    assert len(f"GET /sync?since={encode_cursor(versions)} HTTP/1.1") <= 4094
+    assert len(f"GET /sync?since={encode_cursor(cursor)} HTTP/1.1") <= 4094
 
 
 def test_snapshot_query_count_does_not_grow_with_the_class(guardian, classmate, count_queries):
