@@ -1,4 +1,4 @@
-"""The Celery entry point: `celery --app ransel.worker worker --beat`."""
+"""The Celery entry point: `celery --app ransel.worker worker`, and likewise `beat`."""
 
 from ransel.app import create_app
 from ransel.core.jobs import celery_app
