@@ -2,7 +2,7 @@ import { range, uniqBy } from "es-toolkit"
 import type { TFunction } from "i18next"
 import { z } from "zod"
 import { dayjs } from "@/lib/dayjs"
-import type { ClassOption, SchoolKind, SchoolRecord } from "@/types/api"
+import type { ClassOption, ClassSummary, SchoolKind, SchoolRecord } from "@/types/api"
 import { MAX_NAME_LENGTH } from "./limits"
 import { sortByName } from "./names"
 import { buildTextSchema } from "./validation"
@@ -25,7 +25,14 @@ export interface ClassChoice extends ClassChoiceValues {
 	className: string
 }
 
-export type ClassNameOption = Pick<ClassOption, "name" | "label" | "requiresApproval">
+export interface ClassNameOption extends Pick<ClassOption, "name" | "label" | "requiresApproval"> {
+	/** Missing for a department that nobody has joined. */
+	id?: string
+}
+
+export function buildClassChoice({ schoolYear, grade, name }: ClassSummary): ClassChoice {
+	return { schoolYear, grade, className: name }
+}
 
 /** From April to July, returns the school year that starts in August. Otherwise returns null. */
 export function getUpcomingSchoolYear(): number | null {

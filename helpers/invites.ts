@@ -1,4 +1,5 @@
-import type { InviteEntity } from "@/types/api"
+import { dayjs } from "@/lib/dayjs"
+import type { ClassEntity, ClassInviteDetails, InviteEntity } from "@/types/api"
 import { formatDayMonth } from "./dates"
 import { formatPhoneNumber } from "./phone"
 
@@ -8,4 +9,8 @@ export type PhoneInviteText = Record<"phone" | "code" | "date", string>
 export function formatPhoneInvite({ sent, expiresAt }: InviteEntity): PhoneInviteText | null {
 	if (!sent?.phone || !sent.code) return null
 	return { phone: formatPhoneNumber(sent.phone), code: sent.code, date: formatDayMonth(expiresAt) }
+}
+
+export function getOpenClassInvite({ invite }: ClassEntity): ClassInviteDetails | null {
+	return invite && dayjs().isBefore(invite.expiresAt) ? invite : null
 }

@@ -1,18 +1,14 @@
 import { getPlacementState } from "@/helpers/placements"
-import type {
-	ClassEntity,
-	InviteEntity,
-	PlacementEntity,
-	PlacementRequestEntity,
-} from "@/types/api"
+import type { InviteEntity, PlacementEntity } from "@/types/api"
 import { useEntities } from "./useEntities"
 import { useReceivedInvites } from "./useInvites"
 import { useOwnChildren, type OwnChild } from "./useOwnChildren"
+import { usePendingRequests, type PendingRequest } from "./usePendingRequests"
 
 export type FamilyAttention = { id: string } & (
 	| { kind: "invite"; invite: InviteEntity }
 	| { kind: "placement"; placement: PlacementEntity; child: OwnChild }
-	| { kind: "request"; request: PlacementRequestEntity; schoolClass: ClassEntity }
+	| { kind: "requests"; requests: PendingRequest[] }
 )
 
 /** Returns the invites, placements and requests that await an answer, or undefined while reading. */
@@ -20,9 +16,8 @@ export function useFamilyAttentionItems(): FamilyAttention[] | undefined {
 	const invites = useReceivedInvites()
 	const children = useOwnChildren()
 	const placements = useEntities("placement")
-	const classes = useEntities("class")
-	const requests = useEntities("placementRequest")
-	if (!invites || !children || !placements || !classes || !requests) return undefined
+	const requests = usePendingRequests()
+	if (!invites || !children || !placements || !requests) return undefined
 
 	const items: FamilyAttention[] = invites.map((invite) => ({
 		kind: "invite",
@@ -34,11 +29,6 @@ export function useFamilyAttentionItems(): FamilyAttention[] | undefined {
 		const isResolved = ["active", "past"].includes(getPlacementState(placement))
 		if (child && !isResolved) items.push({ kind: "placement", id: placement.id, placement, child })
 	}
-	for (const request of requests) {
-		const schoolClass = classes.find(({ id }) => id === request.classId)
-		if (schoolClass && request.status === "pending") {
-			items.push({ kind: "request", id: request.id, request, schoolClass })
-		}
-	}
+	if (requests.length > 0) items.push({ kind: "requests", id: "requests", requests })
 	return items
 }

@@ -8,10 +8,11 @@ import { updateVisibleTarget } from "./visibleTarget"
 
 interface RootStackProps {
 	linking?: LinkingOptions<RootStackParamList>
+	onReady?: () => void
 	children: ReactNode
 }
 
-export function RootStack({ linking, children }: RootStackProps) {
+export function RootStack({ linking, onReady, children }: RootStackProps) {
 	const theme = useNavigationTheme()
 
 	useEffect(() => {
@@ -27,7 +28,10 @@ export function RootStack({ linking, children }: RootStackProps) {
 			ref={navigationRef}
 			theme={theme}
 			linking={linking}
-			onReady={updateVisibleTarget}
+			onReady={() => {
+				updateVisibleTarget()
+				onReady?.()
+			}}
 			onStateChange={updateVisibleTarget}
 			documentTitle={{ enabled: false }}
 		>

@@ -7,6 +7,7 @@ import { conversationRoutes } from "./conversationRoutes"
 import { councilRoutes } from "./councilRoutes"
 import { eventRoutes } from "./eventRoutes"
 import { friendGroupRoutes } from "./friendGroupRoutes"
+import { consumeInviteCode, pendingInviteCode } from "./inviteLinks"
 import { linking } from "./linking"
 import { MainTabs } from "./MainTabs"
 import { notificationRoutes } from "./notificationRoutes"
@@ -16,23 +17,36 @@ import { RootStack } from "./RootStack"
 import { settingsRoutes } from "./settingsRoutes"
 import { navigationRef, Stack } from "./stack"
 
+function openFirstScreen(isNewUser: boolean): void {
+	const code = consumeInviteCode()
+	if (!code && !isNewUser) return
+	const route = code
+		? { name: "JoinClass", params: { code } }
+		: { name: "AddChild", params: { isOnboarding: true } }
+	navigationRef.reset({ index: 1, routes: [{ name: "Tabs" }, route] })
+}
+
+function openPendingInvite(): void {
+	const code = consumeInviteCode()
+	if (code) navigationRef.navigate("JoinClass", { code })
+}
+
 export function SignedInNavigator() {
 	const { isProfileComplete } = useProfile()
 	const [isNewUser] = useState(!isProfileComplete)
+	const [isReady, setIsReady] = useState(false)
+	const stackProps = { linking, onReady: () => setIsReady(true) }
 
 	useEffect(() => {
-		if (isNewUser && isProfileComplete) {
-			navigationRef.reset({
-				index: 1,
-				routes: [{ name: "Tabs" }, { name: "AddChild", params: { isOnboarding: true } }],
-			})
-		}
-	}, [isNewUser, isProfileComplete])
+		if (!isReady || !isProfileComplete) return
+		openFirstScreen(isNewUser)
+		return pendingInviteCode.subscribe(openPendingInvite)
+	}, [isNewUser, isProfileComplete, isReady])
 
-	if (!isProfileComplete) return <RootStack linking={linking}>{profileSetupRoutes}</RootStack>
+	if (!isProfileComplete) return <RootStack {...stackProps}>{profileSetupRoutes}</RootStack>
 
 	return (
-		<RootStack linking={linking}>
+		<RootStack {...stackProps}>
 			<Stack.Screen name="Tabs" component={MainTabs} />
 			{eventRoutes}
 			{announcementRoutes}

@@ -1,5 +1,5 @@
 import type { FamilyAttention } from "@/hooks/useFamilyAttentionItems"
-import { PlacementRequestItem } from "./approvals/PlacementRequestItem"
+import { PendingRequestsItem } from "./approvals/PendingRequestsItem"
 import { ReceivedInviteItem } from "./invites/ReceivedInviteItem"
 import { PlacementItem } from "./placements/PlacementItem"
 
@@ -14,7 +14,7 @@ export function FamilyAttentionItem({ item }: FamilyAttentionItemProps) {
 			return <ReceivedInviteItem invite={item.invite} />
 		case "placement":
 			return <PlacementItem placement={item.placement} child={item.child} />
-		case "request":
-			return <PlacementRequestItem request={item.request} schoolClass={item.schoolClass} />
+		case "requests":
+			return <PendingRequestsItem requests={item.requests} />
 	}
 }

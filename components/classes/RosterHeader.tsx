@@ -1,7 +1,9 @@
 import { useState } from "react"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
+import { FriendGroupEntryRow } from "@/components/friendGroups/FriendGroupEntryRow"
 import { BottomSheet } from "@/components/ui/BottomSheet"
+import { ListCard } from "@/components/ui/ListCard"
 import { SectionTitle } from "@/components/ui/SectionTitle"
 import { formatSchoolYear } from "@/helpers/placements"
 import { findDuplicateChild, type RosterEntry } from "@/helpers/roster"
@@ -30,6 +32,9 @@ export function RosterHeader({ schoolClass, roster }: RosterHeaderProps) {
 					{schoolClass.isRestricted && <RestrictedClassNotice />}
 					{duplicate && <DuplicateChildCard {...duplicate} />}
 					<BirthdayBanner classChildren={classChildren} />
+					<ListCard>
+						<FriendGroupEntryRow classId={schoolClass.id} />
+					</ListCard>
 				</>
 			)}
 			<SectionTitle

@@ -21,7 +21,7 @@ export function NoChildState() {
 			<Button
 				variant="text"
 				label={t("home.haveInviteCode")}
-				onPress={() => navigation.navigate("ReceivedInvites")}
+				onPress={() => navigation.navigate("JoinClass")}
 			/>
 		</EmptyState>
 	)

@@ -1,7 +1,4 @@
-import { zodResolver } from "@hookform/resolvers/zod"
-import { randomUUID } from "expo-crypto"
 import { useState } from "react"
-import { useForm } from "react-hook-form"
 import { useTranslation } from "react-i18next"
 import { ChildStep } from "@/components/children/steps/ChildStep"
 import { ClassStep } from "@/components/children/steps/ClassStep"
@@ -9,14 +6,13 @@ import { InviteStep } from "@/components/children/steps/InviteStep"
 import { PlacementResult } from "@/components/children/steps/PlacementResult"
 import { SchoolStep } from "@/components/children/steps/SchoolStep"
 import { StepHeader } from "@/components/children/steps/StepHeader"
-import { buildChildSchema } from "@/helpers/childForms"
+import { Button } from "@/components/ui/Button"
 import type { ClassChoice } from "@/helpers/classChoice"
+import { useAddChildForm } from "@/hooks/useAddChildForm"
 import { useDiscardConfirmation } from "@/hooks/useDiscardConfirmation"
 import { useReceivedInvites } from "@/hooks/useInvites"
-import { useMutation } from "@/hooks/useMutation"
-import { useProfile } from "@/hooks/useProfile"
 import { useStepBack } from "@/hooks/useStepBack"
-import type { ChildInput, ChildWithPlacement, SchoolRecord } from "@/types/api"
+import type { SchoolRecord } from "@/types/api"
 import type { RootScreenProps } from "@/types/navigation"
 
 const SCHOOL_STEP = 1
@@ -25,25 +21,15 @@ const CHILD_STEP = 3
 
 export function AddChildScreen({ navigation, route }: RootScreenProps<"AddChild">) {
 	const { t } = useTranslation()
-	const { lastName } = useProfile()
+	const form = useAddChildForm()
 	const invites = useReceivedInvites() ?? []
-	const [clientId] = useState(randomUUID)
 	const [hasSkippedInvites, setHasSkippedInvites] = useState(false)
 	const [step, setStep] = useState(SCHOOL_STEP)
 	const [school, setSchool] = useState<SchoolRecord | null>(null)
 	const [choice, setChoice] = useState<ClassChoice | null>(null)
-	const [isHidden, setIsHidden] = useState(false)
-	const [result, setResult] = useState<ChildWithPlacement | null>(null)
-	const { control, handleSubmit, formState } = useForm({
-		resolver: zodResolver(buildChildSchema(t)),
-		defaultValues: { firstName: "", lastName, birthDate: null },
-	})
-	const { mutate, isMutating } = useMutation(
-		(api, body: ChildInput) => api.POST("/children", { body }),
-		{ onSuccess: setResult },
-	)
+	const { result } = form
 	useStepBack(step > SCHOOL_STEP && !result, () => setStep(step - 1))
-	useDiscardConfirmation(formState.isDirty && step === SCHOOL_STEP && !result)
+	useDiscardConfirmation(form.isDirty && step === SCHOOL_STEP && !result)
 
 	function handleSchoolSelect(newSchool: SchoolRecord) {
 		if (newSchool.id !== school?.id) setChoice(null)
@@ -72,7 +58,15 @@ export function AddChildScreen({ navigation, route }: RootScreenProps<"AddChild"
 	)
 
 	if (step === SCHOOL_STEP || !school) {
-		return <SchoolStep header={header} onSelect={handleSchoolSelect} />
+		const footer = (
+			<Button
+				variant="text"
+				small
+				label={t("home.haveInviteCode")}
+				onPress={() => navigation.replace("JoinClass")}
+			/>
+		)
+		return <SchoolStep header={header} footer={footer} onSelect={handleSchoolSelect} />
 	}
 	if (step === CLASS_STEP || !choice) {
 		return (
@@ -86,17 +80,5 @@ export function AddChildScreen({ navigation, route }: RootScreenProps<"AddChild"
 			/>
 		)
 	}
-	return (
-		<ChildStep
-			header={header}
-			control={control}
-			grade={choice.grade}
-			isHidden={isHidden}
-			isSubmitting={isMutating}
-			onHiddenChange={setIsHidden}
-			onSubmit={handleSubmit((details) =>
-				mutate({ clientId, schoolId: school.id, hidden: isHidden, ...choice, ...details }),
-			)}
-		/>
-	)
+	return <ChildStep header={header} form={form} schoolId={school.id} choice={choice} />
 }

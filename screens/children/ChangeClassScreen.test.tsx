@@ -49,3 +49,23 @@ test.each<[string, Partial<PlacementEntity>]>([
 	await screen.findByRole("button", { name: "Ferdig" })
 	expect(requests[0]?.body).toMatchObject({ schoolYear: 2027, grade: 4, className: "B" })
 })
+
+test("does not offer the child's current class", async () => {
+	setCurrentTime("2027-01-10T12:00")
+	const school = buildSchoolRecord()
+	const child = buildOwnChild()
+	const schoolClass = buildClassSummary({ schoolId: school.id })
+	const classes = [schoolClass, buildClassSummary({ name: "B", label: "3B" })]
+	mockRoute("get", "/schools", () => ({ schools: [school] }))
+	mockRoute("get", "/classes", () => ({
+		classes: classes.map((summary) => ({ ...summary, requiresApproval: true })),
+	}))
+
+	await renderScreen("ChangeClass", {
+		params: { childId: child.id, schoolId: school.id },
+		entities: [child, buildPlacement({ childId: child.id, classId: schoolClass.id, schoolClass })],
+	})
+
+	expect(await screen.findByRole("radio", { name: /3A/ })).toBeDisabled()
+	expect(screen.getByRole("radio", { name: /3B/ })).toBeEnabled()
+})

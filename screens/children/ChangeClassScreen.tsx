@@ -7,7 +7,7 @@ import { useRegister } from "@/hooks/useRegister"
 import type { RootScreenProps } from "@/types/navigation"
 
 export function ChangeClassScreen({ route }: RootScreenProps<"ChangeClass">) {
-	const { childId, schoolId } = route.params
+	const { childId, schoolId, choice } = route.params
 	const { schools, errorMessage } = useRegister()
 
 	if (schoolId && !schools && !errorMessage) {
@@ -28,6 +28,7 @@ export function ChangeClassScreen({ route }: RootScreenProps<"ChangeClass">) {
 					child={child}
 					placements={placements}
 					initialSchool={initialSchool}
+					initialChoice={choice}
 				/>
 			)}
 		</OwnChildLoader>

@@ -11,7 +11,7 @@ import { useReceivedInvites } from "@/hooks/useInvites"
 import { useProfile } from "@/hooks/useProfile"
 import type { RootScreenProps } from "@/types/navigation"
 
-export function ReceivedInvitesScreen({ navigation }: RootScreenProps<"ReceivedInvites">) {
+export function ReceivedInvitesScreen({ navigation, route }: RootScreenProps<"ReceivedInvites">) {
 	const { t } = useTranslation()
 	const { phone } = useProfile()
 	const invites = useReceivedInvites()
@@ -22,7 +22,7 @@ export function ReceivedInvitesScreen({ navigation }: RootScreenProps<"ReceivedI
 			banner={<SyncBanner />}
 		>
 			{invites?.length ? (
-				<ReceivedInviteCards invites={invites} />
+				<ReceivedInviteCards invites={invites} initialCode={route.params?.code} />
 			) : (
 				<FirstLoadFallback isReading={!invites}>
 					<EmptyState

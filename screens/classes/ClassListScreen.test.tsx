@@ -88,7 +88,7 @@ test.each([
 	fireEvent.press(screen.getByRole("radio", { name }))
 
 	expect(await screen.findByText(expectedText)).toBeOnTheScreen()
-	expect(screen.queryByRole("button", { name: "Inviter en foresatt" })).toBeNull()
+	expect(screen.queryByRole("button", { name: "Inviter klassen" })).toBeNull()
 })
 
 test("explains why an unverified class gets less", async () => {

@@ -14,7 +14,6 @@ import { ScrollContent } from "@/components/ui/ScrollContent"
 import { SearchField } from "@/components/ui/SearchField"
 import { formatClassAndSchool } from "@/helpers/placements"
 import { useClassChoices } from "@/hooks/useClassChoices"
-import { useOwnChildren } from "@/hooks/useOwnChildren"
 import { useSyncStatus } from "@/hooks/useSyncStatus"
 import type { RootScreenProps } from "@/types/navigation"
 
@@ -28,9 +27,6 @@ export function ClassListScreen({ navigation, route }: RootScreenProps<"ClassLis
 	const choice =
 		choices?.find(({ schoolClass }) => schoolClass.id === route.params?.classId) ?? choices?.[0]
 	const readableClass = choice?.status === "locked" ? undefined : choice?.schoolClass
-	const ownChild = useOwnChildren()?.find(
-		({ classIds }) => choice?.status === "active" && classIds.includes(choice.schoolClass.id),
-	)
 
 	function handleSelectClass(classId: string) {
 		setIsSwitcherOpen(false)
@@ -43,11 +39,11 @@ export function ClassListScreen({ navigation, route }: RootScreenProps<"ClassLis
 			title={choice ? formatClassAndSchool(choice.schoolClass) : t("classList.title")}
 			onTitlePress={choices && choices.length > 1 ? () => setIsSwitcherOpen(true) : undefined}
 			actions={
-				ownChild && (
+				choice?.status === "active" && (
 					<IconButton
 						icon="person-add-outline"
-						label={t("classList.inviteCoGuardian")}
-						onPress={() => navigation.navigate("InviteGuardian", { childId: ownChild.id })}
+						label={t("classInvite.title")}
+						onPress={() => navigation.navigate("ClassInvite", { classId: choice.schoolClass.id })}
 					/>
 				)
 			}

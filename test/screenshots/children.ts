@@ -67,6 +67,17 @@ test("school year question", async ({ openApp }) => {
 	await captureWithText(page, "add-class-year", "Fra august")
 })
 
+test("kindergarten department", async ({ openApp }) => {
+	const page = await openApp(await createUser("Tone Bakke"))
+	// Outside April to July, the app does not ask for the school year.
+	await page.clock.setSystemTime(`${new Date().getFullYear()}-01-10T12:00`)
+
+	await openScreen(page, "AddChild")
+	await page.getByRole("searchbox").fill("Tusse barnehage")
+	await getButton(page, /Tusse barnehage.*Oslo/).click()
+	await captureWithText(page, "add-department", "Blåbær")
+})
+
 test("result and invite", async ({ openApp }) => {
 	const kari = await createUser("Kari Hansen")
 	await addChild(kari, "Nora Hansen", await createNamedClass("Bekkelia skole"))

@@ -3,9 +3,10 @@ import { useTranslation } from "react-i18next"
 import { BottomSheet } from "@/components/ui/BottomSheet"
 import { IconTile } from "@/components/ui/IconTile"
 import { ListItem } from "@/components/ui/ListItem"
-import { PlacementDecisionForm, type PlacementRequestProps } from "./PlacementDecisionForm"
+import type { PendingRequest } from "@/hooks/usePendingRequests"
+import { PlacementDecisionForm } from "./PlacementDecisionForm"
 
-export function PlacementRequestItem({ request, schoolClass }: PlacementRequestProps) {
+export function PlacementRequestItem({ request, schoolClass }: PendingRequest) {
 	const { t } = useTranslation()
 	const [isSheetOpen, setIsSheetOpen] = useState(false)
 	const { childName, requesterVerifiedName: name } = request

@@ -18,15 +18,16 @@ import { VerifiedPerson } from "../VerifiedPerson"
 
 interface InviteAnswerFormProps {
 	invite: InviteEntity
+	initialCode?: string
 	onAccepted?: () => void
 }
 
-export function InviteAnswerForm({ invite, onAccepted }: InviteAnswerFormProps) {
+export function InviteAnswerForm({ invite, initialCode = "", onAccepted }: InviteAnswerFormProps) {
 	const { t } = useTranslation()
 	const isOnline = useIsOnline()
 	const { control, handleSubmit, setError } = useForm({
 		resolver: zodResolver(buildInviteCodeSchema(t, invite.requiresCode)),
-		defaultValues: { code: "" },
+		defaultValues: { code: initialCode },
 	})
 	const name = invite.inviterVerifiedName
 	const params = { path: { invite_id: invite.id } }

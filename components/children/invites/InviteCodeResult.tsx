@@ -34,7 +34,7 @@ export function InviteCodeResult({ inviteText }: InviteCodeResultProps) {
 					message={t("children.invite.readyMessage", inviteText)}
 				>
 					<View className="pt-2">
-						<InviteCode code={inviteText.code} />
+						<InviteCode label={t("children.invite.code")} code={inviteText.code} />
 					</View>
 				</EmptyState>
 			</ScrollContent>

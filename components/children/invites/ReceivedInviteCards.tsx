@@ -5,10 +5,11 @@ import { InviteAnswerForm } from "./InviteAnswerForm"
 
 interface ReceivedInviteCardsProps {
 	invites: InviteEntity[]
+	initialCode?: string
 }
 
 /** Accepting the last of the invites opens Home. */
-export function ReceivedInviteCards({ invites }: ReceivedInviteCardsProps) {
+export function ReceivedInviteCards({ invites, initialCode }: ReceivedInviteCardsProps) {
 	const navigation = useNavigation()
 
 	function handleAccepted() {
@@ -17,7 +18,7 @@ export function ReceivedInviteCards({ invites }: ReceivedInviteCardsProps) {
 
 	return invites.map((invite) => (
 		<Card key={invite.id}>
-			<InviteAnswerForm invite={invite} onAccepted={handleAccepted} />
+			<InviteAnswerForm invite={invite} initialCode={initialCode} onAccepted={handleAccepted} />
 		</Card>
 	))
 }

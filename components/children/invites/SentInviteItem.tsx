@@ -35,7 +35,9 @@ export function SentInviteItem({ invite }: SentInviteItemProps) {
 			tone="warning"
 			title={recipient}
 			subtitle={t("children.invite.expires", { date: formatDayMonth(invite.expiresAt) })}
-			content={inviteText && <InviteCode code={inviteText.code} />}
+			content={
+				inviteText && <InviteCode label={t("children.invite.code")} code={inviteText.code} />
+			}
 		>
 			{inviteText && <ShareCodeButton small inviteText={inviteText} />}
 			<Button

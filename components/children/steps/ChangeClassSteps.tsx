@@ -18,9 +18,16 @@ interface ChangeClassStepsProps {
 	child: ChildEntity
 	placements: PlacementEntity[]
 	initialSchool: SchoolRecord | null
+	/** A class at `initialSchool`. */
+	initialChoice?: ClassChoice
 }
 
-export function ChangeClassSteps({ child, placements, initialSchool }: ChangeClassStepsProps) {
+export function ChangeClassSteps({
+	child,
+	placements,
+	initialSchool,
+	initialChoice,
+}: ChangeClassStepsProps) {
 	const { t } = useTranslation()
 	const confirm = useConfirm()
 	const disclosure = useClassChangeDisclosure(child)
@@ -28,6 +35,7 @@ export function ChangeClassSteps({ child, placements, initialSchool }: ChangeCla
 	const [school, setSchool] = useState(initialSchool)
 	const [result, setResult] = useState<PlacementEntity | null>(null)
 	const rolloverYear = getRolloverYear(placements)
+	const activePlacements = placements.filter(({ status }) => status === "active")
 
 	const { mutate, isMutating } = useMutation(
 		(api, schoolId: string, choice: ClassChoice) =>
@@ -40,7 +48,7 @@ export function ChangeClassSteps({ child, placements, initialSchool }: ChangeCla
 	useStepBack(!!school && !initialSchool && !result, () => setSchool(null))
 
 	async function confirmLeavingClass(): Promise<boolean> {
-		const className = placements.find(({ status }) => status === "active")?.schoolClass.label
+		const className = activePlacements[0]?.schoolClass.label
 		// After a rollover, the old class ends whatever the family chooses.
 		if (!className || rolloverYear !== null) return true
 		return confirm({
@@ -60,12 +68,14 @@ export function ChangeClassSteps({ child, placements, initialSchool }: ChangeCla
 	const latestClass = placements.findLast(
 		({ schoolClass }) => schoolClass.schoolId === school.id,
 	)?.schoolClass
+	const preselectedChoice = school.id === initialSchool?.id ? initialChoice : undefined
 	return (
 		<ClassStep
 			header={header}
 			school={school}
 			fixedYear={rolloverYear}
-			initialChoice={{ grade: latestClass?.grade ?? null }}
+			currentClassIds={activePlacements.map(({ classId }) => classId)}
+			initialChoice={preselectedChoice ?? { grade: latestClass?.grade ?? null }}
 			submitLabel={t("children.change.submit")}
 			isSubmitting={isMutating}
 			onChangeSchool={() => setSchool(null)}

@@ -1,6 +1,5 @@
 import { useNavigation } from "@react-navigation/native"
 import type { ReactNode } from "react"
-import type { Control } from "react-hook-form"
 import { useTranslation } from "react-i18next"
 import { OfflineNotice } from "@/components/sync/OfflineNotice"
 import { AppText } from "@/components/ui/AppText"
@@ -8,7 +7,9 @@ import { Button } from "@/components/ui/Button"
 import { FormScreen } from "@/components/ui/FormScreen"
 import { Notice } from "@/components/ui/Notice"
 import { SectionTitle } from "@/components/ui/SectionTitle"
-import { estimateBirthDate, type ChildDetails, type ChildFormValues } from "@/helpers/childForms"
+import { estimateBirthDate } from "@/helpers/childForms"
+import type { ClassChoice } from "@/helpers/classChoice"
+import type { AddChildForm } from "@/hooks/useAddChildForm"
 import { useIsOnline } from "@/hooks/useIsOnline"
 import { useScreenReaderMessage } from "@/hooks/useScreenReaderMessage"
 import { ChildFields } from "../ChildFields"
@@ -16,27 +17,18 @@ import { HideChildSwitch } from "../HideChildSwitch"
 
 interface ChildStepProps {
 	header: ReactNode
-	control: Control<ChildFormValues, unknown, ChildDetails>
-	grade: number | null
-	isHidden: boolean
-	isSubmitting: boolean
-	onHiddenChange: (isHidden: boolean) => void
-	onSubmit: () => void
+	form: AddChildForm
+	schoolId: string
+	choice: ClassChoice
+	/** Shown above the form. */
+	children?: ReactNode
 }
 
-export function ChildStep({
-	header,
-	control,
-	grade,
-	isHidden,
-	isSubmitting,
-	onHiddenChange,
-	onSubmit,
-}: ChildStepProps) {
+export function ChildStep({ header, form, schoolId, choice, children }: ChildStepProps) {
 	const { t } = useTranslation()
 	const navigation = useNavigation()
 	const isOnline = useIsOnline()
-	useScreenReaderMessage(isHidden ? t("children.hide.requestNotice") : null)
+	useScreenReaderMessage(form.isHidden ? t("children.hide.requestNotice") : null)
 
 	return (
 		<FormScreen
@@ -44,20 +36,21 @@ export function ChildStep({
 			banner={<OfflineNotice variant="strip" />}
 			footer={
 				<>
-					{isHidden && (
+					{form.isHidden && (
 						<AppText variant="caption" color="warning" className="text-center">
 							{t("children.hide.requestNotice")}
 						</AppText>
 					)}
 					<Button
 						label={t("common.add")}
-						loading={isSubmitting}
+						loading={form.isSubmitting}
 						disabled={!isOnline}
-						onPress={onSubmit}
+						onPress={() => form.submitChild(schoolId, choice)}
 					/>
 				</>
 			}
 		>
+			{children}
 			<Notice
 				icon="people"
 				title={t("children.steps.duplicateTitle")}
@@ -68,8 +61,8 @@ export function ChildStep({
 				}}
 			/>
 			<SectionTitle title={t("children.steps.child")} />
-			<ChildFields control={control} initialBirthDate={estimateBirthDate(grade)} />
-			<HideChildSwitch value={isHidden} onChange={onHiddenChange} />
+			<ChildFields control={form.control} initialBirthDate={estimateBirthDate(choice.grade)} />
+			<HideChildSwitch value={form.isHidden} onChange={form.setIsHidden} />
 		</FormScreen>
 	)
 }

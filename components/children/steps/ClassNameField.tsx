@@ -12,6 +12,8 @@ import type { SchoolKind } from "@/types/api"
 interface ClassNameFieldProps {
 	schoolKind: SchoolKind
 	options: ClassNameOption[]
+	/** The classes that the child is in, which cannot be selected. */
+	currentClassIds?: string[]
 	/** Null until chosen, and "" for a class that has no letter. */
 	value: string | null
 	error?: string
@@ -21,6 +23,7 @@ interface ClassNameFieldProps {
 export function ClassNameField({
 	schoolKind,
 	options,
+	currentClassIds = [],
 	value,
 	error,
 	onChange,
@@ -29,6 +32,16 @@ export function ClassNameField({
 	const [isTyping, setIsTyping] = useState(false)
 	const names = options.map(({ name }) => name)
 	const hasTextField = isTyping || names.length === 0 || (value !== null && !names.includes(value))
+
+	function isCurrentClass({ id }: ClassNameOption): boolean {
+		return id !== undefined && currentClassIds.includes(id)
+	}
+
+	function getSubtitle(option: ClassNameOption): string {
+		if (isCurrentClass(option)) return t("children.steps.currentClass")
+		if (option.requiresApproval) return t(`children.steps.needsApproval.${schoolKind}`)
+		return t("children.steps.noApproval")
+	}
 
 	function handleSelect(name: string) {
 		setIsTyping(false)
@@ -43,17 +56,16 @@ export function ClassNameField({
 	return (
 		<>
 			<ListCard>
-				{options.map(({ name, label, requiresApproval }) => (
+				{options.map((option) => (
 					<ChoiceRow
-						key={name}
-						title={name ? label : t("children.steps.gradeLabel", { grade: label })}
-						subtitle={
-							requiresApproval
-								? t(`children.steps.needsApproval.${schoolKind}`)
-								: t("children.steps.noApproval")
+						key={option.name}
+						title={
+							option.name ? option.label : t("children.steps.gradeLabel", { grade: option.label })
 						}
-						checked={name === value}
-						onPress={() => handleSelect(name)}
+						subtitle={getSubtitle(option)}
+						checked={option.name === value}
+						disabled={isCurrentClass(option)}
+						onPress={() => handleSelect(option.name)}
 					/>
 				))}
 				{hasTextField ? (

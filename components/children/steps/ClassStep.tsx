@@ -30,6 +30,7 @@ interface ClassStepProps {
 	school: SchoolRecord
 	/** The only school year that the child can be placed in. */
 	fixedYear?: number | null
+	currentClassIds?: string[]
 	initialChoice: Partial<ClassChoiceValues> | null
 	submitLabel: string
 	isSubmitting?: boolean
@@ -43,6 +44,7 @@ export function ClassStep({
 	header,
 	school,
 	fixedYear = null,
+	currentClassIds,
 	initialChoice,
 	submitLabel,
 	isSubmitting,
@@ -122,6 +124,7 @@ export function ClassStep({
 							key={grade.value}
 							schoolKind={school.kind}
 							options={listClassNameOptions(school, data.classes, grade.value)}
+							currentClassIds={currentClassIds}
 							value={className.value}
 							error={formState.errors.className?.message}
 							onChange={className.onChange}

@@ -6,12 +6,13 @@ import type { SchoolRecord } from "@/types/api"
 
 interface SchoolStepProps {
 	header: ReactNode
+	footer?: ReactNode
 	onSelect: (school: SchoolRecord) => void
 }
 
-export function SchoolStep({ header, onSelect }: SchoolStepProps) {
+export function SchoolStep({ header, footer, onSelect }: SchoolStepProps) {
 	return (
-		<Screen header={header} banner={<OfflineNotice variant="strip" />}>
+		<Screen header={header} banner={<OfflineNotice variant="strip" />} footer={footer}>
 			<SchoolSearch onSelect={onSelect} />
 		</Screen>
 	)

@@ -1,3 +1,4 @@
+import { randomUUID } from "node:crypto"
 import type { Locator, Page } from "@playwright/test"
 
 export async function openPopup(button: Locator): Promise<Page> {
@@ -16,4 +17,13 @@ export async function openProviderPage(page: Page, provider: "Vipps" | "BankID")
 export async function submitLogin(providerPage: Page, name: string) {
 	await providerPage.getByLabel("Full name").fill(name)
 	await providerPage.getByRole("button", { name: "Sign in" }).click()
+}
+
+/** Signs in with a new Vipps identity, and completes Profile setup with `name`. */
+export async function signUp(page: Page, name: string) {
+	const [firstName = "", lastName = ""] = name.split(" ")
+	await submitLogin(await openProviderPage(page, "Vipps"), `${name} ${randomUUID().slice(0, 8)}`)
+	await page.getByLabel("Fornavn").fill(firstName)
+	await page.getByLabel("Etternavn").fill(lastName)
+	await page.getByRole("button", { name: "Lagre og fortsett" }).click()
 }

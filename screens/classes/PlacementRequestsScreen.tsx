@@ -1,0 +1,52 @@
+import { useTranslation } from "react-i18next"
+import { PlacementDecisionRow } from "@/components/children/approvals/PlacementDecisionRow"
+import { UndoableApprovals } from "@/components/children/approvals/UndoableApprovals"
+import { FirstLoadFallback } from "@/components/sync/FirstLoadFallback"
+import { OfflineNotice } from "@/components/sync/OfflineNotice"
+import { EmptyState } from "@/components/ui/EmptyState"
+import { ListCard } from "@/components/ui/ListCard"
+import { Notice } from "@/components/ui/Notice"
+import { Screen } from "@/components/ui/Screen"
+import { ScreenHeader } from "@/components/ui/ScreenHeader"
+import { ScrollContent } from "@/components/ui/ScrollContent"
+import { usePendingRequests } from "@/hooks/usePendingRequests"
+import { useSyncStatus } from "@/hooks/useSyncStatus"
+
+export function PlacementRequestsScreen() {
+	const { t } = useTranslation()
+	const { refresh } = useSyncStatus()
+	const requests = usePendingRequests()
+
+	return (
+		<Screen
+			header={<ScreenHeader title={t("classInvite.requests.title")} />}
+			banner={<OfflineNotice variant="strip" />}
+		>
+			<ScrollContent onRefresh={refresh}>
+				{requests?.length ? (
+					<>
+						<Notice
+							icon="shield-checkmark"
+							title={t("children.verifiedName")}
+							message={t("children.request.advice")}
+						/>
+						<ListCard>
+							{requests.map(({ request, schoolClass }) => (
+								<PlacementDecisionRow
+									key={request.id}
+									request={request}
+									schoolClass={schoolClass}
+								/>
+							))}
+						</ListCard>
+					</>
+				) : (
+					<FirstLoadFallback isReading={!requests}>
+						<EmptyState illustration="people" title={t("classInvite.requests.emptyTitle")} />
+					</FirstLoadFallback>
+				)}
+				<UndoableApprovals />
+			</ScrollContent>
+		</Screen>
+	)
+}
