@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next"
 import { FlatList, Text, useWindowDimensions, View, type ViewToken } from "react-native"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 import { GalleryPage } from "@/components/photos/GalleryPage"
+import { getFontClass } from "@/components/ui/fontClasses"
 import { IconButton } from "@/components/ui/IconButton"
 import type { RootScreenProps } from "@/types/navigation"
 
@@ -11,7 +12,7 @@ const VIEWABILITY_CONFIG = { itemVisiblePercentThreshold: 51 }
 
 export function GalleryScreen({ navigation, route }: RootScreenProps<"Gallery">) {
 	const { photos, initialIndex = 0 } = route.params
-	const { t } = useTranslation()
+	const { t, i18n } = useTranslation()
 	const { width, height } = useWindowDimensions()
 	const insets = useSafeAreaInsets()
 	const [currentIndex, setCurrentIndex] = useState(initialIndex)
@@ -57,7 +58,11 @@ export function GalleryScreen({ navigation, route }: RootScreenProps<"Gallery">)
 				style={{ paddingTop: insets.top + 8 }}
 			>
 				<IconButton icon="close" label={t("common.close")} onPress={navigation.goBack} />
-				<Text role="heading" aria-live="polite" className="flex-1 font-bold text-base text-white">
+				<Text
+					role="heading"
+					aria-live="polite"
+					className={`flex-1 text-left text-base text-white ${getFontClass(i18n.language, "bold")}`}
+				>
 					{formatPosition(currentIndex)}
 				</Text>
 			</View>

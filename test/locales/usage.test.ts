@@ -57,7 +57,7 @@ test("the app uses every key", () => {
 test("the error texts are exactly those of the server's and the client's error codes", () => {
 	const serverCodes = listMatches(
 		readSource("server/ransel", /\.py$/),
-		/(?:BusinessRuleError\(|(?:ApiError|__init__)\(\s*[\w.]+,)\s*"(\w+)"/g,
+		/(?:ApiError|BusinessRuleError|__init__)\(\s*(?:[\w.]+,\s*)?"(\w+)",/g,
 	)
 	const expectedKeys = [...serverCodes, ...CLIENT_ERROR_CODES].map((code) => `errors.${code}`)
 

@@ -1,20 +1,21 @@
 import type { Page } from "@playwright/test"
-import { noop } from "es-toolkit"
+import { getDirection } from "@/lib/languages"
 import { API_URL } from "@/test/e2e/support/addresses"
-import { openScreen, restartApp } from "@/test/e2e/support/app"
+import { goOffline, openScreen, restartApp } from "@/test/e2e/support/app"
 import { expect, test } from "@/test/e2e/support/fixtures"
 import { captureStableFrame } from "@/test/e2e/support/screenshots"
-import { getData, getUser } from "@/test/e2e/support/users"
+import { getData, getUser, type TestUser } from "@/test/e2e/support/users"
 
-/** Leaves the change at the head of the queue, so that no write reaches the demo data. */
-async function selectLanguage(page: Page, locale: string) {
-	await page.route(`${API_URL}/me`, noop)
+/** Answers the profile update itself, so that the demo data stays unchanged. */
+async function selectLanguage(page: Page, { profile }: TestUser, locale: string) {
+	await page.route(`${API_URL}/me`, (route) => route.fulfill({ json: { ...profile, locale } }))
 	await page.evaluate(
 		(locale) =>
 			globalThis.testControls?.storeWrites([{ kind: "preferences", changes: { locale } }]),
 		locale,
 	)
 	await restartApp(page)
+	await expect(page.locator("html")).toHaveAttribute("dir", getDirection(locale))
 }
 
 for (const code of ["se", "de", "ta", "ti", "ar"]) {
@@ -32,7 +33,7 @@ for (const code of ["se", "de", "ta", "ti", "ar"]) {
 		)!
 		const page = await openApp(user)
 		await page.setViewportSize({ width: 320, height: 900 })
-		await selectLanguage(page, code)
+		await selectLanguage(page, user, code)
 
 		async function captureScreen(name: string, demoText: string) {
 			await expect(page.getByText(demoText).filter({ visible: true }).first()).toBeVisible()
@@ -44,6 +45,8 @@ for (const code of ["se", "de", "ta", "ti", "ar"]) {
 		await captureScreen("event", "Solbakkjordet")
 		await openScreen(page, "ClassList", { classId: schoolClass.id })
 		await captureScreen("class-list", "Áilu")
+		// Offline, so that the demo conversation stays unread.
+		await goOffline(page)
 		await openScreen(page, "Conversation", { conversationId: conversation.id })
 		await captureScreen("thread", "blå vott")
 	})
