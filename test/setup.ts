@@ -6,7 +6,10 @@ jest.mock("@/lib/translationAssets", () => ({
 	readTranslationAsset: jest.fn(async (code) => require(`@/locales/${code}.json`)),
 }))
 jest.mock("react-native-worklets", () => require("react-native-worklets/src/mock"))
-jest.mock("react-native-reanimated", () => require("react-native-reanimated/mock"))
+jest.mock("react-native-reanimated", () => ({
+	...require("react-native-reanimated/mock"),
+	useReducedMotion: () => false,
+}))
 jest.mock("react-native-keyboard-controller", () =>
 	require("react-native-keyboard-controller/jest"),
 )
