@@ -1,10 +1,11 @@
+import { getLanguage } from "@/lib/languages"
 import { readAppCatalog } from "@/test/locales/catalogs"
 import { goOffline, goOnline, openScreen, restartApp } from "./support/app"
 import { expect, test } from "./support/fixtures"
 import { createUser, getData } from "./support/users"
 
 function getLanguageRowName(code: string) {
-	return new RegExp(`^${readAppCatalog(code)["settings.language"]}`)
+	return `${readAppCatalog(code)["settings.language"]} ${getLanguage(code).name}`
 }
 
 test("Arabic selected offline survives a restart, and Bokmål restores the direction", async ({
