@@ -60,7 +60,8 @@ export function AudiencePicker({
 	function handleSelect(schoolId: string, scope: AudienceScope) {
 		if (schoolId === value.schoolId && scope === value.scope) return
 		const ownClass = activeClasses.find((schoolClass) => schoolClass.schoolId === schoolId)
-		onChange({ ...value, ...buildDefaultSelection(schoolId, scope, ownClass) })
+		const friendGroup = schoolId === value.schoolId ? value.friendGroup : undefined
+		onChange({ ...buildDefaultSelection(schoolId, scope, ownClass), friendGroup })
 	}
 
 	return (

@@ -36,10 +36,8 @@ test("changing a round", async ({ openApp }) => {
 	for (const name of ["Vennegrupper", "Flere valg", "Endre gruppene"]) {
 		await page.getByRole("button", { name }).click()
 	}
-	for (const name of ["Kacper", "Mia"]) {
-		await page.getByRole("button", { name, exact: true }).click()
-		await page.getByRole("button", { name: "Flytt hit: Vennegruppe 2" }).click()
-	}
+	await page.getByRole("button", { name: "Mia", exact: true }).click()
+	await page.getByRole("button", { name: "Flytt hit: Vennegruppe 2" }).click()
 	await page.getByRole("button", { name: "Sofie", exact: true }).click()
 	await expect(page.getByText("par har vært i samme gruppe før")).toBeVisible()
 	await captureState(page, "friendGroups/editor-moving")

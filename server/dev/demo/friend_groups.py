@@ -1,5 +1,4 @@
 from datetime import datetime, time, timedelta
-from random import Random
 from uuid import UUID, uuid4
 
 import time_machine
@@ -14,7 +13,6 @@ from ransel.events.participation import set_rsvp
 from ransel.events.schemas import EventInput
 from ransel.events.service import create_event
 from ransel.friend_groups.models import FriendGroup, FriendGroupRound
-from ransel.friend_groups.partition import partition_children
 from ransel.friend_groups.schemas import FriendGroupRoundInput
 from ransel.friend_groups.service import publish_round
 from ransel.posts.schemas import AudienceInput
@@ -31,8 +29,11 @@ CURRENT_GROUPS = [
 
 def seed_friend_groups(session: Session, demo: Demo) -> None:
     current_groups = [[demo.children[name].id for name in names] for names in CURRENT_GROUPS]
-    child_ids = [child_id for group in current_groups for child_id in group]
-    earlier_groups = partition_children(child_ids, 4, current_groups, Random(0))
+    # Each diagonal of CURRENT_GROUPS has children from four different groups.
+    earlier_groups = [
+        [current_groups[(row + column) % len(current_groups)][column] for column in range(len(group))]
+        for row, group in enumerate(current_groups)
+    ]
     _publish_groups(session, demo, earlier_groups, days_ago=85)
     group = _publish_groups(session, demo, current_groups, days_ago=41).groups[1]
     send_thread(session, demo, group.conversation, threads.FRIEND_GROUP)
