@@ -10,6 +10,8 @@ export default {
 	},
 	presets: [require("nativewind/preset")],
 	darkMode: "class",
+	// The reset applies only in a browser, where it overrides the placeholder colour.
+	corePlugins: { preflight: false },
 	// Components derive these classes from their `color` and `tone` props.
 	safelist: colorNames.flatMap((name) => [`bg-${name}`, `text-${name}`]),
 	theme: {

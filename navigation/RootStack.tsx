@@ -1,6 +1,7 @@
 import { NavigationContainer, type LinkingOptions } from "@react-navigation/native"
 import { useEffect, type ReactNode } from "react"
 import { AppState } from "react-native"
+import { useReducedMotion } from "react-native-reanimated"
 import { useNavigationTheme } from "@/hooks/useNavigationTheme"
 import type { RootStackParamList } from "@/types/navigation"
 import { navigationRef, Stack } from "./stack"
@@ -14,6 +15,7 @@ interface RootStackProps {
 
 export function RootStack({ linking, onReady, children }: RootStackProps) {
 	const theme = useNavigationTheme()
+	const isMotionReduced = useReducedMotion()
 
 	useEffect(() => {
 		const subscription = AppState.addEventListener("change", updateVisibleTarget)
@@ -35,7 +37,11 @@ export function RootStack({ linking, onReady, children }: RootStackProps) {
 			onStateChange={updateVisibleTarget}
 			documentTitle={{ enabled: false }}
 		>
-			<Stack.Navigator screenOptions={{ headerShown: false }}>{children}</Stack.Navigator>
+			<Stack.Navigator
+				screenOptions={{ headerShown: false, animation: isMotionReduced ? "fade" : "default" }}
+			>
+				{children}
+			</Stack.Navigator>
 		</NavigationContainer>
 	)
 }

@@ -17,7 +17,12 @@ export function PendingUploadTile({ upload, onRetry }: PendingUploadTileProps) {
 
 	return (
 		<View className="h-24 w-24 justify-end overflow-hidden rounded-field bg-border">
-			<Image source={upload.uri} cachePolicy="none" style={StyleSheet.absoluteFill} />
+			<Image
+				accessibilityLabel=""
+				source={upload.uri}
+				cachePolicy="none"
+				style={StyleSheet.absoluteFill}
+			/>
 			{upload.errorMessage ? (
 				<Pressable
 					role="button"

@@ -35,6 +35,7 @@ export function PhotoImage({ photo, className, style }: PhotoImageProps) {
 				</AppText>
 			) : (
 				<Image
+					accessibilityLabel=""
 					source={source}
 					recyclingKey={photo.id}
 					cachePolicy="memory-disk"

@@ -5,6 +5,8 @@ import { AppText } from "./AppText"
 import { Icon } from "./Icon"
 
 const ROW_CLASSES = "min-h-11 flex-1 flex-row items-center gap-2.5"
+// The header does not scroll, so large text in it would leave little room for the content.
+const MAX_FONT_SCALE = 1.3
 
 export interface HeaderTitleProps {
 	title?: string
@@ -25,6 +27,7 @@ export function HeaderTitle({ title, subtitle, leading, large, onTitlePress }: H
 					{!!title && (
 						<AppText
 							role="heading"
+							maxFontSizeMultiplier={MAX_FONT_SCALE}
 							variant={large ? "largeTitle" : "heading"}
 							numberOfLines={subtitle ? 1 : 2}
 							className="shrink"
@@ -35,7 +38,13 @@ export function HeaderTitle({ title, subtitle, leading, large, onTitlePress }: H
 					{onTitlePress && <Icon name="chevron-down" size={16} color="muted" />}
 				</View>
 				{!!subtitle && (
-					<AppText variant="caption" color="muted" numberOfLines={1} className="-mt-px">
+					<AppText
+						maxFontSizeMultiplier={MAX_FONT_SCALE}
+						variant="caption"
+						color="muted"
+						numberOfLines={1}
+						className="-mt-px"
+					>
 						{subtitle}
 					</AppText>
 				)}

@@ -21,7 +21,7 @@ export function Overlay({ onClose, children }: OverlayProps) {
 	const content = (
 		<GestureHandlerRootView>
 			<ThemeRoot>
-				<View className="flex-1" onAccessibilityEscape={onClose}>
+				<View collapsable={false} className="flex-1" onAccessibilityEscape={onClose}>
 					<Animated.View entering={FadeIn.duration(150)} style={StyleSheet.absoluteFill}>
 						<Pressable
 							aria-hidden

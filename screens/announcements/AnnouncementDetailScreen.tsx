@@ -1,6 +1,7 @@
 import { useRef } from "react"
 import { useTranslation } from "react-i18next"
 import type { ScrollView } from "react-native"
+import { useReducedMotion } from "react-native-reanimated"
 import { AnnouncementContent } from "@/components/announcements/AnnouncementContent"
 import { MissingAnnouncementState } from "@/components/announcements/MissingAnnouncementState"
 import { CommentComposer } from "@/components/posts/CommentComposer"
@@ -25,6 +26,7 @@ export function AnnouncementDetailScreen({
 	const { announcementId } = route.params
 	const announcement = useEntity("announcement", announcementId)
 	const { refresh } = useSyncStatus()
+	const isMotionReduced = useReducedMotion()
 	const scrollViewRef = useRef<ScrollView>(null)
 	const pinAction = usePinAction(announcementId, !!announcement?.isPinned)
 	useAnnouncementReadTracking(announcement ? [announcement] : [])
@@ -67,7 +69,7 @@ export function AnnouncementDetailScreen({
 				announcement && (
 					<CommentComposer
 						post={announcement}
-						onSent={() => scrollViewRef.current?.scrollToEnd()}
+						onSent={() => scrollViewRef.current?.scrollToEnd({ animated: !isMotionReduced })}
 					/>
 				)
 			}

@@ -1,6 +1,7 @@
 import { useRef, useState } from "react"
 import { useTranslation } from "react-i18next"
 import { View, type ScrollView } from "react-native"
+import { useReducedMotion } from "react-native-reanimated"
 import { EventContent } from "@/components/events/EventContent"
 import { EventMenuButton } from "@/components/events/EventMenuButton"
 import { MissingEventState } from "@/components/events/MissingEventState"
@@ -24,6 +25,7 @@ export function EventDetailScreen({ navigation, route }: RootScreenProps<"EventD
 	const { eventId } = route.params
 	const event = useEvent(eventId)
 	const { refresh } = useSyncStatus()
+	const isMotionReduced = useReducedMotion()
 	const scrollViewRef = useRef<ScrollView>(null)
 	const [isTitleHidden, setIsTitleHidden] = useState(false)
 	const { mutate: deleteEvent } = useConfirmedMutation(
@@ -49,7 +51,10 @@ export function EventDetailScreen({ navigation, route }: RootScreenProps<"EventD
 		/>
 	)
 	const composer = event && !event.isSiblingOnly && (
-		<CommentComposer post={event} onSent={() => scrollViewRef.current?.scrollToEnd()} />
+		<CommentComposer
+			post={event}
+			onSent={() => scrollViewRef.current?.scrollToEnd({ animated: !isMotionReduced })}
+		/>
 	)
 
 	return (

@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next"
-import { Pressable, View } from "react-native"
+import { Pressable, useWindowDimensions, View } from "react-native"
 import { AppText } from "@/components/ui/AppText"
 import { CountBadge } from "@/components/ui/CountBadge"
 import { Icon } from "@/components/ui/Icon"
@@ -15,6 +15,7 @@ interface ConversationListItemProps {
 
 export function ConversationListItem({ conversation, onPress }: ConversationListItemProps) {
 	const { t } = useTranslation()
+	const { fontScale } = useWindowDimensions()
 	const { title, lastMessage, unreadCount, isMuted } = conversation
 	const isHighlighted = unreadCount > 0 && !isMuted
 
@@ -27,7 +28,7 @@ export function ConversationListItem({ conversation, onPress }: ConversationList
 			<ConversationAvatar conversation={conversation} size={50} />
 			<View className="flex-1">
 				<View className="flex-row items-center gap-2">
-					<AppText variant="bodyStrong" numberOfLines={1} className="flex-1">
+					<AppText variant="bodyStrong" numberOfLines={Math.round(fontScale)} className="flex-1">
 						{title}
 					</AppText>
 					{lastMessage && (
@@ -41,13 +42,15 @@ export function ConversationListItem({ conversation, onPress }: ConversationList
 				</View>
 				<View className="flex-row items-center gap-2">
 					<ConversationPreview conversation={conversation} />
+					{/* A collapsed view loses its label. */}
 					{isMuted && (
-						<View role="img" aria-label={t("conversations.list.muted")}>
+						<View collapsable={false} role="img" aria-label={t("conversations.list.muted")}>
 							<Icon name="notifications-off" size={16} color="muted" />
 						</View>
 					)}
 					{unreadCount > 0 && (
 						<View
+							collapsable={false}
 							role="img"
 							aria-label={t("conversations.list.unreadCount", { count: unreadCount })}
 						>

@@ -35,7 +35,11 @@ export function ConversationPreview({ conversation }: ConversationPreviewProps) 
 	return (
 		<View className="flex-1 flex-row items-center gap-1">
 			{pendingWrite && (
-				<View role="img" aria-label={t(pendingWrite.isFailed ? "sync.failed" : "sync.pending")}>
+				<View
+					collapsable={false}
+					role="img"
+					aria-label={t(pendingWrite.isFailed ? "sync.failed" : "sync.pending")}
+				>
 					<Icon
 						name={pendingWrite.isFailed ? "alert-circle" : "time-outline"}
 						size={14}
