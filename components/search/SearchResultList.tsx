@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef } from "@shopify/flash-list"
-import { useEffect, useRef, useState } from "react"
+import { memo, useEffect, useRef, useState } from "react"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 import { PersonAvatar } from "@/components/classes/PersonAvatar"
@@ -47,7 +47,12 @@ interface SearchResultListProps {
 	onSelectPerson: (person: PersonResult) => void
 }
 
-export function SearchResultList({ results, query, onSelectPerson }: SearchResultListProps) {
+// Memoized, so that a keystroke renders the list only in the deferred render.
+export const SearchResultList = memo(function SearchResultList({
+	results,
+	query,
+	onSelectPerson,
+}: SearchResultListProps) {
 	const { t } = useTranslation()
 	const listRef = useRef<FlashListRef<ResultRow>>(null)
 	const [expandedSections, setExpandedSections] = useState<Section[]>([])
@@ -97,4 +102,4 @@ export function SearchResultList({ results, query, onSelectPerson }: SearchResul
 			renderItem={({ item }) => renderRow(item)}
 		/>
 	)
-}
+})

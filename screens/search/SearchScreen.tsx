@@ -1,4 +1,4 @@
-import { useDeferredValue, useState } from "react"
+import { useCallback, useDeferredValue, useMemo, useState } from "react"
 import { useTranslation } from "react-i18next"
 import { GuardianSheet } from "@/components/classes/GuardianSheet"
 import { SearchResultList } from "@/components/search/SearchResultList"
@@ -21,13 +21,19 @@ export function SearchScreen({ navigation, route }: RootScreenProps<"Search">) {
 	const deferredQuery = useDeferredValue(query.trim())
 	const people = usePeopleSearch(deferredQuery)
 	const content = useContentSearch(deferredQuery)
-	const results = people && content && { person: people, ...content }
+	const results = useMemo(
+		() => people && content && { person: people, ...content },
+		[people, content],
+	)
 	const emptyStateKey = deferredQuery === "" ? "intro" : "noMatches"
 
-	function handleSelectPerson(result: PersonResult) {
-		if (result.type === "guardian") setGuardianId(result.id)
-		else navigation.push("ClassList", { classId: result.classId, query: getFullName(result) })
-	}
+	const handleSelectPerson = useCallback(
+		(result: PersonResult) => {
+			if (result.type === "guardian") setGuardianId(result.id)
+			else navigation.push("ClassList", { classId: result.classId, query: getFullName(result) })
+		},
+		[navigation],
+	)
 
 	return (
 		<Screen

@@ -29,6 +29,7 @@ test("collection for a payer", async ({ openApp }) => {
 	await openScreen(page, "Announcements")
 	await page.getByRole("checkbox", { name: "Jeg har betalt" }).click()
 	await expect(page.getByRole("checkbox", { name: "Jeg har betalt" })).toBeChecked()
+	await expect(page.getByText("Venter på å bli sendt")).toHaveCount(0)
 	await captureState(page, "collections/paid")
 
 	await kari.api.PUT("/announcements/{announcement_id}", {

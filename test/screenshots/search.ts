@@ -11,7 +11,7 @@ import { createTwoFamilies, getUser } from "../e2e/support/users"
 
 test("search results in sections", async ({ openApp }) => {
 	const page = await openApp(await getUser("Ingrid Solheim"))
-	await openScreen(page, "Search", { query: "tur" })
+	await openScreen(page, "Search", { query: "klasse" })
 	await expect(page.getByRole("heading", { name: "Oppslag" })).toBeVisible()
 	await captureState(page, "search/sections")
 })
