@@ -35,6 +35,7 @@ export function GalleryScreen({ navigation, route }: RootScreenProps<"Gallery">)
 				testID="gallery-pages"
 				horizontal
 				pagingEnabled
+				tabIndex={0}
 				scrollEnabled={!isZoomed}
 				showsHorizontalScrollIndicator={false}
 				data={photos}
