@@ -1,5 +1,7 @@
 """Production settings for gunicorn. WEB_CONCURRENCY sets the number of workers."""
 
+import gc
+
 wsgi_app = "ransel.app:create_app()"
 worker_class = "gevent"
 # Each open socket takes one connection.
@@ -14,3 +16,9 @@ access_log_format = "%(m)s %(U)s %(s)s %(b)s %(M)sms"
 graceful_timeout = 5
 # Longer than the idle timeout of clients and proxies, so that neither reuses a connection that is closing.
 keepalive = 75
+
+
+def post_worker_init(_worker: object) -> None:
+    # A full garbage collection would otherwise stall a request while it scans every imported module's objects.
+    gc.freeze()
+    gc.set_threshold(20_000)

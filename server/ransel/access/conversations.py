@@ -13,6 +13,7 @@ from ransel.classes.models import Placement
 from ransel.conversations.models import Conversation, ConversationMember, ConversationState, Message
 from ransel.core.errors import BusinessRuleError, ForbiddenError
 from ransel.moderation.models import Block
+from ransel.notifications.preferences import Preference, build_enabled_condition
 from ransel.users.models import User
 
 _LOCK_QUERY = (
@@ -37,7 +38,8 @@ _IS_MUTED = exists().where(
 _HAS_BLOCKED_SENDER = exists().where(
     Block.blocker_id == _RECIPIENTS.c.user_id, Block.blocked_id == bindparam("sender_id")
 )
-_RECIPIENT_QUERY = select(_RECIPIENTS.c.user_id, ~_IS_MUTED & ~_HAS_BLOCKED_SENDER)
+_IS_NOTIFIED = build_enabled_condition(Preference.MESSAGES) & ~_IS_MUTED & ~_HAS_BLOCKED_SENDER
+_RECIPIENT_QUERY = select(User.id, _IS_NOTIFIED).join_from(_RECIPIENTS, User, User.id == _RECIPIENTS.c.user_id)
 
 
 def select_joined_conversation_ids(user: User) -> Select[UUID]:

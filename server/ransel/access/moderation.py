@@ -2,6 +2,7 @@
 
 from collections.abc import Iterator
 from dataclasses import dataclass
+from itertools import chain
 from uuid import UUID
 
 from pydantic import BaseModel
@@ -11,6 +12,7 @@ from ransel.access.comments import get_readable_comment
 from ransel.access.conversations import get_readable_message
 from ransel.access.council import get_readable_matter
 from ransel.access.posts import get_readable_post
+from ransel.access.viewer import load_viewer
 from ransel.announcements.models import Announcement
 from ransel.core.errors import ForbiddenError
 from ransel.events.models import Event
@@ -18,6 +20,7 @@ from ransel.moderation.models import ReportTargetType
 from ransel.sync.service import build_sync_page
 from ransel.users.models import User
 from ransel.users.schemas import Person
+from ransel.users.serializers import serialize_guardians
 
 
 @dataclass(frozen=True)
@@ -56,7 +59,9 @@ def get_known_person(session: Session, user: User, person_id: UUID) -> Person:
 
     Nearly every entity type embeds names, so the snapshot is the one complete record of whom a user can see.
     """
-    for person in _iterate_synced_people(session, user):
+    # Most people are in a class list, which is much cheaper to check.
+    guardians = serialize_guardians(session, load_viewer(session, user), [person_id])
+    for person in chain(guardians, _iterate_synced_people(session, user)):
         if person.id == person_id and person.id != user.id:
             return person
     raise ForbiddenError

@@ -3,7 +3,7 @@ from datetime import timedelta
 from http import HTTPStatus
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.orm import Session
 
 from ransel.auth.models import AuthSession
@@ -13,6 +13,8 @@ from ransel.realtime.publisher import publish_revocation
 from ransel.users.models import User
 
 SESSION_LIFETIME = timedelta(days=180)
+
+_AUTH_SESSION_QUERY = select(AuthSession).where(AuthSession.id == bindparam("id"))
 
 
 def create_auth_session(session: Session, user: User, device_name: str = "") -> AuthSession:
@@ -25,7 +27,7 @@ def create_auth_session(session: Session, user: User, device_name: str = "") -> 
 
 
 def get_valid_auth_session(session: Session, auth_session_id: UUID) -> AuthSession:
-    auth_session = session.get(AuthSession, auth_session_id)
+    auth_session = session.scalar(_AUTH_SESSION_QUERY, {"id": auth_session_id})
     if auth_session is None or auth_session.expires_at <= get_now() or auth_session.user.suspended_at:
         raise UnauthorizedError
     return auth_session

@@ -2,10 +2,23 @@ import logging
 from collections.abc import Callable
 from functools import cache
 
+import psycopg
 from sqlalchemy import Engine, create_engine, event, func, make_url, select
 from sqlalchemy.orm import Session, SessionTransaction
 
 from ransel.core.settings import get_settings
+
+# Planning takes longer than execution for most of our queries, and there are several hundred of them.
+PREPARED_STATEMENT_COUNT = 500
+
+SESSION_SETTINGS = {
+    "timezone": "UTC",
+    # JIT compilation and parallel workers pay off only for long analytical queries, and we have none.
+    "jit": "off",
+    "max_parallel_workers_per_gather": "0",
+    # The default assumes rotating disks, and makes the planner scan every school's rows to find one school's.
+    "random_page_cost": "1.1",
+}
 
 logger = logging.getLogger(__name__)
 
@@ -13,10 +26,24 @@ logger = logging.getLogger(__name__)
 @cache
 def get_engine() -> Engine:
     url = make_url(get_settings().database_url).set(drivername="postgresql+psycopg")
-    # JIT compilation pays off only for long analytical queries, and we have none.
-    connect_args = {"options": "-c timezone=UTC -c jit=off"}
+    connect_args = {"options": " ".join(f"-c {name}={value}" for name, value in SESSION_SETTINGS.items())}
     # hide_parameters keeps users' text out of logged database errors.
-    return create_engine(url, hide_parameters=True, pool_size=10, connect_args=connect_args)
+    engine = create_engine(
+        url,
+        hide_parameters=True,
+        pool_size=10,
+        # The connection that was used last has the most statements prepared.
+        pool_use_lifo=True,
+        query_cache_size=2 * PREPARED_STATEMENT_COUNT,
+        connect_args=connect_args,
+    )
+    event.listen(engine, "connect", _configure_connection)
+    return engine
+
+
+def _configure_connection(connection: psycopg.Connection, _record: object) -> None:
+    connection.prepare_threshold = 1
+    connection.prepared_max = PREPARED_STATEMENT_COUNT
 
 
 def create_session() -> Session:

@@ -4,7 +4,7 @@ from collections.abc import Iterable
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Uuid, any_, bindparam, select, true
+from sqlalchemy import select, true
 from sqlalchemy.orm import Session
 
 from ransel.access.conversations import select_joined_conversation_ids, select_readable_messages
@@ -14,22 +14,16 @@ from ransel.conversations.schemas import MessageEntity
 from ransel.conversations.serializers import serialize_conversations, serialize_messages
 from ransel.moderation.models import Block
 from ransel.notifications.entities import build_message_notification
-from ransel.notifications.preferences import Preference, build_enabled_condition
 from ransel.notifications.schemas import NotificationEntity
 from ransel.realtime.publisher import publish_frame
 from ransel.realtime.schemas import NotificationNewFrame
-from ransel.users.models import User
-
-_RECIPIENT_QUERY = select(User.id).where(
-    User.id == any_(bindparam("user_ids", type_=ARRAY(Uuid))), build_enabled_condition(Preference.MESSAGES)
-)
 
 
 def notify_message_recipients(session: Session, user_ids: Iterable[UUID], message: MessageEntity) -> None:
-    """The caller omits from `user_ids` those who have muted the conversation or blocked the sender."""
+    """The caller omits from `user_ids` those who have muted the conversation, blocked the sender or opted out."""
     other_ids = [user_id for user_id in user_ids if user_id != message.sender.id]
     frame = NotificationNewFrame(type="notification.new", notification=build_message_notification(message))
-    publish_frame(session, session.scalars(_RECIPIENT_QUERY, {"user_ids": other_ids}), frame)
+    publish_frame(session, other_ids, frame)
 
 
 def list_message_notifications(session: Session, viewer: Viewer, since: datetime) -> list[NotificationEntity]:

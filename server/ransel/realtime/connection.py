@@ -4,7 +4,9 @@ from queue import Full, Queue
 from threading import Thread
 from uuid import UUID
 
+import wsproto
 from simple_websocket import ConnectionClosed, Server
+from wsproto.events import TextMessage
 from wsproto.utilities import LocalProtocolError
 
 from ransel.core.errors import ApiError, UnauthorizedError
@@ -12,6 +14,11 @@ from ransel.realtime.schemas import ErrorFrame
 
 MAX_QUEUED_FRAMES = 256
 FLUSH_TIMEOUT_SECONDS = 2
+
+
+def encode_frame(frame: str) -> bytes:
+    """A server's frames are neither masked nor compressed, so the same bytes serve every socket."""
+    return wsproto.connection.Connection(wsproto.ConnectionType.SERVER).send(TextMessage(frame))
 
 
 class Connection:
@@ -23,11 +30,14 @@ class Connection:
         self.is_open = True
         self._websocket = websocket
         # None ends the queue.
-        self._frames: Queue[str | None] = Queue(MAX_QUEUED_FRAMES)
+        self._frames: Queue[bytes | None] = Queue(MAX_QUEUED_FRAMES)
         self._writer = Thread(target=self._write_frames, daemon=True)
         self._writer.start()
 
     def send_frame(self, frame: str) -> None:
+        self.send_encoded_frame(encode_frame(frame))
+
+    def send_encoded_frame(self, frame: bytes) -> None:
         """Queue `frame` without blocking. An overflow disconnects the client, which then reconnects and syncs."""
         if self.is_open:
             self._enqueue_frame(frame)
@@ -49,7 +59,7 @@ class Connection:
         self._shut_down_socket()
         self._writer.join()
 
-    def _enqueue_frame(self, frame: str | None) -> None:
+    def _enqueue_frame(self, frame: bytes | None) -> None:
         try:
             self._frames.put_nowait(frame)
         except Full:
@@ -57,8 +67,11 @@ class Connection:
 
     def _write_frames(self) -> None:
         with suppress(ConnectionClosed, LocalProtocolError, OSError):
-            while (frame := self._frames.get()) is not None:
-                self._websocket.send(frame)
+            frames: list[bytes | None] = []
+            while None not in frames:
+                frames = [self._frames.get()]
+                frames += [self._frames.get() for _ in range(self._frames.qsize())]
+                self._websocket.sock.sendall(b"".join(frame for frame in frames if frame))
             self._websocket.close()
         self._shut_down_socket()
 

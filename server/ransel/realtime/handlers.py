@@ -48,7 +48,8 @@ def handle_frame(connection: Connection, data: str | bytes) -> None:
 def verify_connection(connection: Connection) -> None:
     """Close the socket if its auth session has ended without this process receiving a revocation."""
     try:
-        with create_session() as session:
+        # It ends in a commit, because psycopg discards the connection's prepared statements at a rollback.
+        with create_session() as session, session.begin():
             get_valid_auth_session(session, connection.auth_session_id)
     except Exception as error:
         connection.send_error(convert_exception(error))

@@ -3,7 +3,7 @@
 from collections.abc import Iterable
 from uuid import UUID
 
-from pydantic import BaseModel
+from pydantic import BaseModel, TypeAdapter
 from sqlalchemy.orm import Session
 
 from ransel.core.database import run_after_commit
@@ -20,6 +20,9 @@ class Envelope(BaseModel):
     revoked_auth_session_id: UUID | None = None
 
 
+ENVELOPE_LIST = TypeAdapter(list[Envelope])
+
+
 def publish_frame(session: Session, user_ids: Iterable[UUID], frame: AnyServerFrame) -> None:
     _publish_envelope(session, Envelope(user_ids=list(user_ids), frame=frame.model_dump_json()))
 
@@ -29,5 +32,10 @@ def publish_revocation(session: Session, user_id: UUID, auth_session_id: UUID) -
 
 
 def _publish_envelope(session: Session, envelope: Envelope) -> None:
-    if envelope.user_ids:
-        run_after_commit(session, lambda: get_redis().publish(CHANNEL, envelope.model_dump_json()))
+    """A transaction's envelopes are one Redis message, so that each socket gets its frames in one write."""
+    if not envelope.user_ids:
+        return
+    envelopes: list[Envelope] = session.info.setdefault("envelopes", [])
+    if not envelopes:
+        run_after_commit(session, lambda: get_redis().publish(CHANNEL, ENVELOPE_LIST.dump_json(envelopes)))
+    envelopes.append(envelope)

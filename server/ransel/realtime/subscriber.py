@@ -10,8 +10,8 @@ from redis import TimeoutError as RedisTimeoutError
 
 from ransel.core.errors import UnauthorizedError
 from ransel.core.redis import get_redis
-from ransel.realtime.connection import Connection
-from ransel.realtime.publisher import CHANNEL, Envelope
+from ransel.realtime.connection import Connection, encode_frame
+from ransel.realtime.publisher import CHANNEL, ENVELOPE_LIST, Envelope
 from ransel.realtime.schemas import SyncChangedFrame
 
 SUBSCRIBE_TIMEOUT_SECONDS = 5
@@ -63,7 +63,8 @@ class Subscriber:
             while True:
                 match subscription.get_message(timeout=REDIS_PING_INTERVAL_SECONDS):
                     case {"type": "message", "data": data}:
-                        self._deliver_envelope(Envelope.model_validate_json(data))
+                        for envelope in ENVELOPE_LIST.validate_json(data):
+                            self._deliver_envelope(envelope)
                     case {"type": "subscribe"}:
                         self._request_sync()
                         self._subscribed.set()
@@ -83,9 +84,10 @@ class Subscriber:
                 for user_id in envelope.user_ids
                 for connection in self._connections_by_user_id.get(user_id, ())
             ]
+        encoded_frame = envelope.frame and encode_frame(envelope.frame)
         for connection in connections:
-            if envelope.frame:
-                connection.send_frame(envelope.frame)
+            if encoded_frame:
+                connection.send_encoded_frame(encoded_frame)
             elif connection.auth_session_id == envelope.revoked_auth_session_id:
                 connection.send_error(UnauthorizedError())
 

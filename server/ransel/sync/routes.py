@@ -8,12 +8,14 @@ from ransel.sync.schemas import SyncPage, SyncQuery
 blueprint = APIBlueprint("sync", __name__)
 
 
+@blueprint.url_value_preprocessor
+def set_isolation_level(_endpoint: str | None, _values: object) -> None:
+    """The level can be set only at the start of a transaction, and this hook runs before authentication starts one."""
+    get_session().connection(execution_options={"isolation_level": "REPEATABLE READ"})
+
+
 @blueprint.get("/sync")
 @blueprint.input(SyncQuery, location="query")
 @blueprint.output(SyncPage)
 def get_sync_page(query_data: SyncQuery) -> SyncPage:
-    session = get_session()
-    # The isolation level can be set only at the start of a transaction, and authentication has started one.
-    session.commit()
-    session.connection(execution_options={"isolation_level": "REPEATABLE READ"})
-    return service.build_sync_page(session, get_current_user(), query_data.since)
+    return service.build_sync_page(get_session(), get_current_user(), query_data.since)

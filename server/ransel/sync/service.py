@@ -15,6 +15,14 @@ from ransel.users.models import User
 
 SCOPES_PER_PAGE = 40
 LOWEST_ID = UUID(int=0)
+# Home does not need these, so a snapshot sends them with the first page of the history.
+DEFERRED_TYPES = {
+    EntityType.GUARDIAN,
+    EntityType.NOTIFICATION,
+    EntityType.COUNCIL,
+    EntityType.COUNCIL_MATTER,
+    EntityType.COUNCIL_ROLE,
+}
 
 
 def build_sync_page(session: Session, user: User, since: str) -> SyncPage:
@@ -30,11 +38,12 @@ def build_sync_page(session: Session, user: User, since: str) -> SyncPage:
     has_more_scopes = len(snapshot_scopes) < len(new_scopes)
 
     changed_keys = list_recorded_keys(session, changed_scopes, versions, list(EntityType))
-    # A history that has not started yet will cover these scopes too.
-    snapshot_keys = _list_snapshot_keys(session, viewer, snapshot_scopes, omit_history=history_start_id == LOWEST_ID)
+    snapshot_keys = _list_snapshot_keys(session, viewer, snapshot_scopes, _get_snapshot_types(cursor))
     if not versions:
         snapshot_keys += list_home_post_keys(session, snapshot_scopes)
     elif history_start_id and not has_more_scopes:
+        if history_start_id == LOWEST_ID:
+            snapshot_keys += _list_snapshot_keys(session, viewer, scopes, DEFERRED_TYPES)
         history_keys, history_start_id = list_history_page(session, scopes, history_start_id)
         snapshot_keys += history_keys
 
@@ -63,12 +72,23 @@ def _get_valid_cursor(since: str, scopes: list[ReadableScope]) -> Cursor:
     return Cursor(database_epoch, {}, LOWEST_ID)
 
 
+def _get_snapshot_types(cursor: Cursor) -> set[EntityType]:
+    """Return the types to send of a new scope, without those that a later page will have."""
+    entity_types = set(EntityType)
+    if cursor.history_start_id == LOWEST_ID:
+        entity_types -= {*HISTORY_TYPES, *DEFERRED_TYPES}
+    if not cursor.versions:
+        # Each conversation has a scope of its own, which is not primary.
+        entity_types -= {EntityType.CONVERSATION, EntityType.MESSAGE}
+    return entity_types
+
+
 def _list_snapshot_keys(
-    session: Session, viewer: Viewer, scopes: list[ReadableScope], *, omit_history: bool
+    session: Session, viewer: Viewer, scopes: list[ReadableScope], entity_types: set[EntityType]
 ) -> list[EntityKey]:
     if not scopes:
         return []
-    sources = [source for source in SOURCES if not (omit_history and source.entity_type in HISTORY_TYPES)]
+    sources = [source for source in SOURCES if source.entity_type in entity_types]
     complete_types = [source.entity_type for source in sources if source.list_snapshot_ids is None]
     keys = list_recorded_keys(session, scopes, {}, complete_types)
     for source in sources:
