@@ -31,7 +31,6 @@ export function RosterList({ schoolClass, query }: RosterListProps) {
 			<FlashList
 				data={filterRoster(roster ?? [], query)}
 				keyExtractor={({ child }) => child.id}
-				keyboardShouldPersistTaps="handled"
 				renderItem={({ item }) => (
 					<RosterCard
 						entry={item}

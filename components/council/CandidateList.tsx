@@ -34,7 +34,6 @@ export function CandidateList({ people, selectedId, hint, onSelect }: CandidateL
 		<FlashList
 			data={people}
 			keyExtractor={({ id }) => id}
-			keyboardShouldPersistTaps="handled"
 			renderItem={({ item: person, index }) => (
 				<ListCardRow first={index === 0} last={index === people.length - 1}>
 					<ChoiceRow
