@@ -1,11 +1,12 @@
 import { uniqBy } from "es-toolkit"
 import { i18n } from "@/lib/i18n"
-import type { AnnouncementEntity, Audience, ClassSummary } from "@/types/api"
+import type { AnnouncementScope } from "@/services/database/posts"
+import type { Audience, ClassSummary } from "@/types/api"
 
 export interface AnnouncementFilter {
 	id: string
 	label: string
-	matches: (announcement: AnnouncementEntity) => boolean
+	matches: (announcement: AnnouncementScope) => boolean
 }
 
 export function includesClass(audience: Audience, { id, schoolId, grade }: ClassSummary): boolean {
@@ -16,7 +17,7 @@ export function includesClass(audience: Audience, { id, schoolId, grade }: Class
 
 /** Returns a filter for each class, for each school's own posts and for past classes, if it has a match. */
 export function listAnnouncementFilters(
-	announcements: AnnouncementEntity[],
+	announcements: AnnouncementScope[],
 	activeClasses: ClassSummary[],
 ): AnnouncementFilter[] {
 	const schools = uniqBy(activeClasses, ({ schoolId }) => schoolId)

@@ -1,5 +1,8 @@
 import { deburr } from "es-toolkit"
 
+/** The `drawDistance` of a result list. Each keystroke also renders the rows outside the screen. */
+export const SEARCH_DRAW_DISTANCE = 60
+
 /** Lowercases, removes diacritics and collapses whitespace: " Bjørn  Ås" becomes "bjorn as". */
 export function normalizeSearchText(text: string): string {
 	return deburr(text).toLowerCase().replace(/\s+/g, " ").trim()

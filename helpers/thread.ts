@@ -1,4 +1,3 @@
-import { dayjs } from "@/lib/dayjs"
 import type { MessageEntity, Person, PhotoReference } from "@/types/api"
 import type { PendingWrite } from "@/types/writes"
 
@@ -100,9 +99,10 @@ function continuesGroup(previous: ThreadMessage, message: ThreadMessage): boolea
  */
 export function buildThreadRows(messages: ThreadMessage[], snapshot: ReadSnapshot): ThreadRow[] {
 	const firstUnread = findFirstUnread(messages, snapshot)
+	const days = messages.map(({ sentAt }) => new Date(sentAt).setHours(0, 0, 0, 0))
 	const rows = messages.map((message, index) => {
 		const previous = messages[index - 1]
-		const isFirstOfDay = !previous || !dayjs(message.sentAt).isSame(previous.sentAt, "day")
+		const isFirstOfDay = !previous || days[index] !== days[index - 1]
 		const isFirstUnread = message === firstUnread
 		const isGroupStart = isFirstOfDay || isFirstUnread || !continuesGroup(previous, message)
 		return { message, isFirstOfDay, isFirstUnread, isGroupStart }

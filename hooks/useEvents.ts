@@ -1,7 +1,10 @@
 import { useCallback, useMemo } from "react"
 import { applyPendingRsvps } from "@/helpers/rsvps"
+import { listEntities } from "@/services/database/entities"
+import { listCurrentEvents } from "@/services/database/posts"
 import type { EventEntity } from "@/types/api"
-import { useEntities, useEntity } from "./useEntities"
+import { useDatabaseQuery } from "./useDatabaseQuery"
+import { useEntity } from "./useEntities"
 import { useOwnChildren } from "./useOwnChildren"
 import { usePendingWrites } from "./usePendingWrites"
 import { useProfile } from "./useProfile"
@@ -17,9 +20,14 @@ function useRsvpOverlay(): (event: EventEntity) => EventEntity {
 	)
 }
 
-/** Returns all events by ascending start with queued RSVPs applied, or undefined while reading. */
-export function useEvents(): EventEntity[] | undefined {
-	const events = useEntities("event")
+/**
+ * Returns events by ascending start with queued RSVPs applied, or undefined while reading.
+ * The range "current" omits those that had ended when they were read.
+ */
+export function useEvents(range: "current" | "all"): EventEntity[] | undefined {
+	const { data: events } = useDatabaseQuery(["event"], ["events", range], (reader) =>
+		range === "all" ? listEntities(reader, "event") : listCurrentEvents(reader),
+	)
 	const applyOverlay = useRsvpOverlay()
 	return useMemo(() => events?.map(applyOverlay), [events, applyOverlay])
 }

@@ -1,12 +1,14 @@
 import { useMemo } from "react"
 import { isKnownKind } from "@/helpers/notifications"
+import { listUnreadNotifications } from "@/services/database/notifications"
 import type { NotificationEntity } from "@/types/api"
+import { useDatabaseQuery } from "./useDatabaseQuery"
 import { useEntities } from "./useEntities"
 import { usePendingWrites } from "./usePendingWrites"
 
-/** Returns the notifications, newest first, with queued read marks applied. */
-export function useNotifications(): NotificationEntity[] | undefined {
-	const notifications = useEntities("notification")
+function useReadMarkOverlay(
+	notifications: NotificationEntity[] | undefined,
+): NotificationEntity[] | undefined {
 	const writes = usePendingWrites("notificationRead")
 
 	return useMemo(() => {
@@ -18,4 +20,14 @@ export function useNotifications(): NotificationEntity[] | undefined {
 			)
 			.reverse()
 	}, [notifications, writes])
+}
+
+/** Returns the notifications, newest first, with queued read marks applied. */
+export function useNotifications(): NotificationEntity[] | undefined {
+	return useReadMarkOverlay(useEntities("notification"))
+}
+
+export function useUnreadNotificationCount(): number | undefined {
+	const { data } = useDatabaseQuery(["notification"], ["unread"], listUnreadNotifications)
+	return useReadMarkOverlay(data)?.filter(({ isRead }) => !isRead).length
 }

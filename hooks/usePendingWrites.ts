@@ -1,21 +1,31 @@
-import { useMemo } from "react"
-import { listPendingWrites } from "@/services/database/pendingWrites"
+import {
+	listFailedWrites,
+	listPendingWrites,
+	listWritesOfKind,
+} from "@/services/database/pendingWrites"
 import type { PendingWrite, WriteKind } from "@/types/writes"
 import { useDatabaseQuery } from "./useDatabaseQuery"
 
 const READ_MARKER_KINDS: WriteKind[] = ["read", "notificationRead", "announcementRead"]
+const NO_WRITES: never[] = []
 
-/** Returns the queued writes of `kind`, or of all kinds, oldest first. Failed ones are included. */
-export function usePendingWrites<Kind extends WriteKind>(kind?: Kind): PendingWrite<Kind>[] {
-	const { data } = useDatabaseQuery(["write_queue"], ["pendingWrites"], listPendingWrites)
-
-	return useMemo(
-		() => (data ?? []).filter((write): write is PendingWrite<Kind> => !kind || write.kind === kind),
-		[data, kind],
+/** Returns the queued writes of `kind`, oldest first. Failed ones are included. */
+export function usePendingWrites<Kind extends WriteKind>(kind: Kind): PendingWrite<Kind>[] {
+	const { data } = useDatabaseQuery([`write_queue:${kind}`], ["writes"], (reader) =>
+		listWritesOfKind(reader, kind),
 	)
+	return data ?? NO_WRITES
+}
+
+export function useFailedWrites(): PendingWrite[] {
+	return useDatabaseQuery(["write_queue"], ["failedWrites"], listFailedWrites).data ?? NO_WRITES
 }
 
 /** Returns the number of the user's changes that signing out would discard. */
 export function useUnsentWriteCount(): number {
-	return usePendingWrites().filter(({ kind }) => !READ_MARKER_KINDS.includes(kind)).length
+	const { data } = useDatabaseQuery(["write_queue"], ["unsentCount"], async (reader) => {
+		const writes = await listPendingWrites(reader)
+		return writes.filter(({ kind }) => !READ_MARKER_KINDS.includes(kind)).length
+	})
+	return data ?? 0
 }

@@ -10,7 +10,7 @@ export function useReadStates(): Record<string, ReadState> | undefined {
 	const ignoredSenderIds = [userId, ...useBlockedUserIds()]
 
 	return useDatabaseQuery(
-		["conversation", "message", "write_queue"],
+		["conversation", "message", "write_queue:read"],
 		["readStates", ...ignoredSenderIds],
 		async (reader) =>
 			keyBy(await listReadStates(reader, ignoredSenderIds), (state) => state.conversationId),

@@ -1,3 +1,4 @@
+import { useSyncExternalStore } from "react"
 import { useSession } from "@/contexts/SessionContext"
 import { getErrorMessage } from "@/services/api/errors"
 import { useStore } from "./useStore"
@@ -15,7 +16,11 @@ export function useSyncStatus(): SyncStatus {
 	const { sync, refresh } = useSession()
 	const isFirstLoad = useStore(sync.isFirstLoad)
 	const isSlow = useStore(sync.isSlow)
-	const error = useStore(sync.error)
+	// Each failed retry has a new error object, but the same message.
+	const errorMessage = useSyncExternalStore(sync.error.subscribe, () => {
+		const error = sync.error.getValue()
+		return error ? getErrorMessage(error) : null
+	})
 
-	return { isFirstLoad, isSlow, errorMessage: error ? getErrorMessage(error) : null, refresh }
+	return { isFirstLoad, isSlow, errorMessage, refresh }
 }

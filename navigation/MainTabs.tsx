@@ -1,5 +1,6 @@
 import Ionicons from "@expo/vector-icons/Ionicons"
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs"
+import { Fragment } from "react"
 import { useTranslation } from "react-i18next"
 import { TabBar } from "@/components/ui/TabBar"
 import { useUnreadMessageCount } from "@/hooks/useUnreadMessageCount"
@@ -21,7 +22,7 @@ const ICONS = {
 } as const
 
 export function MainTabs() {
-	const { t } = useTranslation()
+	const { t, i18n } = useTranslation()
 	const unreadMessageCount = useUnreadMessageCount()
 
 	return (
@@ -29,6 +30,8 @@ export function MainTabs() {
 			initialRouteName="Home"
 			backBehavior="initialRoute"
 			tabBar={(props) => <TabBar {...props} />}
+			// Remounts the tabs, whose memoized rows and dates would stay in the previous language.
+			screenLayout={({ children }) => <Fragment key={i18n.language}>{children}</Fragment>}
 			screenOptions={({ route }) => ({
 				headerShown: false,
 				tabBarIcon: ({ focused, color, size }) => {

@@ -4,6 +4,7 @@ import { Avatar } from "@/components/ui/Avatar"
 import { ListItem } from "@/components/ui/ListItem"
 import { getFullName } from "@/helpers/names"
 import { formatPostTime } from "@/helpers/posts"
+import { useMinuteRefresh } from "@/hooks/useMinuteRefresh"
 import type { AnnouncementEntity } from "@/types/api"
 
 interface AnnouncementBylineProps {
@@ -11,6 +12,7 @@ interface AnnouncementBylineProps {
 }
 
 export function AnnouncementByline({ announcement }: AnnouncementBylineProps) {
+	useMinuteRefresh()
 	const name = getFullName(announcement.author)
 
 	return (

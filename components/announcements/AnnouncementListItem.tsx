@@ -1,4 +1,6 @@
 import { useNavigation } from "@react-navigation/native"
+import { isEqual } from "es-toolkit"
+import { memo } from "react"
 import { useTranslation } from "react-i18next"
 import { Pressable, View } from "react-native"
 import { PhotoStrip } from "@/components/photos/PhotoStrip"
@@ -21,7 +23,9 @@ interface AnnouncementListItemProps {
 	announcement: AnnouncementEntity
 }
 
-export function AnnouncementListItem({ announcement }: AnnouncementListItemProps) {
+export const AnnouncementListItem = memo(function AnnouncementListItem({
+	announcement,
+}: AnnouncementListItemProps) {
 	const { t } = useTranslation()
 	const navigation = useNavigation()
 	const { id, text, poll, collection, engagement } = announcement
@@ -55,4 +59,4 @@ export function AnnouncementListItem({ announcement }: AnnouncementListItemProps
 			</ReactionBar>
 		</Card>
 	)
-}
+}, isEqual)

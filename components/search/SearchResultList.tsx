@@ -7,6 +7,7 @@ import { ListCardRow } from "@/components/ui/ListCardRow"
 import { ListItem } from "@/components/ui/ListItem"
 import { SectionTitle } from "@/components/ui/SectionTitle"
 import { getFullName } from "@/helpers/names"
+import { SEARCH_DRAW_DISTANCE } from "@/helpers/search"
 import type { ContentResults } from "@/hooks/useContentSearch"
 import type { PersonResult } from "@/hooks/usePeopleSearch"
 import { ContentResultRow } from "./ContentResultRow"
@@ -92,6 +93,7 @@ export const SearchResultList = memo(function SearchResultList({
 	return (
 		<FlashList
 			ref={listRef}
+			drawDistance={SEARCH_DRAW_DISTANCE}
 			data={buildRows(results, expandedSections)}
 			keyExtractor={({ result }) => ("item" in result ? result.item.id : result.id)}
 			getItemType={({ section }) => section}

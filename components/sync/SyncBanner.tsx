@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
-import { usePendingWrites } from "@/hooks/usePendingWrites"
+import { useFailedWrites } from "@/hooks/usePendingWrites"
 import { FailedWriteActions } from "./FailedWriteActions"
 import { OfflineNotice } from "./OfflineNotice"
 import { SlowSyncSpinner } from "./SlowSyncSpinner"
@@ -8,7 +8,7 @@ import { SlowSyncSpinner } from "./SlowSyncSpinner"
 /** A screen's `banner`: shows being offline, failed writes and a slow sync. */
 export function SyncBanner() {
 	const { t } = useTranslation()
-	const failedWrites = usePendingWrites().filter((write) => write.isFailed)
+	const failedWrites = useFailedWrites()
 
 	return (
 		<>

@@ -16,7 +16,11 @@ import { listAnnouncementFilters } from "@/helpers/announcementFilters"
 import { sortAnnouncements } from "@/helpers/announcementOrder"
 import { useActiveClasses } from "@/hooks/useActiveClasses"
 import { useAnnouncementReadTracking } from "@/hooks/useAnnouncementReadTracking"
-import { useEntities } from "@/hooks/useEntities"
+import {
+	ANNOUNCEMENT_PAGE_SIZE,
+	useAnnouncements,
+	useAnnouncementScopes,
+} from "@/hooks/useAnnouncements"
 import { useRefreshControl } from "@/hooks/useRefreshControl"
 import { useSyncStatus } from "@/hooks/useSyncStatus"
 import type { AnnouncementEntity } from "@/types/api"
@@ -37,15 +41,17 @@ function renderItem({ item }: ListRenderItemInfo<AnnouncementEntity>) {
 
 export function AnnouncementListScreen({ navigation }: TabScreenProps<"Announcements">) {
 	const { t } = useTranslation()
-	const announcements = useEntities("announcement")
 	const classes = useActiveClasses()
 	const { refresh } = useSyncStatus()
 	const refreshControl = useRefreshControl(refresh)
 	const [filterId, setFilterId] = useState<string | null>(null)
+	const [requestedCount, setRequestedCount] = useState(ANNOUNCEMENT_PAGE_SIZE)
+	const announcements = useAnnouncements(filterId ? "all" : requestedCount)
+	const scopes = useAnnouncementScopes()
 	// The list reports changed indexes, and not a new announcement at a visible index.
 	const [visibleIndexes, setVisibleIndexes] = useState<number[]>([])
 
-	const filters = listAnnouncementFilters(announcements ?? [], classes ?? [])
+	const filters = listAnnouncementFilters(scopes ?? announcements ?? [], classes ?? [])
 	const filter = filters.find(({ id }) => id === filterId)
 	const items = sortAnnouncements(announcements ?? []).filter(
 		(item) => !filter || filter.matches(item),
@@ -100,6 +106,8 @@ export function AnnouncementListScreen({ navigation }: TabScreenProps<"Announcem
 					onViewableItemsChanged={({ viewableItems }) =>
 						setVisibleIndexes(viewableItems.flatMap(({ index }) => index ?? []))
 					}
+					onEndReached={() => setRequestedCount(items.length + ANNOUNCEMENT_PAGE_SIZE)}
+					onEndReachedThreshold={2}
 					refreshControl={refreshControl}
 					contentContainerStyle={{ padding: 16, paddingBottom: 4 }}
 				/>

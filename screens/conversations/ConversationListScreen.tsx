@@ -1,17 +1,15 @@
 import { FlashList } from "@shopify/flash-list"
 import { useState } from "react"
 import { useTranslation } from "react-i18next"
-import { ConversationListItem } from "@/components/conversations/list/ConversationListItem"
+import { ConversationRow } from "@/components/conversations/list/ConversationRow"
 import { FirstLoadFallback } from "@/components/sync/FirstLoadFallback"
 import { SyncBanner } from "@/components/sync/SyncBanner"
 import { Button } from "@/components/ui/Button"
 import { EmptyState } from "@/components/ui/EmptyState"
-import { ListCardRow } from "@/components/ui/ListCardRow"
 import { Screen } from "@/components/ui/Screen"
 import { ScreenHeader } from "@/components/ui/ScreenHeader"
 import { ScrollContent } from "@/components/ui/ScrollContent"
 import { SearchField } from "@/components/ui/SearchField"
-import { SectionTitle } from "@/components/ui/SectionTitle"
 import { buildConversationRows, matchesConversation } from "@/helpers/conversationList"
 import { useActiveClasses } from "@/hooks/useActiveClasses"
 import { useConversationSummaries } from "@/hooks/useConversations"
@@ -89,24 +87,7 @@ export function ConversationListScreen({ navigation }: TabScreenProps<"Conversat
 					keyboardShouldPersistTaps="handled"
 					keyboardDismissMode="on-drag"
 					contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: 16 }}
-					renderItem={({ item: { conversation, section, isFirst, isLast } }) => (
-						<>
-							{isFirst && (
-								<SectionTitle
-									title={t(`conversations.list.sections.${section}`)}
-									className="mb-2 mt-3"
-								/>
-							)}
-							<ListCardRow first={isFirst} last={isLast}>
-								<ConversationListItem
-									conversation={conversation}
-									onPress={() =>
-										navigation.navigate("Conversation", { conversationId: conversation.id })
-									}
-								/>
-							</ListCardRow>
-						</>
-					)}
+					renderItem={({ item }) => <ConversationRow {...item} />}
 				/>
 			)}
 		</Screen>

@@ -24,7 +24,8 @@ import type { TabScreenProps } from "@/types/navigation"
 export function EventListScreen({ navigation }: TabScreenProps<"EventList">) {
 	const { t } = useTranslation()
 	const [filter, setFilter] = useState<EventFilter>("upcoming")
-	const events = useEvents()
+	const events = useEvents(filter === "past" ? "all" : "current")
+	const currentEvents = useEvents("current")
 	const defaultAudience = useDefaultAudience()
 	const { refresh } = useSyncStatus()
 	const refreshControl = useRefreshControl(refresh)
@@ -55,7 +56,7 @@ export function EventListScreen({ navigation }: TabScreenProps<"EventList">) {
 		>
 			<EventFilterChips
 				value={filter}
-				unansweredCount={filterEvents(events ?? [], "unanswered").length}
+				unansweredCount={filterEvents(currentEvents ?? [], "unanswered").length}
 				onChange={setFilter}
 			/>
 		</ScreenHeader>

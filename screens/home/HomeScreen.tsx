@@ -17,7 +17,7 @@ import { Screen } from "@/components/ui/Screen"
 import { ScrollContent } from "@/components/ui/ScrollContent"
 import { selectHomeContent } from "@/helpers/home"
 import { useActiveClasses } from "@/hooks/useActiveClasses"
-import { useEntities } from "@/hooks/useEntities"
+import { ANNOUNCEMENT_PAGE_SIZE, useAnnouncements } from "@/hooks/useAnnouncements"
 import { useEvents } from "@/hooks/useEvents"
 import { useFamilyAttentionItems } from "@/hooks/useFamilyAttentionItems"
 import { useOwnChildren } from "@/hooks/useOwnChildren"
@@ -29,11 +29,11 @@ export function HomeScreen({ navigation }: TabScreenProps<"Home">) {
 	const { refresh } = useSyncStatus()
 	const children = useOwnChildren()
 	const activeClasses = useActiveClasses()
-	const events = useEvents()
-	const announcements = useEntities("announcement")
+	const events = useEvents("current")
 	const familyItems = useFamilyAttentionItems()
 	// Not stored, so that a forgotten filter cannot hide the other child's invitations for long.
 	const [selectedChildId, setSelectedChildId] = useState<string | null>(null)
+	const announcements = useAnnouncements(selectedChildId ? "all" : ANNOUNCEMENT_PAGE_SIZE)
 
 	const isReading = !children || !activeClasses || !events || !announcements || !familyItems
 	const selectedChild = children?.find((child) => child.id === selectedChildId)

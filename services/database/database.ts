@@ -2,12 +2,18 @@ import { Mutex } from "es-toolkit"
 import { Emitter } from "@/helpers/observable"
 import type { EntityType } from "@/types/api"
 import type { SqlConnection, SqlValue } from "@/types/services"
+import type { WriteKind } from "@/types/writes"
 
 export type ValueTable = "drafts" | "device_state" | "resources"
 
 /** Names the data that a transaction changed, so that only the queries on it run again. */
 export type Topic =
-	EntityType | "write_queue" | "reminders" | ValueTable | `${ValueTable}:${string}`
+	| EntityType
+	| "write_queue"
+	| `write_queue:${WriteKind}`
+	| "reminders"
+	| ValueTable
+	| `${ValueTable}:${string}`
 
 export interface Reader {
 	query: <Row>(sql: string, parameters?: SqlValue[]) => Promise<Row[]>

@@ -1,15 +1,13 @@
 import { range } from "es-toolkit"
 import { buildMessage } from "@/test/factories/conversations"
-import { createSqlJsDriver } from "@/test/support/sqlJsDriver"
-import { Database } from "./database"
+import { createTestDatabase } from "@/test/support/database"
+import type { Database } from "./database"
 import { listEntities, listLastEntities, listLatestPerParent, storeEntities } from "./entities"
-import { runMigrations } from "./migrations"
 
 let database: Database
 
 beforeEach(async () => {
-	database = new Database(await createSqlJsDriver(new Map()).openDatabase("test.db", ""))
-	await database.write(runMigrations)
+	database = await createTestDatabase()
 })
 
 function storeMessages(conversationId: string, sequenceNumbers: number[]) {

@@ -7,7 +7,8 @@ import { getEntityIndex } from "./entityIndex"
 
 const ROWS_PER_STATEMENT = 500
 
-async function queryEntities<Type extends EntityType>(
+/** `clauses` continues a WHERE clause, and `parameters` are its values. */
+export async function queryEntities<Type extends EntityType>(
 	reader: Reader,
 	type: Type,
 	clauses: string,

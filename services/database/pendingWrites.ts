@@ -1,5 +1,5 @@
 import { randomUUID } from "expo-crypto"
-import type { PendingWrite, Write } from "@/types/writes"
+import type { PendingWrite, Write, WriteKind } from "@/types/writes"
 import type { Reader, Transaction } from "./database"
 
 const MAX_SERVER_ERROR_COUNT = 5
@@ -27,16 +27,36 @@ function getReplacementKey(write: Write): string | null {
 	}
 }
 
-async function queryWrites(reader: Reader, clauses: string): Promise<PendingWrite[]> {
+function markQueueChanged(transaction: Transaction, kind: WriteKind): void {
+	transaction.markChanged(`write_queue:${kind}`)
+	transaction.markChanged("write_queue")
+}
+
+async function queryWrites<Kind extends WriteKind>(
+	reader: Reader,
+	clauses: string,
+	parameters: string[] = [],
+): Promise<PendingWrite<Kind>[]> {
 	const rows = await reader.query<{ json: string; is_failed: number }>(
 		`SELECT json, server_error_count >= ? AS is_failed FROM write_queue ${clauses}`,
-		[MAX_SERVER_ERROR_COUNT],
+		[MAX_SERVER_ERROR_COUNT, ...parameters],
 	)
 	return rows.map((row) => ({ ...JSON.parse(row.json), isFailed: !!row.is_failed }))
 }
 
 export function listPendingWrites(reader: Reader): Promise<PendingWrite[]> {
 	return queryWrites(reader, "ORDER BY position")
+}
+
+export function listWritesOfKind<Kind extends WriteKind>(
+	reader: Reader,
+	kind: Kind,
+): Promise<PendingWrite<Kind>[]> {
+	return queryWrites<Kind>(reader, "WHERE json ->> 'kind' = ? ORDER BY position", [kind])
+}
+
+export function listFailedWrites(reader: Reader): Promise<PendingWrite[]> {
+	return queryWrites(reader, "WHERE is_failed ORDER BY position")
 }
 
 export async function getNextWrite(reader: Reader): Promise<PendingWrite | undefined> {
@@ -51,7 +71,7 @@ export async function insertWrite(transaction: Transaction, write: Write): Promi
 		"INSERT OR REPLACE INTO write_queue (client_id, replacement_key, json) VALUES (?, ?, ?)",
 		[clientId, getReplacementKey(write), json],
 	)
-	transaction.markChanged("write_queue")
+	markQueueChanged(transaction, write.kind)
 }
 
 async function changeWrite(
@@ -59,8 +79,11 @@ async function changeWrite(
 	statement: string,
 	clientId: string,
 ): Promise<void> {
-	await transaction.execute(`${statement} WHERE client_id = ?`, [clientId])
-	transaction.markChanged("write_queue")
+	const [row] = await transaction.query<{ kind: WriteKind }>(
+		`${statement} WHERE client_id = ? RETURNING json ->> 'kind' AS kind`,
+		[clientId],
+	)
+	if (row) markQueueChanged(transaction, row.kind)
 }
 
 export function deleteWrite(transaction: Transaction, clientId: string): Promise<void> {
