@@ -11,8 +11,8 @@ interface SectionTitleProps {
 
 export function SectionTitle({ title, action, className }: SectionTitleProps) {
 	return (
-		<View className={clsx("flex-row items-center gap-3 px-1 pt-1", className)}>
-			<AppText role="heading" variant="heading" className="flex-1">
+		<View className={clsx("flex-row flex-wrap items-center gap-3 px-1 pt-1", className)}>
+			<AppText role="heading" variant="heading" className="max-w-full grow">
 				{title}
 			</AppText>
 			{action && <Button variant="text" small className="-my-2.5" {...action} />}
