@@ -8,6 +8,7 @@ import { usePendingRequests, type PendingRequest } from "./usePendingRequests"
 export type FamilyAttention = { id: string } & (
 	| { kind: "invite"; invite: InviteEntity }
 	| { kind: "placement"; placement: PlacementEntity; child: OwnChild }
+	| ({ kind: "request" } & PendingRequest)
 	| { kind: "requests"; requests: PendingRequest[] }
 )
 
@@ -29,6 +30,7 @@ export function useFamilyAttentionItems(): FamilyAttention[] | undefined {
 		const isResolved = ["active", "past"].includes(getPlacementState(placement))
 		if (child && !isResolved) items.push({ kind: "placement", id: placement.id, placement, child })
 	}
-	if (requests.length > 0) items.push({ kind: "requests", id: "requests", requests })
+	if (requests.length > 1) items.push({ kind: "requests", id: "requests", requests })
+	else if (requests[0]) items.push({ kind: "request", id: requests[0].request.id, ...requests[0] })
 	return items
 }

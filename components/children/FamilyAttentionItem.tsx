@@ -1,5 +1,6 @@
 import type { FamilyAttention } from "@/hooks/useFamilyAttentionItems"
 import { PendingRequestsItem } from "./approvals/PendingRequestsItem"
+import { PlacementRequestItem } from "./approvals/PlacementRequestItem"
 import { ReceivedInviteItem } from "./invites/ReceivedInviteItem"
 import { PlacementItem } from "./placements/PlacementItem"
 
@@ -14,6 +15,8 @@ export function FamilyAttentionItem({ item }: FamilyAttentionItemProps) {
 			return <ReceivedInviteItem invite={item.invite} />
 		case "placement":
 			return <PlacementItem placement={item.placement} child={item.child} />
+		case "request":
+			return <PlacementRequestItem request={item.request} schoolClass={item.schoolClass} />
 		case "requests":
 			return <PendingRequestsItem requests={item.requests} />
 	}

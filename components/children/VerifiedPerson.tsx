@@ -1,8 +1,7 @@
-import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 import { AppText } from "@/components/ui/AppText"
 import { Avatar } from "@/components/ui/Avatar"
-import { Tag } from "@/components/ui/Tag"
+import { VerifiedNameTag } from "./VerifiedNameTag"
 
 interface VerifiedPersonProps {
 	verifiedName: string
@@ -10,8 +9,6 @@ interface VerifiedPersonProps {
 }
 
 export function VerifiedPerson({ verifiedName, description }: VerifiedPersonProps) {
-	const { t } = useTranslation()
-
 	return (
 		<View className="items-center gap-1.5 pb-1">
 			<Avatar name={verifiedName} size={72} />
@@ -21,7 +18,7 @@ export function VerifiedPerson({ verifiedName, description }: VerifiedPersonProp
 			<AppText color="muted" className="max-w-full text-center">
 				{description}
 			</AppText>
-			<Tag tone="success" icon="shield-checkmark" label={t("children.verifiedName")} />
+			<VerifiedNameTag />
 		</View>
 	)
 }

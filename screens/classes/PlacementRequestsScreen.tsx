@@ -1,6 +1,8 @@
 import { useTranslation } from "react-i18next"
+import { View } from "react-native"
 import { PlacementDecisionRow } from "@/components/children/approvals/PlacementDecisionRow"
 import { UndoableApprovals } from "@/components/children/approvals/UndoableApprovals"
+import { VerifiedNameTag } from "@/components/children/VerifiedNameTag"
 import { FirstLoadFallback } from "@/components/sync/FirstLoadFallback"
 import { OfflineNotice } from "@/components/sync/OfflineNotice"
 import { EmptyState } from "@/components/ui/EmptyState"
@@ -25,11 +27,10 @@ export function PlacementRequestsScreen() {
 			<ScrollContent onRefresh={refresh}>
 				{requests?.length ? (
 					<>
-						<Notice
-							icon="shield-checkmark"
-							title={t("children.verifiedName")}
-							message={t("children.request.advice")}
-						/>
+						<Notice message={t("children.request.advice")} />
+						<View className="items-start">
+							<VerifiedNameTag />
+						</View>
 						<ListCard>
 							{requests.map(({ request, schoolClass }) => (
 								<PlacementDecisionRow

@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto"
 import { readFile } from "node:fs/promises"
 import type { Page } from "@playwright/test"
 import { countBy } from "es-toolkit"
+import nb from "@/locales/nb.json"
 import type { SchoolRecord } from "@/types/api"
 import { goOffline, restartApp } from "./support/app"
 import { fillChildForm, getButton, getVisibleText, selectSchoolAndGrade } from "./support/children"
@@ -101,10 +102,10 @@ test(
 		await test.step("Kari restarts the app while the API is unreachable", async () => {
 			await goOffline(kariPage)
 			await restartApp(kariPage)
-			await expect(getVisibleText(kariPage, "Ingen nett")).toBeVisible()
+			await expect(getVisibleText(kariPage, nb.sync.offlineMessage)).toBeVisible()
 			await expectInClassList(kariPage, "Jakob Olsen", "Per Olsen")
 
-			await getButton(kariPage, /Akedag/).click()
+			await getButton(kariPage, /^14\. mars .*Akedag/).click()
 			await expect(attendees).toContainText("Jakob")
 			await getButton(kariPage, "Tilbake").click()
 

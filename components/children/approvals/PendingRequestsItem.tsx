@@ -5,21 +5,16 @@ import { IconTile } from "@/components/ui/IconTile"
 import { ListItem } from "@/components/ui/ListItem"
 import { formatNames } from "@/helpers/names"
 import type { PendingRequest } from "@/hooks/usePendingRequests"
-import { PlacementRequestItem } from "./PlacementRequestItem"
 
 interface PendingRequestsItemProps {
 	requests: PendingRequest[]
 }
 
-/** One row that opens the only request, or the list of several. */
+/** Names no person, because the invite screen is shown to people outside the class. */
 export function PendingRequestsItem({ requests }: PendingRequestsItemProps) {
 	const { t } = useTranslation()
 	const navigation = useNavigation()
-	const [firstRequest] = requests
 
-	if (firstRequest && requests.length === 1) {
-		return <PlacementRequestItem key={firstRequest.request.id} {...firstRequest} />
-	}
 	return (
 		<ListItem
 			title={t("classInvite.requests.count", { count: requests.length })}
