@@ -37,6 +37,7 @@ for (const code of ["se", "de", "ta", "ti", "ar"]) {
 
 		async function captureScreen(name: string, demoText: string) {
 			await expect(page.getByText(demoText).filter({ visible: true }).first()).toBeVisible()
+			await expect(page.getByRole("progressbar")).toHaveCount(0)
 			await captureStableFrame(page, `screenshots/languages/${name}-${code}-320.png`)
 		}
 
