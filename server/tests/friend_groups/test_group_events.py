@@ -1,5 +1,7 @@
 import pytest
 
+from ransel.access.scopes import list_scope_user_ids
+from ransel.friend_groups.models import FriendGroup
 from tests.support.events import add_kindergarten_child, build_taker_path, send_rsvp, summarize_invitees, update_event
 from tests.support.factories import create_client_id, create_guardian, join_class, leave_class
 from tests.support.families import get_own_child_id, set_hidden
@@ -30,6 +32,12 @@ def test_rest_of_the_class_learns_nothing_of_the_event(guardian, other_guardian,
 
     assert event["id"].encode() not in other_guardian.received_bytes
     assert get_error(send_rsvp(other_guardian, event, child_id=get_own_child_id(other_guardian))) == (403, "forbidden")
+
+
+def test_change_in_the_group_scope_signals_only_its_families(session, guardian, classmate, group):
+    user_ids = list_scope_user_ids(session, [session.get(FriendGroup, group["id"]).scope_id])
+
+    assert set(map(str, user_ids)) == {guardian.id, classmate.id}
 
 
 def test_author_outside_the_group_gets_the_event(other_guardian, group):
