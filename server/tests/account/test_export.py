@@ -10,6 +10,7 @@ from ransel.users.models import User
 from tests.support.conversations import get_class_conversation
 from tests.support.council import propose_matter
 from tests.support.families import add_co_guardian, post_invite, set_hidden
+from tests.support.friend_groups import publish_round
 from tests.support.guardian import expect_success
 from tests.support.moderation import CONTENT_TYPES, create_content
 from tests.support.photos import upload_photo
@@ -49,6 +50,7 @@ def test_every_table_that_refers_to_users_is_exported_or_exempt():
 
 
 def test_export_has_the_users_data_from_every_feature(user):
+    publish_round(user, [[user]])
     set_hidden(user)
     expect_success(post_invite(user, phone="+4791234567"))
     expect_success(user.put(f"/conversations/{get_class_conversation(user)['id']}/mute", {"isMuted": True}))
