@@ -1,7 +1,5 @@
 import * as Calendar from "expo-calendar/legacy"
 import { Platform } from "react-native"
-import { toCalendarEntry } from "@/helpers/calendarEntry"
-import { buildEvent } from "@/test/factories/events"
 import { deviceCalendar } from "./deviceCalendar"
 
 jest.mock("expo-calendar/legacy", () => ({
@@ -16,7 +14,14 @@ test.each([
 	["17.0", 0],
 ])("iOS %s opens the form after %i permission requests", async (version, expectedCount) => {
 	jest.spyOn(Platform, "Version", "get").mockReturnValue(version)
-	const entry = toCalendarEntry(buildEvent())
+	const entry = {
+		title: "Akedag",
+		startDate: new Date("2027-01-16T10:00:00Z"),
+		endDate: new Date("2027-01-16T13:00:00Z"),
+		allDay: false,
+		location: "",
+		notes: "",
+	}
 
 	await deviceCalendar.openEntryForm(entry)
 
