@@ -28,7 +28,11 @@ export function ConversationListItem({ conversation, onPress }: ConversationList
 			<ConversationAvatar conversation={conversation} size={50} />
 			<View className="flex-1">
 				<View className="flex-row items-center gap-2">
-					<AppText variant="bodyStrong" numberOfLines={Math.round(fontScale)} className="min-w-0 flex-1">
+					<AppText
+						variant="bodyStrong"
+						numberOfLines={Math.round(fontScale)}
+						className="min-w-0 flex-1"
+					>
 						{title}
 					</AppText>
 					{lastMessage && (
