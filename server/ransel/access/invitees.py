@@ -17,7 +17,7 @@ from ransel.classes.models import MEMBER_STATUSES, Placement, SchoolClass
 from ransel.events.models import Event, Rsvp, RsvpAnswer
 from ransel.friend_groups.models import FriendGroupMember
 from ransel.posts.models import Post
-from ransel.posts.recipients import IS_CLASS_IN_AUDIENCE, IS_PLACEMENT_IN_AUDIENCE
+from ransel.posts.recipients import IS_CLASS_IN_AUDIENCE, build_audience_condition
 from ransel.users.models import User
 
 
@@ -57,7 +57,7 @@ def load_invitees(
     event_ids = [event.id for event, _ in events]
     members_by_event_id = _load_members(session, viewer, [event for event, _ in events])
     rsvps_by_event_id = _load_rsvps(session, event_ids)
-    guardian_ids = _load_guardian_ids(session, [event.id for event, _ in events if event.include_siblings])
+    guardian_ids = _load_guardian_ids(session, [event for event, _ in events if event.include_siblings])
     roster = load_roster(session, viewer)
 
     invitees_by_event_id = {}
@@ -112,7 +112,7 @@ def _load_members(session: Session, viewer: Viewer, events: Collection[Event]) -
     )
     members_by_event_id = defaultdict(list)
     for row in session.execute(member_query.where(Placement.class_id.in_(event_ids_by_class_id))):
-        member = _ClassMember(**row._asdict())
+        member = _ClassMember._make(row)
         for event_id in event_ids_by_class_id[member.class_id]:
             members_by_event_id[event_id].append(member)
 
@@ -140,11 +140,12 @@ def _load_rsvps(session: Session, event_ids: Collection[UUID]) -> defaultdict[UU
     return rsvps_by_event_id
 
 
-def _load_guardian_ids(session: Session, event_ids: Collection[UUID]) -> dict[UUID, list[UUID]]:
-    """Return the guardians of each visible child that is in the audience of one of `event_ids`, or has an RSVP."""
-    placed_ids = (
-        select(Placement.child_id).join(SchoolClass).join(Post, IS_PLACEMENT_IN_AUDIENCE).where(Post.id.in_(event_ids))
-    )
+def _load_guardian_ids(session: Session, events: Collection[Event]) -> dict[UUID, list[UUID]]:
+    """Return the guardians of each visible child that is in the audience of one of `events`, or has an RSVP."""
+    if not events:
+        return {}
+    event_ids = [event.id for event in events]
+    placed_ids = select(Placement.child_id).join(SchoolClass).join(Post, build_audience_condition(events))
     answered_ids = select(Rsvp.child_id).where(Rsvp.event_id.in_(event_ids))
     query = (
         select(Child.id, func.array_agg(Guardianship.user_id))

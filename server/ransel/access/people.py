@@ -1,10 +1,11 @@
 """Which children and guardians a viewer may see, and whose contact details."""
 
 from collections import defaultdict
-from collections.abc import Collection
+from collections.abc import Collection, Sequence
 from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID
+from weakref import WeakKeyDictionary
 
 from sqlalchemy import select
 from sqlalchemy.orm import Session
@@ -27,8 +28,20 @@ class RosterEntry:
     is_current: bool
 
 
-def load_roster(session: Session, viewer: Viewer) -> list[RosterEntry]:
-    """Return the class lists of all the viewer's classes. A hidden child is listed only for its own guardians."""
+_rosters: WeakKeyDictionary[Viewer, Sequence[RosterEntry]] = WeakKeyDictionary()
+
+
+def load_roster(session: Session, viewer: Viewer) -> Sequence[RosterEntry]:
+    """Return the class lists of all the viewer's classes. A hidden child is listed only for its own guardians.
+
+    Like the memberships, the lists are read once per Viewer object.
+    """
+    if viewer not in _rosters:
+        _rosters[viewer] = _query_roster(session, viewer)
+    return _rosters[viewer]
+
+
+def _query_roster(session: Session, viewer: Viewer) -> list[RosterEntry]:
     query = (
         select(
             Placement.class_id,

@@ -50,7 +50,7 @@ def get_access_end(memberships: Iterable[Membership]) -> datetime | None:
     return None if None in end_times else max(time for time in end_times if time)
 
 
-@dataclass(frozen=True)
+@dataclass(frozen=True, eq=False)
 class Viewer:
     """A user and everything that their access follows from."""
 

@@ -98,4 +98,4 @@ class Announcement(Post):
     is_pinned: Mapped[bool] = mapped_column(default=False)
 
     poll: Mapped[Poll | None] = relationship(cascade="all, delete-orphan", lazy="selectin")
-    collection: Mapped[MoneyCollection | None] = relationship(cascade="all, delete-orphan", lazy="selectin")
+    collection: Mapped[MoneyCollection | None] = relationship(cascade="all, delete-orphan", lazy="joined")

@@ -58,6 +58,8 @@ def load_collections(
     session: Session, viewer: Viewer, announcements: Sequence[tuple[Announcement, PostAccess]]
 ) -> dict[UUID, CollectionDetails]:
     """Return the details by announcement id, for those of `announcements` that have a collection."""
+    if not any(post.collection for post, _ in announcements):
+        return {}
     payments = _load_payments(session, viewer, {post.id: access for post, access in announcements if post.collection})
     return {
         post.id: CollectionDetails(

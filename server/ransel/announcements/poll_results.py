@@ -30,6 +30,8 @@ def load_poll_results(
     session: Session, viewer: Viewer, announcements: Sequence[tuple[Announcement, PostAccess]]
 ) -> dict[UUID, PollResult]:
     """Return the result by announcement id, for those of `announcements` that have a poll."""
+    if not any(post.poll for post, _ in announcements):
+        return {}
     summaries = _summarize_votes(session, viewer, {post.id: access for post, access in announcements if post.poll})
     voters = _load_voters(
         session, {post.id: access for post, access in announcements if post.poll and not post.is_for_grade_or_school}

@@ -35,6 +35,8 @@ def mark_announcements_read(session: Session, user: User, announcement_ids: Coll
 def count_readers(session: Session, announcements: Sequence[tuple[Announcement, PostAccess]]) -> dict[UUID, int]:
     """Return the reader count by announcement id, for those of `announcements` that the viewer wrote."""
     access_by_post_id = {post.id: access for post, access in announcements if access.is_author}
+    if not access_by_post_id:
+        return {}
     query = (
         select_counted_reads()
         .add_columns(func.count(AnnouncementRead.user_id.distinct()))

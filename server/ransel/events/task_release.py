@@ -1,18 +1,16 @@
 """Frees the task slots of users whom an upcoming event no longer invites, since they cannot give them back."""
 
 from collections.abc import Collection
+from uuid import UUID
 
 from sqlalchemy import ARRAY, ColumnElement, Uuid, any_, literal, select
 from sqlalchemy.orm import Session
 
-from ransel.access.members import select_active_guardian_ids
-from ransel.access.siblings import Sibling, select_sibling_ids
 from ransel.children.models import Guardianship
 from ransel.core.clock import get_now
 from ransel.events.models import Event, Task, TaskTaker
 from ransel.posts.changes import record_posts
-from ransel.posts.models import Post
-from ransel.posts.recipients import IS_PLACEMENT_IN_AUDIENCE
+from ransel.posts.recipients import select_audience_guardians, select_sibling_guardians
 from ransel.users.models import User
 
 
@@ -29,27 +27,27 @@ def release_event_tasks(session: Session, event: Event) -> None:
 
 
 def _delete_uninvited_takers(session: Session, condition: ColumnElement[bool]) -> None:
-    takers = (
+    query = (
         select(Event, Task, TaskTaker)
         .join(Task, Task.event_id == Event.id)
         .join(TaskTaker)
         .where(condition, Event.ends_at > get_now())
     )
-    # The invitation conditions are expensive for PostgreSQL to plan, and most calls concern no taker.
-    if not session.scalar(select(takers.exists())):
-        return
+    rows = session.execute(query).unique().all()
+    invitations = _load_invitations(session, {event for event, _, _ in rows})
+    changed_events = set()
+    for event, task, taker in rows:
+        if (taker.user_id, event.id) not in invitations:
+            task.takers.remove(taker)
+            changed_events.add(event)
+    record_posts(session, changed_events)
 
-    sibling_guardians = (
-        select_sibling_ids().join(Guardianship, Guardianship.child_id == Sibling.id).where(Post.include_siblings)
-    )
-    is_class_guardian, is_sibling_guardian = (
-        guardians.join(Post, IS_PLACEMENT_IN_AUDIENCE)
-        .where(Post.id == Task.event_id, Guardianship.user_id == TaskTaker.user_id)
-        .correlate(Task, TaskTaker)
-        .exists()
-        for guardians in (select_active_guardian_ids(), sibling_guardians)
-    )
-    rows = session.execute(takers.where(~is_class_guardian, ~is_sibling_guardian)).unique().all()
-    for _, task, taker in rows:
-        task.takers.remove(taker)
-    record_posts(session, {event for event, _, _ in rows})
+
+def _load_invitations(session: Session, events: Collection[Event]) -> set[tuple[UUID, UUID]]:
+    """Return the user id and event id for each invited guardian."""
+    invitations: set[tuple[UUID, UUID]] = set()
+    if events:
+        invitations.update(session.execute(select_audience_guardians(events)))
+    if sibling_events := [event for event in events if event.include_siblings]:
+        invitations.update(session.execute(select_sibling_guardians(sibling_events)))
+    return invitations
