@@ -1,12 +1,11 @@
 import { uniqBy } from "es-toolkit"
 import { i18n } from "@/lib/i18n"
-import type { AnnouncementScope } from "@/services/database/posts"
-import type { Audience, ClassSummary } from "@/types/api"
+import type { AnnouncementEntity, Audience, ClassSummary } from "@/types/api"
 
 export interface AnnouncementFilter {
 	id: string
 	label: string
-	matches: (announcement: AnnouncementScope) => boolean
+	matches: (announcement: AnnouncementEntity) => boolean
 }
 
 export function includesClass(audience: Audience, { id, schoolId, grade }: ClassSummary): boolean {
@@ -17,7 +16,7 @@ export function includesClass(audience: Audience, { id, schoolId, grade }: Class
 
 /** Returns a filter for each class, for each school's own posts and for past classes, if it has a match. */
 export function listAnnouncementFilters(
-	announcements: AnnouncementScope[],
+	announcements: AnnouncementEntity[],
 	activeClasses: ClassSummary[],
 ): AnnouncementFilter[] {
 	const schools = uniqBy(activeClasses, ({ schoolId }) => schoolId)

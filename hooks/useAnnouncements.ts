@@ -1,9 +1,5 @@
 import { listEntities } from "@/services/database/entities"
-import {
-	listAnnouncementScopes,
-	listRecentAnnouncements,
-	type AnnouncementScope,
-} from "@/services/database/posts"
+import { listAnnouncementPerAudience, listRecentAnnouncements } from "@/services/database/posts"
 import type { AnnouncementEntity } from "@/types/api"
 import { useDatabaseQuery } from "./useDatabaseQuery"
 
@@ -25,6 +21,7 @@ export function useAnnouncements(count: number | "all"): AnnouncementEntity[] | 
 	).data
 }
 
-export function useAnnouncementScopes(): AnnouncementScope[] | undefined {
-	return useDatabaseQuery(["announcement"], ["scopes"], listAnnouncementScopes).data
+/** Returns enough announcements to tell which filters have a match. */
+export function useAnnouncementPerAudience(): AnnouncementEntity[] | undefined {
+	return useDatabaseQuery(["announcement"], ["scopes"], listAnnouncementPerAudience).data
 }

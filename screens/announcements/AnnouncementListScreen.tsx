@@ -18,8 +18,8 @@ import { useActiveClasses } from "@/hooks/useActiveClasses"
 import { useAnnouncementReadTracking } from "@/hooks/useAnnouncementReadTracking"
 import {
 	ANNOUNCEMENT_PAGE_SIZE,
+	useAnnouncementPerAudience,
 	useAnnouncements,
-	useAnnouncementScopes,
 } from "@/hooks/useAnnouncements"
 import { useRefreshControl } from "@/hooks/useRefreshControl"
 import { useSyncStatus } from "@/hooks/useSyncStatus"
@@ -47,11 +47,14 @@ export function AnnouncementListScreen({ navigation }: TabScreenProps<"Announcem
 	const [filterId, setFilterId] = useState<string | null>(null)
 	const [requestedCount, setRequestedCount] = useState(ANNOUNCEMENT_PAGE_SIZE)
 	const announcements = useAnnouncements(filterId ? "all" : requestedCount)
-	const scopes = useAnnouncementScopes()
+	const announcementPerAudience = useAnnouncementPerAudience()
 	// The list reports changed indexes, and not a new announcement at a visible index.
 	const [visibleIndexes, setVisibleIndexes] = useState<number[]>([])
 
-	const filters = listAnnouncementFilters(scopes ?? announcements ?? [], classes ?? [])
+	const filters = listAnnouncementFilters(
+		announcementPerAudience ?? announcements ?? [],
+		classes ?? [],
+	)
 	const filter = filters.find(({ id }) => id === filterId)
 	const items = sortAnnouncements(announcements ?? []).filter(
 		(item) => !filter || filter.matches(item),

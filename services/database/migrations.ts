@@ -39,6 +39,16 @@ const MIGRATIONS: string[][] = [
 		"CREATE TABLE device_state (key TEXT PRIMARY KEY, json TEXT NOT NULL)",
 		"CREATE TABLE resources (key TEXT PRIMARY KEY, json TEXT NOT NULL)",
 	],
+	// With these, the queries in posts.ts read only the rows that they return.
+	[
+		`CREATE INDEX events_by_end ON entities (generation, type, unixepoch(json ->> 'end'))
+			WHERE type = 'event'`,
+		`CREATE INDEX announcements_by_pin ON entities (generation, type, json ->> 'isPinned')
+			WHERE type = 'announcement'`,
+		`CREATE INDEX announcements_by_audience
+			ON entities (generation, type, json ->> 'audience', json ->> 'isReadOnly', id)
+			WHERE type = 'announcement'`,
+	],
 ]
 
 export async function runMigrations(transaction: Transaction): Promise<void> {

@@ -3,6 +3,7 @@ import * as Haptics from "expo-haptics"
 import { useCallback, useMemo, useState, type RefObject } from "react"
 import { useTranslation } from "react-i18next"
 import { View, type NativeScrollEvent } from "react-native"
+import { useReducedMotion } from "react-native-reanimated"
 import { EmptyState } from "@/components/ui/EmptyState"
 import { IconButton } from "@/components/ui/IconButton"
 import { ScrollContent } from "@/components/ui/ScrollContent"
@@ -50,6 +51,7 @@ export function MessageList({
 	ref,
 }: MessageListProps) {
 	const { t } = useTranslation()
+	const isMotionReduced = useReducedMotion()
 	const profile = useProfile()
 	const describeGuardian = useDescribeGuardian()
 	const blockedUserIds = useBlockedUserIds()
@@ -150,7 +152,7 @@ export function MessageList({
 						icon="chevron-down"
 						label={t("conversations.thread.scrollToLatest")}
 						count={readState.unreadCount}
-						onPress={() => ref.current?.scrollToEnd({ animated: true })}
+						onPress={() => ref.current?.scrollToEnd({ animated: !isMotionReduced })}
 					/>
 				</View>
 			)}
