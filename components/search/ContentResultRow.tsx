@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native"
+import { compact } from "es-toolkit"
 import { EventDateTile } from "@/components/events/EventDateTile"
 import { Avatar } from "@/components/ui/Avatar"
 import { ListItem } from "@/components/ui/ListItem"
@@ -7,6 +8,8 @@ import { getFullName } from "@/helpers/names"
 import type { ContentResult } from "@/hooks/useContentSearch"
 import { Excerpt } from "./Excerpt"
 
+const EXCERPT_LINE_COUNT = 2
+
 interface ContentResultRowProps {
 	result: ContentResult
 	query: string
@@ -14,15 +17,16 @@ interface ContentResultRowProps {
 
 export function ContentResultRow({ result: { item, text }, query }: ContentResultRowProps) {
 	const navigation = useNavigation()
-	const excerptProps = { subtitle: <Excerpt text={text} query={query} />, subtitleLines: 2 }
 
 	if (item.type === "event") {
+		const details = compact([item.place, item.description]).join(" · ")
 		return (
 			<ListItem
 				title={item.title}
+				subtitle={details && <Excerpt text={details} query={query} />}
+				subtitleLines={EXCERPT_LINE_COUNT}
 				leading={<EventDateTile event={item} />}
 				onPress={() => navigation.navigate("EventDetail", { eventId: item.id })}
-				{...excerptProps}
 			/>
 		)
 	}
@@ -41,9 +45,10 @@ export function ContentResultRow({ result: { item, text }, query }: ContentResul
 	return (
 		<ListItem
 			title={`${name} · ${formatListTimestamp(isMessage ? item.sentAt : item.createdAt)}`}
+			subtitle={<Excerpt text={text} query={query} />}
+			subtitleLines={EXCERPT_LINE_COUNT}
 			leading={<Avatar name={name} id={author.id} />}
 			onPress={handleOpen}
-			{...excerptProps}
 		/>
 	)
 }
