@@ -25,9 +25,8 @@ test("announces a field's error", async () => {
 	expect(screen.getByText(getAnnouncedMessages()[0]!)).toBeOnTheScreen()
 })
 
-test("announces being offline once, although two tabs show the banner", async () => {
-	const { session } = await renderScreen("Home")
-	fireEvent.press(screen.getByRole("tab", { name: "Kalender" }))
+test("announces being offline once, although Home shows the banner too", async () => {
+	const { session } = await renderScreen("Notifications")
 
 	setApiReachable(false)
 	await act(session.refresh)
