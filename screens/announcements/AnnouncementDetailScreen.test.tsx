@@ -7,6 +7,7 @@ import type { AnnouncementEntity } from "@/types/api"
 
 function renderAnnouncement(overrides: Partial<AnnouncementEntity>) {
 	const announcement = buildAnnouncement(overrides)
+	mockRoute("post", "/announcements/read", () => new Response(null, { status: 204 }))
 	return renderScreen("AnnouncementDetail", {
 		params: { announcementId: announcement.id },
 		entities: [announcement],
