@@ -1,8 +1,10 @@
 import { useNavigation } from "@react-navigation/native"
-import { compact } from "es-toolkit"
+import { compact, isEqual } from "es-toolkit"
+import { memo } from "react"
 import { ListItem } from "@/components/ui/ListItem"
 import { formatAudience } from "@/helpers/audience"
 import { formatEventWeekday } from "@/helpers/eventDates"
+import { useMinuteRefresh } from "@/hooks/useMinuteRefresh"
 import type { EventEntity } from "@/types/api"
 import { EventDateTile } from "./EventDateTile"
 import { EventStatusTag } from "./EventStatusTag"
@@ -12,8 +14,9 @@ interface EventRowProps {
 }
 
 /** A row for a ListCard, which opens the event. */
-export function EventRow({ event }: EventRowProps) {
+export const EventRow = memo(function EventRow({ event }: EventRowProps) {
 	const navigation = useNavigation()
+	useMinuteRefresh()
 	const audienceLabel = event.audience && formatAudience(event.audience)
 
 	return (
@@ -26,4 +29,4 @@ export function EventRow({ event }: EventRowProps) {
 			<EventStatusTag event={event} />
 		</ListItem>
 	)
-}
+}, isEqual)

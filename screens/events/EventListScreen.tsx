@@ -2,10 +2,9 @@ import { useIsFocused } from "@react-navigation/native"
 import { FlashList } from "@shopify/flash-list"
 import { useState } from "react"
 import { useTranslation } from "react-i18next"
-import { View } from "react-native"
 import { EventFilterChips } from "@/components/events/EventFilterChips"
 import { EventListEmptyState } from "@/components/events/EventListEmptyState"
-import { EventListItem } from "@/components/events/EventListItem"
+import { EventListRow } from "@/components/events/EventListRow"
 import { FirstLoadFallback } from "@/components/sync/FirstLoadFallback"
 import { SyncBanner } from "@/components/sync/SyncBanner"
 import { Button } from "@/components/ui/Button"
@@ -13,7 +12,6 @@ import { IconButton } from "@/components/ui/IconButton"
 import { Screen } from "@/components/ui/Screen"
 import { ScreenHeader } from "@/components/ui/ScreenHeader"
 import { ScrollContent } from "@/components/ui/ScrollContent"
-import { SectionTitle } from "@/components/ui/SectionTitle"
 import { filterEvents, groupEventsByDate, type EventFilter } from "@/helpers/eventList"
 import { useDefaultAudience } from "@/hooks/useDefaultAudience"
 import { useEvents } from "@/hooks/useEvents"
@@ -83,15 +81,7 @@ export function EventListScreen({ navigation }: TabScreenProps<"EventList">) {
 					refreshControl={refreshControl}
 					maintainVisibleContentPosition={{ disabled: true }}
 					contentContainerStyle={{ paddingTop: 16, paddingBottom: 4 }}
-					renderItem={({ item: { event, groupTitle } }) => (
-						<View className="gap-2 px-4 pb-3">
-							{groupTitle && <SectionTitle title={groupTitle} />}
-							<EventListItem
-								event={event}
-								onPress={() => navigation.navigate("EventDetail", { eventId: event.id })}
-							/>
-						</View>
-					)}
+					renderItem={({ item }) => <EventListRow {...item} />}
 				/>
 			)}
 		</Screen>

@@ -48,18 +48,21 @@ export class WriteQueue {
 		if (this.isFlushing) return
 		this.isFlushing = true
 		this.backoff.cancelRetry()
+		let hasSentWrite = false
 		try {
 			while (!this.isStopped) {
 				const write = await this.database.read(getNextWrite)
 				if (!write) break
 				await this.processWrite(write)
 				this.backoff.resetDelay()
-				this.sync.scheduleSync()
+				hasSentWrite = true
 			}
 		} catch {
 			if (!this.isStopped) this.backoff.scheduleRetry(this.flush)
 		} finally {
 			this.isFlushing = false
+			// One sync for all the writes: a sync after each would compete with the next write.
+			if (hasSentWrite) this.sync.scheduleSync()
 		}
 	}
 
