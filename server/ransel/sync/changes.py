@@ -4,6 +4,7 @@ from collections.abc import Iterable
 from dataclasses import dataclass, field
 from uuid import UUID
 
+from pydantic_core import to_json
 from sqlalchemy import event, text
 from sqlalchemy.orm import Session
 
@@ -28,8 +29,7 @@ _STORE_CHANGES = text("""
     )
     INSERT INTO changes (scope_id, entity_type, entity_id, version, created_at)
     SELECT scope_id, entity_type, entity_id, version, :now
-    FROM unnest(CAST(:change_scope_ids AS integer[]), CAST(:entity_types AS text[]), CAST(:entity_ids AS uuid[]))
-        AS change (scope_id, entity_type, entity_id)
+    FROM json_to_recordset(CAST(:changes AS json)) AS change (scope_id integer, entity_type text, entity_id uuid)
     JOIN incremented_scopes ON id = scope_id
     ON CONFLICT (scope_id, entity_type, entity_id) DO UPDATE SET version = excluded.version
 """)
@@ -69,7 +69,7 @@ def reset_scopes(session: Session, scope_ids: Iterable[int]) -> None:
 @event.listens_for(Session, "before_commit")
 def _store_changes(session: Session) -> None:
     pending_changes = _get_pending_changes(session)
-    rows = list(pending_changes.rows)
+    rows = pending_changes.rows
     scope_ids = pending_changes.reset_scope_ids | {scope_id for scope_id, _, _ in rows}
     if not scope_ids:
         return
@@ -77,14 +77,17 @@ def _store_changes(session: Session) -> None:
     session.flush()
     if signalled_scope_ids := pending_changes.signalled_scope_ids | pending_changes.reset_scope_ids:
         publish_frame(session, list_scope_user_ids(session, signalled_scope_ids), SyncChangedFrame(type="sync.changed"))
+    changes = [
+        {"scope_id": scope_id, "entity_type": entity_type.name, "entity_id": entity_id}
+        for scope_id, entity_type, entity_id in rows
+    ]
     session.execute(
         _STORE_CHANGES,
         {
             "scope_ids": list(scope_ids),
             "reset_scope_ids": list(pending_changes.reset_scope_ids),
-            "change_scope_ids": [scope_id for scope_id, _, _ in rows],
-            "entity_types": [entity_type.name for _, entity_type, _ in rows],
-            "entity_ids": [entity_id for _, _, entity_id in rows],
+            # The driver adapts one string much faster than arrays with an element for each guardian of a school.
+            "changes": to_json(changes).decode(),
             "now": get_now(),
         },
     )
