@@ -12,7 +12,15 @@ from dev.demo.schools import SCHOOL_ID, seed_schools
 from ransel.core.database import get_engine
 from ransel.schools.models import School
 
-AREA_SEEDERS = (seed_children, seed_council, seed_events, seed_announcements, seed_conversations, seed_friend_groups, seed_notifications)
+AREA_SEEDERS = (
+    seed_children,
+    seed_council,
+    seed_events,
+    seed_announcements,
+    seed_conversations,
+    seed_friend_groups,
+    seed_notifications,
+)
 
 
 def seed_demo() -> None:
