@@ -5,6 +5,7 @@ import { browserFileSharing } from "./browserFileSharing"
 import { setBrowserLayoutDirection } from "./browserLayoutDirection"
 import { browserNotificationScheduler } from "./browserNotificationScheduler"
 import { browserPhotoTransfer } from "./browserPhotoTransfer"
+import { browserSqlDriver } from "./browserSqlDriver"
 
 /** Replaces the device services that have no browser implementation. */
 export const browserServices: Partial<AppServices> = {
@@ -13,6 +14,7 @@ export const browserServices: Partial<AppServices> = {
 		setItem: async (key, value) => localStorage.setItem(key, value),
 		deleteItem: async (key) => localStorage.removeItem(key),
 	},
+	sqlDriver: browserSqlDriver,
 	DatePicker: BrowserDatePicker,
 	setLayoutDirection: setBrowserLayoutDirection,
 	deviceCalendar: browserCalendar,
