@@ -1,9 +1,4 @@
-import {
-	getEntity,
-	listEntities,
-	listLastEntities,
-	listLatestPerParent,
-} from "@/services/database/entities"
+import { getEntity, listEntities, listLatestPerParent } from "@/services/database/entities"
 import type { EntityType } from "@/types/api"
 import type { EntityOfType } from "@/types/entities"
 import { useDatabaseQuery } from "./useDatabaseQuery"
@@ -27,20 +22,6 @@ export function useEntity<Type extends EntityType>(
 		id ? getEntity(reader, type, id) : null,
 	)
 	return id ? data : null
-}
-
-/** Returns a parent's last `limit` entities, and keeps the previous result while `limit` grows. */
-export function useLastEntities<Type extends EntityType>(
-	type: Type,
-	parentId: string,
-	limit: number,
-): EntityOfType<Type>[] | undefined {
-	return useDatabaseQuery(
-		[type],
-		["lastEntities", parentId, limit],
-		(reader) => listLastEntities(reader, type, parentId, limit),
-		{ keepPreviousData: true },
-	).data
 }
 
 /** Returns the entity with the highest sort key of each parent. */
