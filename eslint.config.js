@@ -26,10 +26,10 @@ const METHODS_MISSING_IN_HERMES = [
 	].map((property) => ({ property })),
 	{ property: "union", allowObjects: ["z"] },
 ]
-const TEST_FILES = ["test/**", "**/*.test.{ts,tsx}"]
+const TEST_FILES = ["test/**", "**/*.test.*"]
 
 const TEXT_PROP_PATTERN =
-	"/^(alt|aria-label|aria-valuetext|error|subtitle|(.*L|l)abel|(.*T|t)(itle|ext)|(.*M|m)essage|(.*H|h)int|description|explanation|placeholder|value)$/"
+	"/^(alt|aria-label|aria-valuetext|error|subtitle|(.*L|l)abel|(.*T|t)(itle|ext)|(.*M|m)essage|(accessibilityH|h)int|description|explanation|placeholder|value)$/"
 const TEXT_CONTAINERS = [
 	`JSXAttribute[name.name=${TEXT_PROP_PATTERN}]`,
 	`JSXAttribute[name.name=${TEXT_PROP_PATTERN}] > JSXExpressionContainer`,
