@@ -15,7 +15,9 @@ ZIP_RESPONSES: ResponsesObjectType = {200: {"description": "data.json and photos
 @blueprint.doc(responses=ZIP_RESPONSES)
 def export_account() -> Response:
     archive_file = export.build_archive(get_session(), get_current_user())
-    return send_file(archive_file, "application/zip", as_attachment=True, download_name="ransel.zip")
+    response = send_file(archive_file, "application/zip", as_attachment=True, download_name="ransel.zip")
+    response.cache_control.no_store = True
+    return response
 
 
 @blueprint.delete("/me")

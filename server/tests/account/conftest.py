@@ -3,7 +3,14 @@ from uuid import UUID
 import pytest
 
 from ransel.auth.models import Identity, Provider
-from tests.support.announcements import create_announcement, send_reaction, send_vote
+from tests.support.announcements import (
+    COLLECTION,
+    create_announcement,
+    send_payment,
+    send_reaction,
+    send_read_marker,
+    send_vote,
+)
 from tests.support.conversations import send_message, start_conversation
 from tests.support.council import claim_seat
 from tests.support.events import build_taker_path, create_event, send_rsvp
@@ -33,6 +40,9 @@ def user(guardian, classmate, session):
     poll = create_announcement(guardian, text="Hvilken dag?", poll={"options": ["Mandag", "Tirsdag"]})
     expect_success(send_vote(user, poll, [1]))
     expect_success(send_reaction(user, poll, "👍"))
+    expect_success(send_read_marker(user, poll))
+    create_announcement(user, collection=COLLECTION)
+    expect_success(send_payment(user, create_announcement(guardian, collection=COLLECTION)))
 
     for members in ([guardian], [guardian, classmate]):
         conversation = start_conversation(user, members)

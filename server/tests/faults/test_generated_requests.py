@@ -47,7 +47,7 @@ def test_responses_follow_the_openapi_document(app, schema, method, rule):
         response = case.call(app=app, headers={"Authorization": f"Bearer {owner.token}", "Accept-Encoding": "identity"})
         case.validate_response(response, checks=CHECKS)
 
-    valid_input = {"body": request["json"]} if "json" in request else {}
+    valid_input = {"body": request["json"]} if operation.body else {}
     check_case(operation.Case(query=request.get("query_string"), **valid_input))
 
     if operation.body or operation.query:

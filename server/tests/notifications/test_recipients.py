@@ -12,13 +12,14 @@ from tests.support.council import claim_seat, create_family, propose_matter, put
 from tests.support.events import create_event, get_class_id, update_event
 from tests.support.factories import create_guardian, join_class
 from tests.support.families import add_co_guardian, add_families, invite_by_phone, run_rollover
+from tests.support.friend_groups import publish_round
 from tests.support.guardian import expect_success
 from tests.support.notifications import fetch_notifications, register_device, set_preferences
 
 KINDS_BY_TOGGLE = {
     "messages": {"message"},
-    "announcements": {"announcement"},
-    "events": {"eventInvitation", "eventChange", "eventCancellation"},
+    "announcements": {"announcement", "friendGroups"},
+    "events": {"eventInvitation", "eventReminder", "eventChange", "eventCancellation"},
     "comments": {"announcementComment", "eventComment"},
     "placements": {"placementRequest", "placementApproval", "placementRejection", "placementRemoval"},
     "family": {"guardianInvite", "guardianJoined", "schoolYear"},
@@ -31,6 +32,8 @@ def trigger_every_kind(recipient, actor):
     create_announcement(actor)
     expect_success(update_event(actor, create_event(actor), place="Gymsalen"))
     expect_success(actor.delete(f"/events/{create_event(actor)['id']}"))
+    expect_success(actor.post(f"/events/{create_event(actor)['id']}/rsvp-reminder"))
+    publish_round(actor, [[actor, recipient]])
     create_comment(actor, create_announcement(recipient))
     create_comment(actor, create_event(recipient))
 
