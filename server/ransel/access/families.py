@@ -7,12 +7,13 @@ in a class's scope while another hides it. Locks are taken in this order: childr
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import ScalarSelect, Select, select
+from sqlalchemy import ColumnElement, ScalarSelect, Select, select
 from sqlalchemy.orm import Session
 
-from ransel.access.viewer import load_viewer
+from ransel.access.viewer import Viewer, load_viewer
 from ransel.children.models import Child, Guardianship
 from ransel.classes.models import Placement, PlacementOrigin
+from ransel.classes.succession import select_predecessor_ids
 from ransel.core.errors import ForbiddenError
 from ransel.users.models import User
 
@@ -70,9 +71,21 @@ def get_decidable_placement(session: Session, user: User, placement_id: UUID) ->
     return placement
 
 
+def build_approver_condition(viewer: Viewer) -> ColumnElement[bool]:
+    """The viewer approved another family's Placement, and is active in its class or has moved up from it."""
+    class_ids = viewer.active_class_ids
+    return (
+        (Placement.decider_id == viewer.user.id)
+        & Placement.activated_at.is_not(None)
+        & Placement.child_id.not_in(viewer.child_ids)
+        & (Placement.class_id.in_(class_ids) | Placement.class_id.in_(select_predecessor_ids(class_ids)))
+    )
+
+
 def get_approved_placement(session: Session, user: User, placement_id: UUID) -> Placement:
     """Return a placement that `user` has approved."""
-    placement = get_decidable_placement(session, user, placement_id)
-    if placement.decider_id != user.id or placement.activated_at is None:
+    placement = lock_placement(session, placement_id)
+    is_approver = build_approver_condition(load_viewer(session, user))
+    if session.scalar(select(Placement.id).where(Placement.id == placement_id, is_approver)) is None:
         raise ForbiddenError
     return placement

@@ -4,6 +4,7 @@ from uuid import UUID
 from sqlalchemy import select
 from sqlalchemy.orm import Session, contains_eager, joinedload
 
+from ransel.access.families import build_approver_condition
 from ransel.access.viewer import Viewer
 from ransel.class_invites.models import ClassInvite
 from ransel.class_invites.serializers import serialize_class_invite
@@ -79,16 +80,16 @@ def serialize_placement_requests(
     session: Session, viewer: Viewer, placement_ids: Collection[UUID]
 ) -> list[PlacementRequestEntity]:
     # This includes a hidden child's adult and a family that has left, or an intruder could escape the undo.
-    is_undoable = (Placement.decider_id == viewer.user.id) & Placement.undo_deadline.is_not(None)
+    is_undoable = build_approver_condition(viewer) & Placement.undo_deadline.is_not(None)
+    is_decidable = (
+        (Placement.status == PlacementStatus.PENDING)
+        & (Placement.origin == PlacementOrigin.REQUEST)
+        & Placement.class_id.in_(viewer.active_class_ids)
+        & Placement.child_id.not_in(viewer.child_ids)
+    )
     query = (
         select(Placement)
-        .where(
-            Placement.id.in_(placement_ids),
-            Placement.origin == PlacementOrigin.REQUEST,
-            Placement.class_id.in_(viewer.active_class_ids),
-            Placement.child_id.not_in(viewer.child_ids),
-            (Placement.status == PlacementStatus.PENDING) | is_undoable,
-        )
+        .where(Placement.id.in_(placement_ids), is_decidable | is_undoable)
         .options(joinedload(Placement.child), joinedload(Placement.requester))
     )
     return [

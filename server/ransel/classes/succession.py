@@ -28,6 +28,10 @@ def select_successor_ids(class_ids: Collection[UUID]) -> Select[UUID]:
     )
 
 
+def select_predecessor_ids(class_ids: Collection[UUID]) -> Select[UUID]:
+    return select(PreviousClass.id).join(SchoolClass, build_successor_condition()).where(SchoolClass.id.in_(class_ids))
+
+
 def select_previous_child_ids() -> Select[UUID]:
     """Select the children of the class before the enclosing query's SchoolClass. Filter on PreviousPlacement."""
     return (
