@@ -13,7 +13,7 @@ from sqlalchemy.orm import Session
 from ransel.access.viewer import Viewer, load_viewer
 from ransel.children.models import Child, Guardianship
 from ransel.classes.models import Placement, PlacementOrigin
-from ransel.classes.succession import select_predecessor_ids
+from ransel.classes.succession import select_predecessor_ids, select_successor_ids
 from ransel.core.errors import ForbiddenError
 from ransel.users.models import User
 
@@ -72,13 +72,14 @@ def get_decidable_placement(session: Session, user: User, placement_id: UUID) ->
 
 
 def build_approver_condition(viewer: Viewer) -> ColumnElement[bool]:
-    """The viewer approved another family's Placement, and is active in its class or has moved up from it."""
+    """The viewer approved another family's Placement, and is active in its class, in that year or an adjacent one."""
     class_ids = viewer.active_class_ids
+    adjacent_class_ids = select_predecessor_ids(class_ids).union(select_successor_ids(class_ids))
     return (
         (Placement.decider_id == viewer.user.id)
         & Placement.activated_at.is_not(None)
         & Placement.child_id.not_in(viewer.child_ids)
-        & (Placement.class_id.in_(class_ids) | Placement.class_id.in_(select_predecessor_ids(class_ids)))
+        & (Placement.class_id.in_(class_ids) | Placement.class_id.in_(adjacent_class_ids))
     )
 
 

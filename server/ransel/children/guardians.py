@@ -9,6 +9,8 @@ from ransel.children.changes import list_child_placements, track_family_change
 from ransel.children.models import Child
 from ransel.classes.models import PlacementOrigin, PlacementStatus
 from ransel.classes.placements import delete_placement
+from ransel.classes.removal import transfer_approval
+from ransel.core.database import acquire_lock
 from ransel.core.errors import BusinessRuleError
 from ransel.invites.models import Invite
 from ransel.invites.service import delete_invites
@@ -17,6 +19,8 @@ from ransel.users.models import User
 
 
 def delete_child(session: Session, user: User, child_id: UUID) -> None:
+    # The lock that adding a child takes, so that transfer_approval misses no concurrently added twin.
+    acquire_lock(session, "children", user.id)
     child = get_own_child(session, user, child_id)
     if len(child.guardianships) > 1:
         raise BusinessRuleError("child_has_other_guardian", f"Child {child_id} has another guardian.")
@@ -59,6 +63,7 @@ def _withdraw_requests(session: Session, child: Child, user: User) -> None:
 
 def _delete_child_rows(session: Session, child: Child) -> None:
     for placement in list_child_placements(session, child):
+        transfer_approval(session, placement)
         delete_placement(session, placement)
     delete_notifications(session, child.id)
     session.delete(child)

@@ -7,9 +7,15 @@ from sqlalchemy import ColumnElement, case, exists, select
 from sqlalchemy.orm import Session
 
 from ransel.access.viewer import Viewer, load_viewer
+from ransel.children.models import Guardianship
 from ransel.classes.models import Placement, PlacementStatus, SchoolClass
 from ransel.classes.schemas import ClassOption, ClassSummary
-from ransel.classes.succession import PreviousPlacement, build_continuation_condition, select_previous_child_ids
+from ransel.classes.succession import (
+    PreviousPlacement,
+    build_continuation_condition,
+    select_predecessor_ids,
+    select_previous_child_ids,
+)
 from ransel.users.models import User
 
 _IS_ACTIVE = Placement.status == PlacementStatus.ACTIVE
@@ -49,6 +55,19 @@ def _build_approval_condition(viewer: Viewer) -> ColumnElement[bool]:
 def is_approval_required(session: Session, user: User, school_class: SchoolClass) -> bool:
     condition = _build_approval_condition(load_viewer(session, user))
     return session.execute(select(condition).where(SchoolClass.id == school_class.id)).scalar_one()
+
+
+def find_admission_id(session: Session, user: User, school_class: SchoolClass) -> UUID | None:
+    """Return the admission_id of the placement that exempts `user` from approval in `school_class`, if any."""
+    is_same_class = Placement.class_id == school_class.id
+    is_previous_class = Placement.class_id.in_(select_predecessor_ids([school_class.id]))
+    query = (
+        select(Placement.admission_id)
+        .join(Guardianship, Guardianship.child_id == Placement.child_id)
+        .where(Guardianship.user_id == user.id, _IS_ACTIVE, is_same_class | is_previous_class)
+        .order_by(is_same_class.desc(), Placement.activated_at)
+    )
+    return session.scalar(query.limit(1))
 
 
 def list_class_options(session: Session, user: User, school_id: str, school_year: int) -> list[ClassOption]:

@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum, auto
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint, text
+from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint, func, text
 from sqlalchemy.ext.hybrid import hybrid_property
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
@@ -84,6 +84,8 @@ class Placement(Record):
     ended_at: Mapped[datetime | None]
     # Set while the decider can undo the approval. A periodic task clears it.
     undo_deadline: Mapped[datetime | None] = mapped_column(index=True)
+    # Shared with the placements that needed no approval because of this one. An undo removes them all.
+    admission_id: Mapped[UUID] = mapped_column(server_default=func.gen_random_uuid(), index=True)
     # The rollover job has processed the end of this placement's school year.
     is_rolled_over: Mapped[bool] = mapped_column(default=False)
 

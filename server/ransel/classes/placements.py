@@ -9,7 +9,7 @@ from ransel.access.families import get_decidable_placement, get_own_placement
 from ransel.access.members import list_child_guardians, list_class_guardian_ids
 from ransel.children.changes import list_child_placements, track_family_change
 from ransel.children.models import Child
-from ransel.classes.admission import is_approval_required
+from ransel.classes.admission import find_admission_id, is_approval_required
 from ransel.classes.models import (
     MEMBER_STATUSES,
     OPEN_STATUSES,
@@ -68,6 +68,8 @@ def _submit_placement(session: Session, placement: Placement) -> None:
     """Activate a pending placement, or send it to the class as a request."""
     lock_class(session, placement.school_class)
     if not is_approval_required(session, placement.requester, placement.school_class):
+        if admission_id := find_admission_id(session, placement.requester, placement.school_class):
+            placement.admission_id = admission_id
         activate_placement(session, placement)
         return
     placement.origin = PlacementOrigin.REQUEST

@@ -10,7 +10,6 @@ from ransel.access.families import get_approved_placement, get_own_placement, lo
 from ransel.children.changes import list_child_placements, track_family_change
 from ransel.classes.models import MEMBER_STATUSES, Placement, PlacementStatus
 from ransel.classes.placements import cancel_rollover, delete_placement, notify_family
-from ransel.classes.succession import select_successor_ids
 from ransel.core.clock import get_now
 from ransel.core.errors import BusinessRuleError
 from ransel.notifications.kinds import NotificationKind
@@ -54,21 +53,33 @@ def undo_approval(session: Session, user: User, placement_id: UUID) -> Placement
     return placement
 
 
+def transfer_approval(session: Session, placement: Placement) -> None:
+    """Call before deleting the child of `placement`, so that the undo still reaches the siblings that it admitted."""
+    if placement.undo_deadline is None:
+        return
+    siblings = [row for row in _list_dependent_placements(session, placement) if row.child_id != placement.child_id]
+    if not siblings:
+        return
+    target = siblings[0]
+    with track_family_change(session, target.child):
+        # The approver's card keeps the adult's name, because the sibling's requester can be hidden.
+        target.requester = placement.requester
+        target.decider = placement.decider
+        target.undo_deadline = placement.undo_deadline
+
+
 def _list_dependent_placements(session: Session, placement: Placement) -> list[Placement]:
-    """Return the placements that needed no approval because of `placement`: a twin's, and next year's.
+    """Return the placements that needed no approval because of `placement`, oldest first: a twin's, and next year's.
 
     There is one per child and class, because removing it deletes the others.
     """
-    family_ids = {placement.requester_id, *placement.child.guardian_ids}
     query = select(Placement).where(
-        Placement.requester_id.in_(family_ids) | (Placement.child_id == placement.child_id),
-        ((Placement.class_id == placement.class_id) & (Placement.child_id != placement.child_id))
-        | Placement.class_id.in_(select_successor_ids([placement.class_id])),
+        Placement.admission_id == placement.admission_id,
+        (Placement.child_id != placement.child_id) | (Placement.class_id != placement.class_id),
         Placement.status.in_(MEMBER_STATUSES),
-        Placement.decider_id.is_(None),
-        Placement.activated_at >= placement.activated_at,
     )
-    return list({(row.child_id, row.class_id): row for row in session.scalars(query)}.values())
+    rows = session.scalars(query.order_by(Placement.activated_at))
+    return list({(row.child_id, row.class_id): row for row in rows}.values())
 
 
 def expire_undo_deadlines(session: Session, now: datetime) -> None:

@@ -101,7 +101,7 @@ def serialize_placement_requests(
             requester=Person.from_user(placement.requester),
             requester_verified_name=placement.requester.verified_name,
             child_name=None
-            if placement.child.is_hidden
+            if placement.child.is_hidden or placement.class_id not in viewer.class_ids
             else f"{placement.child.first_name} {placement.child.last_name}",
             created_at=placement.created_at,
             activated_at=placement.activated_at,

@@ -508,6 +508,7 @@ def upgrade() -> None:
         sa.Column("activated_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("ended_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("undo_deadline", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("admission_id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
         sa.Column("is_rolled_over", sa.Boolean(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.CheckConstraint("(status = 'PAST') = (ended_at IS NOT NULL)", name=op.f("ck_placements_past_has_end")),
@@ -521,6 +522,7 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_placements")),
         sa.UniqueConstraint("child_id", "client_id", name=op.f("uq_placements_child_id_client_id")),
     )
+    op.create_index(op.f("ix_placements_admission_id"), "placements", ["admission_id"], unique=False)
     op.create_index(op.f("ix_placements_child_id"), "placements", ["child_id"], unique=False)
     op.create_index(op.f("ix_placements_class_id"), "placements", ["class_id"], unique=False)
     op.create_index(op.f("ix_placements_undo_deadline"), "placements", ["undo_deadline"], unique=False)
