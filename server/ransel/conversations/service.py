@@ -62,12 +62,18 @@ def leave_group(session: Session, user: User, conversation_id: UUID) -> None:
     reset_scopes(session, [user.scope_id])
 
 
-def store_members(session: Session, conversation: Conversation, user_ids: Collection[UUID]) -> None:
-    """Let `user_ids` read the conversation from its next message on. The caller has locked or created its row."""
+def store_members(
+    session: Session, conversation: Conversation, user_ids: Collection[UUID], *, keep_history: bool = False
+) -> None:
+    """Let `user_ids` read the conversation from its next message on. The caller has locked or created its row.
+
+    With `keep_history`, a former member keeps their first_sequence_number.
+    """
     values = {"first_sequence_number": conversation.last_sequence_number + 1, "left_at": None}
     rows = [{"conversation_id": conversation.id, "user_id": user_id, **values} for user_id in user_ids]
     statement = insert(ConversationMember).values(rows)
-    session.execute(statement.on_conflict_do_update(index_elements=["conversation_id", "user_id"], set_=values))
+    updates = {"left_at": None} if keep_history else values
+    session.execute(statement.on_conflict_do_update(index_elements=["conversation_id", "user_id"], set_=updates))
     record_membership_change(session, conversation, list_scope_user_ids(session, [conversation.scope_id]))
 
 

@@ -7,8 +7,9 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, select, update
 from sqlalchemy.orm import Session
 
-from ransel.access.friend_groups import IS_LISTED, select_members
+from ransel.access.friend_groups import select_members
 from ransel.children.models import Child, Guardianship
+from ransel.classes.models import Placement, PlacementStatus
 from ransel.conversations.changes import record_conversation
 from ransel.conversations.models import Conversation, ConversationMember
 from ransel.conversations.service import store_members
@@ -20,9 +21,12 @@ from ransel.users.models import User
 
 
 @dataclass
-class _ListedMembers:
+class _GroupMembers:
+    """The listed children with their guardians, and the guardians of the hidden ones."""
+
     child_ids: set[UUID] = field(default_factory=set)
     guardians: set[User] = field(default_factory=set)
+    hidden_guardians: set[User] = field(default_factory=set)
 
 
 def record_round(session: Session, group_round: FriendGroupRound) -> None:
@@ -40,24 +44,28 @@ def track_friend_groups(session: Session, condition: ColumnElement[bool]) -> Ite
 
     Only the difference is applied, so a guardian who left a conversation is not added again.
     """
+    has_conversation = FriendGroup.round.has(deleted_at=None) | (Conversation.last_sequence_number > 0)
     query = (
         select(FriendGroup, Conversation)
         .join(FriendGroup.conversation)
-        .where(condition)
+        .where(condition, has_conversation)
         .order_by(Conversation.id)
         .with_for_update(of=Conversation, key_share=True)
     )
     conversations = dict(session.execute(query).all())
-    members_before = _load_listed_members(session, conversations)
+    members_before = _load_group_members(session, conversations)
     yield
-    members_after = _load_listed_members(session, conversations)
+    members_after = _load_group_members(session, conversations)
 
     removals = []
     for group, conversation in conversations.items():
         before, after = members_before[group.id], members_after[group.id]
         if before.child_ids != after.child_ids:
             record_round(session, group.round)
-        if new_guardians := after.guardians - before.guardians:
+        added_guardians = after.guardians - before.guardians
+        if returning_guardians := added_guardians & before.hidden_guardians:
+            store_members(session, conversation, [user.id for user in returning_guardians], keep_history=True)
+        if new_guardians := added_guardians - before.hidden_guardians:
             _add_conversation_members(session, conversation, new_guardians)
         removals += [(conversation, guardian) for guardian in before.guardians - after.guardians]
     remove_conversation_members(session, removals)
@@ -82,18 +90,23 @@ def _add_conversation_members(session: Session, conversation: Conversation, user
         store_members(session, conversation, new_ids)
 
 
-def _load_listed_members(session: Session, groups: Collection[FriendGroup]) -> defaultdict[UUID, _ListedMembers]:
-    members_by_group_id: defaultdict[UUID, _ListedMembers] = defaultdict(_ListedMembers)
+def _load_group_members(session: Session, groups: Collection[FriendGroup]) -> defaultdict[UUID, _GroupMembers]:
+    members_by_group_id: defaultdict[UUID, _GroupMembers] = defaultdict(_GroupMembers)
     if not groups:
         return members_by_group_id
     query = (
         select_members()
         .join(Guardianship, Guardianship.child_id == Child.id)
         .join(User, User.id == Guardianship.user_id)
-        .add_columns(User)
-        .where(FriendGroupMember.group_id.in_([group.id for group in groups]), IS_LISTED)
+        .add_columns(Child.is_hidden, User)
+        .where(FriendGroupMember.group_id.in_([group.id for group in groups]))
+        .where(Placement.status == PlacementStatus.ACTIVE)
     )
-    for group_id, child_id, guardian in session.execute(query):
-        members_by_group_id[group_id].child_ids.add(child_id)
-        members_by_group_id[group_id].guardians.add(guardian)
+    for group_id, child_id, is_hidden, guardian in session.execute(query):
+        members = members_by_group_id[group_id]
+        if is_hidden:
+            members.hidden_guardians.add(guardian)
+        else:
+            members.child_ids.add(child_id)
+            members.guardians.add(guardian)
     return members_by_group_id
