@@ -76,13 +76,16 @@ def load_collections(
 def _load_payments(
     session: Session, viewer: Viewer, access_by_post_id: dict[UUID, PostAccess]
 ) -> defaultdict[UUID, list[CollectionPayment]]:
+    is_collector = Post.author_id == viewer.user.id
+    # Families that have yet to move up can still pay a collector who has.
+    is_active_collector = is_collector & Post.school_id.in_(viewer.active_school_ids)
     query = (
         select(Payment.announcement_id, Payment.vipps_number, User)
         .join_from(Payment, User)
         .join(Post, Post.id == Payment.announcement_id)
         .where(
-            build_content_filter(access_by_post_id, Payment.announcement_id, Payment.created_at),
-            (Payment.user_id == viewer.user.id) | (Post.author_id == viewer.user.id),
+            build_content_filter(access_by_post_id, Payment.announcement_id, Payment.created_at) | is_active_collector,
+            (Payment.user_id == viewer.user.id) | is_collector,
         )
         .order_by(Payment.created_at, Payment.user_id)
     )
