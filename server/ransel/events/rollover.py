@@ -1,10 +1,11 @@
 from collections.abc import Mapping
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import ColumnElement, exists, select
 from sqlalchemy.orm import Session
 
-from ransel.classes.models import SchoolClass
+from ransel.classes.models import Placement, SchoolClass
+from ransel.classes.succession import PreviousClass, build_successor_condition
 from ransel.core.clock import get_now
 from ransel.events.models import Event
 from ransel.posts.changes import record_posts_with_comments
@@ -12,12 +13,25 @@ from ransel.posts.models import AudienceClass
 from ransel.posts.recipients import IS_CLASS_IN_AUDIENCE
 
 
-def add_successor_classes(session: Session, successor_ids: Mapping[UUID, UUID]) -> None:
+def apply_completed_rollovers(session: Session, event: Event) -> None:
+    """Invite next year's class for each class in the audience that the rollover job has already processed."""
+    is_rolled_over = exists().where(Placement.class_id == PreviousClass.id, Placement.is_rolled_over)
+    query = select(PreviousClass.id, SchoolClass.id).where(
+        PreviousClass.school_id == event.school_id, is_rolled_over, build_successor_condition()
+    )
+    if successor_ids := dict(session.execute(query).all()):
+        add_successor_classes(session, successor_ids, Event.id == event.id)
+
+
+def add_successor_classes(
+    session: Session, successor_ids: Mapping[UUID, UUID], *event_filters: ColumnElement[bool]
+) -> None:
     """Invite next year's class to each upcoming event that invites a key of `successor_ids`, by class or by grade."""
     query = (
         select(Event, SchoolClass.id)
         .join(SchoolClass, IS_CLASS_IN_AUDIENCE)
         .where(SchoolClass.id.in_(successor_ids), Event.ends_at > get_now(), Event.school_wide_since.is_(None))
+        .where(*event_filters)
     )
     successor_query = select(SchoolClass).where(SchoolClass.id.in_(successor_ids.values()))
     successors = {successor.id: successor for successor in session.scalars(successor_query)}

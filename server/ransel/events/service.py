@@ -11,6 +11,7 @@ from ransel.events.cancellation import reject_cancelled_event
 from ransel.events.co_organizers import set_co_organizers
 from ransel.events.models import Event, Task
 from ransel.events.notifications import list_invited_user_ids, notify_cancellation, notify_invitees
+from ransel.events.rollover import apply_completed_rollovers
 from ransel.events.schedule import set_schedule, validate_time_range
 from ransel.events.schemas import EventInput, EventUpdate, TaskInput
 from ransel.events.task_release import release_event_tasks
@@ -80,6 +81,7 @@ def _store_event(session: Session, user: User, event: Event, data: EventUpdate) 
     if user.id == event.author.id:
         event.include_siblings = data.include_siblings
         set_audience(session, event, data.audience)
+        apply_completed_rollovers(session, event)
         set_co_organizers(session, event, set(data.co_organizer_ids))
     record_posts_with_comments(session, [event])
 
