@@ -6,5 +6,13 @@ from ransel.core.jobs import celery_app
 # Flask-Mail and the e-mail templates need an application context.
 create_app().app_context().push()
 celery_app.autodiscover_tasks(
-    ["ransel.classes", "ransel.invites", "ransel.mail", "ransel.notifications", "ransel.photos", "ransel.schools"]
+    [
+        "ransel.classes",
+        "ransel.events",
+        "ransel.invites",
+        "ransel.mail",
+        "ransel.notifications",
+        "ransel.photos",
+        "ransel.schools",
+    ]
 )
