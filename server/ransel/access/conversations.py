@@ -9,6 +9,7 @@ from sqlalchemy.orm import Session
 from ransel.access.members import select_active_guardian_ids
 from ransel.access.people import list_visible_guardians
 from ransel.access.viewer import Viewer, load_viewer
+from ransel.children.models import Child, Guardianship
 from ransel.classes.models import Placement
 from ransel.conversations.models import Conversation, ConversationMember, ConversationState, Message
 from ransel.core.errors import BusinessRuleError, ForbiddenError
@@ -51,6 +52,29 @@ def select_joined_conversation_ids(user: User) -> Select[UUID]:
 def build_readable_conversation_condition(viewer: Viewer) -> ColumnElement[bool]:
     joined_ids = select_joined_conversation_ids(viewer.user)
     return Conversation.class_id.in_(viewer.class_ids) | Conversation.id.in_(joined_ids)
+
+
+def build_unlisted_member_condition(own_child_ids: Collection[UUID] = ()) -> ColumnElement[bool]:
+    """All children of ConversationMember are hidden, and the member has neither created the group nor written in it.
+
+    A guardian of one of `own_child_ids` is always listed.
+    """
+    has_child = exists().where(Guardianship.user_id == ConversationMember.user_id)
+    has_visible_child = has_child.where(
+        Child.id == Guardianship.child_id, ~Child.is_hidden | Child.id.in_(own_child_ids)
+    )
+    is_creator = exists().where(
+        Conversation.id == ConversationMember.conversation_id, Conversation.creator_id == ConversationMember.user_id
+    )
+    has_message = exists().where(
+        Message.conversation_id == ConversationMember.conversation_id, Message.sender_id == ConversationMember.user_id
+    )
+    return has_child & ~has_visible_child & ~is_creator & ~has_message
+
+
+def is_unlisted_member(session: Session, conversation: Conversation, user: User) -> bool:
+    query = select(ConversationMember.user_id).filter_by(conversation_id=conversation.id, user_id=user.id)
+    return session.scalar(query.where(build_unlisted_member_condition())) is not None
 
 
 def select_readable_messages(viewer: Viewer) -> Select[Message]:

@@ -11,7 +11,7 @@ from ransel.announcements.changes import record_family_announcements
 from ransel.children.models import Child
 from ransel.classes.changes import record_placement
 from ransel.classes.models import MEMBER_STATUSES, Placement, SchoolClass
-from ransel.conversations.changes import record_class_conversation_members
+from ransel.conversations.changes import record_class_conversation_members, record_family_groups
 from ransel.council.changes import record_family_roles
 from ransel.events.changes import record_family_events
 from ransel.events.task_release import release_family_tasks
@@ -54,6 +54,7 @@ def record_family(session: Session, child: Child, previous_guardians: Sequence[U
     for placement in placements:
         record_placement(session, placement, family_scope_ids)
     record_class_conversation_members(session, listing_classes)
+    record_family_groups(session, guardians)
     record_family_events(session, child, guardians)
     record_family_announcements(session, guardians)
     record_family_photos(session, guardians)

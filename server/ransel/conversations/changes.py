@@ -6,11 +6,12 @@ from sqlalchemy.orm import Session
 
 from ransel.access.members import select_active_guardian_ids
 from ransel.classes.models import SchoolClass
-from ransel.conversations.models import Conversation
+from ransel.conversations.models import Conversation, ConversationKind, ConversationMember
 from ransel.realtime.publisher import publish_frame
 from ransel.realtime.schemas import MembershipChangedFrame
 from ransel.sync.changes import record_change
 from ransel.sync.models import EntityType
+from ransel.users.models import User
 
 
 def record_conversation(session: Session, conversation: Conversation) -> None:
@@ -33,3 +34,18 @@ def record_class_conversation_members(session: Session, classes: Sequence[School
     )
     for conversation, recipient_ids in session.execute(query):
         record_membership_change(session, conversation, recipient_ids)
+
+
+def record_family_groups(session: Session, guardians: Sequence[User]) -> None:
+    """Record the group conversations of `guardians`, whose listing depends on whether their children are hidden."""
+    query = (
+        select(Conversation)
+        .join(ConversationMember)
+        .where(
+            Conversation.kind == ConversationKind.GROUP,
+            ConversationMember.user_id.in_([guardian.id for guardian in guardians]),
+            ConversationMember.left_at.is_(None),
+        )
+    )
+    for conversation in session.scalars(query):
+        record_conversation(session, conversation)

@@ -3,7 +3,13 @@ from uuid import UUID
 from sqlalchemy import select, text
 from sqlalchemy.orm import Session
 
-from ransel.access.conversations import get_writable_conversation, get_writable_message, require_available
+from ransel.access.conversations import (
+    get_writable_conversation,
+    get_writable_message,
+    is_unlisted_member,
+    require_available,
+)
+from ransel.conversations.changes import record_conversation
 from ransel.conversations.models import Conversation, ConversationKind, Message
 from ransel.conversations.schemas import MessageEntity, MessageInputBody
 from ransel.conversations.serializers import serialize_message
@@ -47,6 +53,9 @@ def send_message(session: Session, user: User, conversation_id: UUID, data: Mess
         if new_ids := conversation.direct_user_ids - recipients.keys():
             store_members(session, conversation, new_ids)
             recipients |= dict.fromkeys(new_ids, True)
+    elif conversation.kind == ConversationKind.GROUP and is_unlisted_member(session, conversation, user):
+        # The message adds its sender to the member list.
+        record_conversation(session, conversation)
 
     key = {"conversation_id": conversation_id, "sender_id": user.id, "client_id": data.client_id}
     message = session.scalar(_INSERT_MESSAGE, {**key, "text": data.text, "now": get_now()})

@@ -7,6 +7,7 @@ from sqlalchemy.orm import Session, joinedload
 
 from ransel.access.conversations import (
     build_readable_conversation_condition,
+    build_unlisted_member_condition,
     get_readable_conversation,
     select_readable_messages,
 )
@@ -66,7 +67,9 @@ def _load_listed_members(
         for conversation in conversations
     }
     member_query = select(ConversationMember.conversation_id, ConversationMember.user_id).where(
-        ConversationMember.conversation_id.in_(list(member_ids)), ConversationMember.left_at.is_(None)
+        ConversationMember.conversation_id.in_(list(member_ids)),
+        ConversationMember.left_at.is_(None),
+        ~build_unlisted_member_condition(viewer.child_ids),
     )
     for conversation_id, user_id in session.execute(member_query):
         member_ids[conversation_id].add(user_id)
