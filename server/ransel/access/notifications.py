@@ -7,6 +7,7 @@ from uuid import UUID
 from sqlalchemy import select, union_all
 from sqlalchemy.orm import Session
 
+from ransel.access.council import select_visible_roles
 from ransel.access.friend_groups import build_readable_round_condition
 from ransel.access.invites import build_visible_invite_condition
 from ransel.access.posts import PostAccess, list_readable_posts
@@ -52,7 +53,7 @@ def load_notification_access(session: Session, viewer: Viewer, target_ids: Colle
         (Invite.id, build_visible_invite_condition(viewer)),
         (FriendGroupRound.id, build_readable_round_condition(viewer)),
         (CouncilMatter.id, CouncilMatter.school_id.in_(viewer.active_school_ids)),
-        (CouncilRole.id, CouncilRole.school_id.in_(viewer.active_school_ids)),
+        (CouncilRole.id, CouncilRole.id.in_(select_visible_roles(viewer).with_only_columns(CouncilRole.id))),
     ]
     query = union_all(*(select(column).where(column.in_(target_ids), condition) for column, condition in conditions))
     return NotificationAccess(

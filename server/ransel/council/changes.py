@@ -10,7 +10,7 @@ from ransel.access.members import select_active_guardian_ids
 from ransel.children.models import Guardianship
 from ransel.classes.models import Placement, PlacementStatus, SchoolClass
 from ransel.council.models import CouncilMatter, CouncilRole
-from ransel.notifications.service import delete_notifications
+from ransel.notifications.service import delete_notifications, record_notifications
 from ransel.sync.changes import record_change, reset_scopes
 from ransel.sync.models import EntityType
 from ransel.users.models import User
@@ -49,6 +49,9 @@ def record_family_roles(session: Session, guardians: Sequence[User]) -> None:
         for role in roles:
             _reconcile_role(session, role, classes[role.user_id, role.school_id])
         _record_listed_roles(session, is_family_role)
+        # A claim's notification is hidden with its role. Deleting it would let a claimant hide and return unannounced.
+        listed_role_ids = select_listed_roles().with_only_columns(CouncilRole.id).where(is_family_role)
+        record_notifications(session, session.scalars(listed_role_ids).all())
 
 
 def _record_listed_roles(session: Session, condition: ColumnElement[bool]) -> None:
