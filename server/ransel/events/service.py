@@ -10,7 +10,7 @@ from ransel.core.errors import BusinessRuleError
 from ransel.events.cancellation import reject_cancelled_event
 from ransel.events.co_organizers import set_co_organizers
 from ransel.events.models import Event, Task
-from ransel.events.notifications import list_invited_user_ids, notify_cancellation, notify_invitees
+from ransel.events.notifications import include_author, list_invited_user_ids, notify_cancellation, notify_invitees
 from ransel.events.rollover import apply_completed_rollovers
 from ransel.events.schedule import set_schedule, validate_time_range
 from ransel.events.schemas import EventInput, EventUpdate, TaskInput
@@ -49,11 +49,11 @@ def update_event(session: Session, user: User, event_id: UUID, data: EventUpdate
     user_ids = list_invited_user_ids(session, event)
     notify_invitees(session, event, user_ids - previous_user_ids, NotificationKind.EVENT_INVITATION, user)
     if (event.starts_at, event.ends_at, event.place) != previous_schedule:
-        affected_ids = previous_user_ids
+        affected_ids = include_author(session, event, user_ids & previous_user_ids, user)
     else:
         moved_tasks = [task for task in event.tasks if previous_shifts.get(task) != (task.starts_at, task.ends_at)]
-        affected_ids = {taker.user_id for task in moved_tasks for taker in task.takers}
-    notify_invitees(session, event, user_ids & affected_ids, NotificationKind.EVENT_CHANGE, user)
+        affected_ids = user_ids & {taker.user_id for task in moved_tasks for taker in task.takers}
+    notify_invitees(session, event, affected_ids, NotificationKind.EVENT_CHANGE, user)
     return event
 
 
