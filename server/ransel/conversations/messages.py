@@ -52,7 +52,7 @@ def send_message(session: Session, user: User, conversation_id: UUID, data: Mess
         require_available(session, user, conversation.direct_user_ids)
         if new_ids := conversation.direct_user_ids - recipients.keys():
             store_members(session, conversation, new_ids)
-            recipients |= dict.fromkeys(new_ids, True)
+            _, recipients = get_writable_conversation(session, user, conversation_id)
     elif conversation.kind == ConversationKind.GROUP and is_unlisted_member(session, conversation, user):
         # The message adds its sender to the member list.
         record_conversation(session, conversation)
