@@ -10,7 +10,8 @@ import {
 	type AnnouncementFormValues,
 } from "@/helpers/announcementForm"
 import type { ApiClient } from "@/services/api/client"
-import { unwrap, type ApiResult } from "@/services/api/unwrap"
+import type { ApiResult } from "@/services/api/unwrap"
+import { updateIfOutdated } from "@/services/api/updateIfOutdated"
 import type { AnnouncementEntity, AnnouncementUpdate } from "@/types/api"
 import { useFormDraft } from "./useFormDraft"
 import { useMutation } from "./useMutation"
@@ -89,8 +90,11 @@ export function useAnnouncementForm({
 			const { clientId, wasSubmitted } = buildDraft(values)
 			onDraftChange({ clientId, wasSubmitted: true, values })
 			const creation = api.POST("/announcements", { body: { ...body, clientId } })
-			// A repeated `clientId` returns what the first request stored, without later changes.
-			return wasSubmitted ? updateAnnouncement(api, (await unwrap(creation)).id, body) : creation
+			return updateIfOutdated(
+				creation,
+				() => wasSubmitted,
+				(id) => updateAnnouncement(api, id, body),
+			)
 		},
 		{
 			onSuccess: () => {

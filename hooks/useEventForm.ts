@@ -10,7 +10,7 @@ import {
 	type EventFormValues,
 } from "@/helpers/eventForm"
 import { getErrorMessage } from "@/services/api/errors"
-import { unwrap } from "@/services/api/unwrap"
+import { updateIfOutdated } from "@/services/api/updateIfOutdated"
 import type { EventEntity } from "@/types/api"
 import { useFormDraft } from "./useFormDraft"
 import { useMutation } from "./useMutation"
@@ -51,14 +51,13 @@ export function useEventForm({
 	const { mutate, isMutating } = useMutation(
 		async (api, values: EventFormValues) => {
 			const body = toEventUpdate(values)
-			const updateEvent = ({ id }: EventEntity) =>
+			const updateEvent = (id: string) =>
 				api.PUT("/events/{event_id}", { params: { path: { event_id: id } }, body })
-			if (event) return updateEvent(event)
+			if (event) return updateEvent(event.id)
 
 			onDraftChange({ clientId, wasSubmitted: true, values })
 			const creation = api.POST("/events", { body: { ...body, clientId } })
-			// A repeated `clientId` returns what the first request stored, without later changes.
-			return wasSubmitted ? updateEvent(await unwrap(creation)) : creation
+			return updateIfOutdated(creation, () => wasSubmitted, updateEvent)
 		},
 		{
 			onSuccess: onSaved,

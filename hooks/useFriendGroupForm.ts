@@ -1,3 +1,4 @@
+import { isEqual } from "es-toolkit"
 import { randomUUID } from "expo-crypto"
 import { useState } from "react"
 import { useTranslation } from "react-i18next"
@@ -8,6 +9,7 @@ import {
 	type FriendGroupDraft,
 	type Grouping,
 } from "@/helpers/friendGroups"
+import { updateIfOutdated } from "@/services/api/updateIfOutdated"
 import type { ChildEntity, ClassEntity, FriendGroupRoundEntity } from "@/types/api"
 import { useMutation } from "./useMutation"
 import { useNameDisclosure } from "./useNameDisclosure"
@@ -32,6 +34,13 @@ interface FriendGroupForm extends Omit<FriendGroupDraft, "clientId"> {
 	updateValues: (changes: Partial<FriendGroupDraft>) => void
 	proposeGroups: (groupSize: number) => void
 	submitForm: () => void
+}
+
+function hasGroups(round: FriendGroupRoundEntity, groups: Grouping): boolean {
+	return isEqual(
+		round.groups.map(({ childIds }) => new Set(childIds)),
+		groups.map((childIds) => new Set(childIds)),
+	)
 }
 
 export function useFriendGroupForm({
@@ -73,15 +82,23 @@ export function useFriendGroupForm({
 		{ onSuccess: updateValues },
 	)
 	const save = useMutation(
-		(api) =>
-			round
-				? api.PUT("/friend-group-rounds/{round_id}", {
-						params: { path: { round_id: round.id } },
-						body: { groups },
-					})
-				: api.POST("/friend-group-rounds", {
-						body: { clientId: values.clientId, classId, groups },
-					}),
+		(api) => {
+			const updateRound = (id: string) =>
+				api.PUT("/friend-group-rounds/{round_id}", {
+					params: { path: { round_id: id } },
+					body: { groups },
+				})
+			if (round) return updateRound(round.id)
+
+			const creation = api.POST("/friend-group-rounds", {
+				body: { clientId: values.clientId, classId, groups },
+			})
+			return updateIfOutdated(
+				creation,
+				(storedRound) => !hasGroups(storedRound, groups),
+				updateRound,
+			)
+		},
 		{ onSuccess: onSaved },
 	)
 

@@ -8,6 +8,7 @@ import { MAX_LONG_TEXT_LENGTH, MAX_NAME_LENGTH } from "@/helpers/limits"
 import { buildRequiredTextSchema, buildTextSchema } from "@/helpers/validation"
 import type { ApiClient } from "@/services/api/client"
 import type { ApiResult } from "@/services/api/unwrap"
+import { updateIfOutdated } from "@/services/api/updateIfOutdated"
 import type { CouncilEntity, CouncilMatterEntity } from "@/types/api"
 import { useFormDraft } from "./useFormDraft"
 import { useMutation } from "./useMutation"
@@ -80,14 +81,14 @@ export function useMatterForm({
 	): Promise<ApiResult<CouncilMatterEntity>> {
 		if (matter) return updateMatter(api, matter.id, values)
 
-		const result = await api.POST("/council-matters", {
+		const creation = api.POST("/council-matters", {
 			body: { ...values, schoolId, clientId: getClientId() },
 		})
-		// After a lost response, the repeated `clientId` returns the matter without later changes.
-		if (result.data && !isEqual(getMatterValues(result.data), values)) {
-			return updateMatter(api, result.data.id, values)
-		}
-		return result
+		return updateIfOutdated(
+			creation,
+			(storedMatter) => !isEqual(getMatterValues(storedMatter), values),
+			(id) => updateMatter(api, id, values),
+		)
 	}
 
 	const { mutate, isMutating } = useMutation(saveMatter, { onSuccess: onSaved })

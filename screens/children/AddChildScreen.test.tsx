@@ -145,6 +145,24 @@ test("a retry after a failure reuses the clientId", async () => {
 	expect(requests).toEqual(failedRequests)
 })
 
+test("a retry applies later changes to the child that the first request stored", async () => {
+	mockRoute("post", "/children", () => buildErrorResponse(500, "internal_error"))
+	await fillAllSteps()
+	await pressByRole("button", "Legg til")
+	await screen.findByText(/Noe gikk galt hos oss/)
+	mockAddChild()
+	const updates = mockRoute("patch", "/children/{child_id}", () => buildOwnChild({ hidden: true }))
+	const placements = mockRoute("post", "/children/{child_id}/placements", () =>
+		buildPlacement({ status: "pending" }),
+	)
+
+	await pressByRole("switch", "Skjul barnet")
+	await submitChild()
+
+	expect(updates).toMatchObject([{ body: { firstName: "Emma", hidden: true } }])
+	expect(placements).toMatchObject([{ body: { grade: 3, className: "A" } }])
+})
+
 test("the child cannot be submitted offline", async () => {
 	const { session } = await fillAllSteps()
 

@@ -21,7 +21,7 @@ export function ReportScreen({ navigation, route }: RootScreenProps<"Report">) {
 	const { t } = useTranslation()
 	const { targetType, targetId } = route.params
 	const isOnline = useIsOnline()
-	const [clientId] = useState(randomUUID)
+	const [clientId, setClientId] = useState(randomUUID)
 	const [draft, setDraft] = useDraft<string>(`report:${targetId}`)
 	const reason = draft ?? ""
 	const validation = buildTextSchema(t, MAX_MESSAGE_LENGTH).safeParse(reason)
@@ -36,6 +36,12 @@ export function ReportScreen({ navigation, route }: RootScreenProps<"Report">) {
 			},
 		},
 	)
+
+	function handleReasonChange(text: string) {
+		setDraft(text || null)
+		// A report cannot be updated, and the server ignores one that repeats a `clientId`.
+		setClientId(randomUUID())
+	}
 
 	return (
 		<FormScreen
@@ -58,7 +64,7 @@ export function ReportScreen({ navigation, route }: RootScreenProps<"Report">) {
 					placeholder={t("safety.report.reasonPlaceholder")}
 					value={reason}
 					error={validation.error?.issues[0]?.message}
-					onChangeText={(text) => setDraft(text || null)}
+					onChangeText={handleReasonChange}
 				/>
 			</Card>
 			<Notice icon="call" message={t("safety.report.emergency")} />
