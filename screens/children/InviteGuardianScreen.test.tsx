@@ -1,5 +1,6 @@
 import { fireEvent, screen } from "@testing-library/react-native"
-import { buildOwnChild } from "@/test/factories/people"
+import { buildFamily } from "@/test/factories/classes"
+import { buildGuardian, buildOwnChild } from "@/test/factories/people"
 import { pressByRole } from "@/test/support/interactions"
 import { renderScreen } from "@/test/support/renderScreen"
 
@@ -14,4 +15,17 @@ test.each([
 	await pressByRole("button", "Inviter")
 
 	expect(await screen.findByText(expectedMessage)).toBeOnTheScreen()
+})
+
+test("a hidden family is asked before it invites a guardian from the class list", async () => {
+	const { child, entities } = buildFamily({ isFamilyHidden: true })
+	const guardian = buildGuardian()
+	await renderScreen("InviteGuardian", {
+		params: { childId: child.id, guardianId: guardian.id },
+		entities: [...entities, guardian],
+	})
+
+	await pressByRole("button", /^Inviter Kari/)
+
+	expect(await screen.findByText("Navnet ditt blir synlig")).toBeOnTheScreen()
 })

@@ -9,6 +9,7 @@ import { Notice } from "@/components/ui/Notice"
 import { useConversation } from "@/hooks/useConversations"
 import { useIsOnline } from "@/hooks/useIsOnline"
 import { useMutation } from "@/hooks/useMutation"
+import { useNameDisclosure } from "@/hooks/useNameDisclosure"
 import type { ConversationEntity, Person } from "@/types/api"
 import type { RootScreenProps } from "@/types/navigation"
 
@@ -17,6 +18,7 @@ export function AddMembersScreen({ navigation, route }: RootScreenProps<"AddMemb
 	const { conversationId } = route.params
 	const conversation = useConversation(conversationId)
 	const isOnline = useIsOnline()
+	const confirmDisclosure = useNameDisclosure()
 	const [clientId] = useState(randomUUID)
 	const [selection, setSelection] = useState<Person[]>([])
 	const { mutate, isMutating } = useMutation(
@@ -27,6 +29,10 @@ export function AddMembersScreen({ navigation, route }: RootScreenProps<"AddMemb
 			}),
 		{ onSuccess: handleSuccess },
 	)
+
+	async function handleSubmit() {
+		if (await confirmDisclosure({})) await mutate()
+	}
 
 	/** `group` is a new one if the members were added to a direct conversation. */
 	function handleSuccess(group: ConversationEntity) {
@@ -55,7 +61,7 @@ export function AddMembersScreen({ navigation, route }: RootScreenProps<"AddMemb
 				memberCount={conversation.members.length}
 				loading={isMutating}
 				disabled={!isOnline}
-				onPress={mutate}
+				onPress={handleSubmit}
 			/>
 		</PeoplePicker>
 	)

@@ -13,6 +13,7 @@ import { getFullName, sortByName } from "@/helpers/names"
 import { matchesSearch } from "@/helpers/search"
 import { useDescribeGuardian } from "@/hooks/useDescribeGuardian"
 import { useEntities } from "@/hooks/useEntities"
+import { useNameDisclosure } from "@/hooks/useNameDisclosure"
 import { InviteFooter } from "./InviteFooter"
 import type { InviteFormProps } from "./types"
 
@@ -30,6 +31,7 @@ export function GuardianInviteForm({
 	const { t } = useTranslation()
 	const guardians = useEntities("guardian")
 	const describeGuardian = useDescribeGuardian()
+	const confirmDisclosure = useNameDisclosure()
 	const [query, setQuery] = useState("")
 	const [guardianId, setGuardianId] = useState(initialGuardianId)
 
@@ -47,6 +49,10 @@ export function GuardianInviteForm({
 		matchesSearch(`${name} ${childNames}`, query),
 	)
 	const selection = candidates.find(({ id }) => id === guardianId)
+
+	async function handleSubmit() {
+		if (await confirmDisclosure({})) onSubmit({ guardianId })
+	}
 
 	return (
 		<Screen
@@ -69,7 +75,7 @@ export function GuardianInviteForm({
 						childName={child.firstName}
 						label={t("children.invite.submitNamed", { name: selection.name })}
 						isSubmitting={isSubmitting}
-						onSubmit={() => onSubmit({ guardianId })}
+						onSubmit={handleSubmit}
 					/>
 				)
 			}
