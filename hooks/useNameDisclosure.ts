@@ -1,3 +1,4 @@
+import { difference } from "es-toolkit"
 import { useTranslation } from "react-i18next"
 import { useConfirm } from "@/contexts/ConfirmContext"
 import { useSession } from "@/contexts/SessionContext"
@@ -5,26 +6,45 @@ import { listEntities } from "@/services/database/entities"
 import { getValue, setValue } from "@/services/database/values"
 import type { ClassEntity } from "@/types/api"
 
-const STATE_KEY = "nameDisclosureClassIds"
+const STATE_KEY = "nameDisclosureKeys"
+const OTHER_AUDIENCE_KEY = "other"
 
-/** Who will see the name. Without either field, it may be anyone whom the user can reach. */
+/** Who will see the name. Without any field, it may be anyone whom the user can reach. */
 export interface NameAudience {
 	classIds?: string[]
+	grades?: number[]
 	schoolId?: string
 }
 
-function listAffectedClasses(classes: ClassEntity[], audience: NameAudience): ClassEntity[] {
+function isClassInAudience(
+	schoolClass: ClassEntity,
+	{ classIds = [], grades = [], schoolId }: NameAudience,
+): boolean {
+	if (classIds.includes(schoolClass.id)) return true
+	if (schoolClass.schoolId !== schoolId) return false
+	const isWholeSchool = classIds.length === 0 && grades.length === 0
+	return isWholeSchool || grades.some((grade) => grade === schoolClass.grade)
+}
+
+/** Returns the class ids to acknowledge, or `OTHER_AUDIENCE_KEY` if `audience` has no own class. */
+function listDisclosureKeys(classes: ClassEntity[], audience: NameAudience): string[] {
 	const currentClasses = classes.filter((schoolClass) => !schoolClass.isReadOnly)
-	const targetClasses = currentClasses.filter(({ id }) => audience.classIds?.includes(id))
-	if (targetClasses.length > 0) return targetClasses
-	return currentClasses.filter(
-		({ schoolId }) => !audience.schoolId || schoolId === audience.schoolId,
+	const targetClasses = currentClasses.filter((schoolClass) =>
+		isClassInAudience(schoolClass, audience),
 	)
+	if (targetClasses.length > 0) {
+		return targetClasses.filter(({ isFamilyHidden }) => isFamilyHidden).map(({ id }) => id)
+	}
+	const isHidden = currentClasses
+		.filter(({ schoolId }) => !audience.schoolId || schoolId === audience.schoolId)
+		.some(({ isFamilyHidden }) => isFamilyHidden)
+	return isHidden ? [OTHER_AUDIENCE_KEY] : []
 }
 
 /**
  * Returns a function to await before an action that shows the user's name. It asks the guardian of
- * a hidden child once per class, and resolves to whether the action may go ahead.
+ * a hidden child once per class and once for all other audiences, and resolves to whether the action
+ * may go ahead.
  */
 export function useNameDisclosure(): (audience: NameAudience) => Promise<boolean> {
 	const { t } = useTranslation()
@@ -32,16 +52,14 @@ export function useNameDisclosure(): (audience: NameAudience) => Promise<boolean
 	const confirm = useConfirm()
 
 	return async (audience) => {
-		const [classes, acknowledgedIds] = await database.read((reader) =>
+		const [classes, acknowledgedKeys] = await database.read((reader) =>
 			Promise.all([
 				listEntities(reader, "class"),
-				getValue<string[]>(reader, "device_state", STATE_KEY).then((ids) => ids ?? []),
+				getValue<string[]>(reader, "device_state", STATE_KEY).then((keys) => keys ?? []),
 			]),
 		)
-		const newIds = listAffectedClasses(classes, audience)
-			.filter(({ id, isFamilyHidden }) => isFamilyHidden && !acknowledgedIds.includes(id))
-			.map(({ id }) => id)
-		if (newIds.length === 0) return true
+		const newKeys = difference(listDisclosureKeys(classes, audience), acknowledgedKeys)
+		if (newKeys.length === 0) return true
 
 		const isConfirmed = await confirm({
 			title: t("nameDisclosure.title"),
@@ -51,7 +69,7 @@ export function useNameDisclosure(): (audience: NameAudience) => Promise<boolean
 		})
 		if (isConfirmed) {
 			await database.write((transaction) =>
-				setValue(transaction, "device_state", STATE_KEY, [...acknowledgedIds, ...newIds]),
+				setValue(transaction, "device_state", STATE_KEY, [...acknowledgedKeys, ...newKeys]),
 			)
 		}
 		return isConfirmed
