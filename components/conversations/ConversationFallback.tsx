@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next"
 import useSWR from "swr"
+import { UnsentTextNotice } from "@/components/composer/UnsentTextNotice"
 import { FirstLoadFallback } from "@/components/sync/FirstLoadFallback"
 import { SyncBanner } from "@/components/sync/SyncBanner"
 import { EmptyState } from "@/components/ui/EmptyState"
@@ -10,11 +11,12 @@ import { ScrollContent } from "@/components/ui/ScrollContent"
 import { useSyncStatus } from "@/hooks/useSyncStatus"
 
 interface ConversationFallbackProps {
+	conversationId: string
 	isReading: boolean
 }
 
 /** Takes the place of a screen whose conversation is not stored. */
-export function ConversationFallback({ isReading }: ConversationFallbackProps) {
+export function ConversationFallback({ conversationId, isReading }: ConversationFallbackProps) {
 	const { t } = useTranslation()
 	const { errorMessage, refresh } = useSyncStatus()
 	// A notification can open a new conversation before sync has delivered it.
@@ -24,6 +26,7 @@ export function ConversationFallback({ isReading }: ConversationFallbackProps) {
 		<Screen header={<ScreenHeader />} banner={<SyncBanner />}>
 			<ScrollContent>
 				<FirstLoadFallback isReading={isReading || isSyncing}>
+					<UnsentTextNotice draftId={conversationId} />
 					{errorMessage ? (
 						<ErrorState message={errorMessage} onRetry={refresh} />
 					) : (

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next"
 import { MessageComposer, type ComposerContent } from "@/components/composer/MessageComposer"
 import { Notice } from "@/components/ui/Notice"
 import { usePendingComments } from "@/hooks/useComments"
+import { useCopyDraftAction } from "@/hooks/useCopyDraftAction"
 import { useEnqueuePostWrite } from "@/hooks/useEnqueuePostWrite"
 import type { Post } from "@/types/posts"
 
@@ -15,6 +16,7 @@ interface CommentComposerProps {
 export function CommentComposer({ post, onSent }: CommentComposerProps) {
 	const { t } = useTranslation()
 	const enqueue = useEnqueuePostWrite(post)
+	const copyAction = useCopyDraftAction(post.id)
 	const hasSent = useRef(false)
 	const lastClientId = usePendingComments(post.id).at(-1)?.clientId
 	const handleQueued = useEffectEvent(() => onSent?.())
@@ -28,7 +30,9 @@ export function CommentComposer({ post, onSent }: CommentComposerProps) {
 		return enqueue({ kind: "comment", postId: post.id, ...content })
 	}
 
-	if (post.isReadOnly) return <Notice icon="lock-closed" message={t("comments.readOnly")} />
+	if (post.isReadOnly) {
+		return <Notice icon="lock-closed" message={t("comments.readOnly")} action={copyAction} />
+	}
 	return (
 		<MessageComposer
 			draftId={post.id}

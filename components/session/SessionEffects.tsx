@@ -6,7 +6,7 @@ import { useNotificationReadTracking } from "@/hooks/useNotificationReadTracking
 import { useNotificationTaps } from "@/hooks/useNotificationTaps"
 import { usePushDelivery } from "@/hooks/usePushDelivery"
 import { useReminderScheduling } from "@/hooks/useReminderScheduling"
-import { showErrorToast } from "@/services/api/errors"
+import { useWriteRejections } from "@/hooks/useWriteRejections"
 
 /** Runs the hooks that are active for as long as a user is signed in, whatever the screen. */
 export function SessionEffects() {
@@ -18,7 +18,7 @@ export function SessionEffects() {
 	usePushDelivery()
 	useNotificationTaps()
 	useNotificationReadTracking()
-	useEffect(() => session.queue.rejections.subscribe(showErrorToast), [session])
+	useWriteRejections()
 	useEffect(() => session.start(), [session])
 
 	return null

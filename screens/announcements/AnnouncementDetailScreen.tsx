@@ -4,6 +4,7 @@ import type { ScrollView } from "react-native"
 import { useReducedMotion } from "react-native-reanimated"
 import { AnnouncementContent } from "@/components/announcements/AnnouncementContent"
 import { MissingAnnouncementState } from "@/components/announcements/MissingAnnouncementState"
+import { UnsentTextNotice } from "@/components/composer/UnsentTextNotice"
 import { CommentComposer } from "@/components/posts/CommentComposer"
 import { PostMenuButton } from "@/components/posts/PostMenuButton"
 import { FirstLoadFallback } from "@/components/sync/FirstLoadFallback"
@@ -79,6 +80,7 @@ export function AnnouncementDetailScreen({
 					<AnnouncementContent announcement={announcement} />
 				) : (
 					<FirstLoadFallback isReading={announcement === undefined} skeleton="cards">
+						<UnsentTextNotice draftId={announcementId} />
 						<MissingAnnouncementState />
 					</FirstLoadFallback>
 				)}

@@ -41,7 +41,14 @@ export function AddMembersScreen({ navigation, route }: RootScreenProps<"AddMemb
 		navigation.navigate("Conversation", { conversationId: group.id })
 	}
 
-	if (!conversation) return <ConversationFallback isReading={conversation === undefined} />
+	if (!conversation) {
+		return (
+			<ConversationFallback
+				conversationId={conversationId}
+				isReading={conversation === undefined}
+			/>
+		)
+	}
 
 	const hint = t(`conversations.picker.${conversation.peer ? "directHint" : "groupHint"}`)
 

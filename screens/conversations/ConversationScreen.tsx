@@ -20,7 +20,9 @@ export function ConversationScreen({ route }: RootScreenProps<"Conversation">) {
 	const listRef = useRef<FlashListRef<ThreadRow>>(null)
 
 	if (!conversation || !readState || isFirstLoad) {
-		return <ConversationFallback isReading={conversation !== null} />
+		return (
+			<ConversationFallback conversationId={conversationId} isReading={conversation !== null} />
+		)
 	}
 
 	return (

@@ -24,7 +24,14 @@ export function ConversationSettingsScreen({ route }: RootScreenProps<"Conversat
 	const describeGuardian = useDescribeGuardian()
 	const [guardianId, setGuardianId] = useState<string | null>(null)
 
-	if (!conversation) return <ConversationFallback isReading={conversation === undefined} />
+	if (!conversation) {
+		return (
+			<ConversationFallback
+				conversationId={route.params.conversationId}
+				isReading={conversation === undefined}
+			/>
+		)
+	}
 
 	const members = sortByName(conversation.members, getFullName)
 	const classId = conversation.schoolClass?.id

@@ -2,6 +2,7 @@ import { useRef, useState } from "react"
 import { useTranslation } from "react-i18next"
 import { View, type ScrollView } from "react-native"
 import { useReducedMotion } from "react-native-reanimated"
+import { UnsentTextNotice } from "@/components/composer/UnsentTextNotice"
 import { EventContent } from "@/components/events/EventContent"
 import { EventMenuButton } from "@/components/events/EventMenuButton"
 import { MissingEventState } from "@/components/events/MissingEventState"
@@ -76,6 +77,7 @@ export function EventDetailScreen({ navigation, route }: RootScreenProps<"EventD
 						<EventContent key={event.id} event={event} />
 					) : (
 						<FirstLoadFallback isReading={event === undefined} skeleton="cards">
+							<UnsentTextNotice draftId={eventId} />
 							<MissingEventState />
 						</FirstLoadFallback>
 					)}

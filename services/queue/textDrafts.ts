@@ -7,11 +7,13 @@ export function getTextDraftKey(conversationOrPostId: string): string {
 	return `text:${conversationOrPostId}`
 }
 
-/** Appends the text of a rejected message or comment to the composer's draft. */
-export async function restoreTextDraft(transaction: Transaction, write: Write): Promise<void> {
-	if (write.kind !== "message" && write.kind !== "comment") return
+/** Appends the text of a rejected message or comment to its draft, and returns the draft. */
+export async function restoreTextDraft(transaction: Transaction, write: Write): Promise<string> {
+	if (write.kind !== "message" && write.kind !== "comment") return ""
 
 	const key = getTextDraftKey(write.kind === "message" ? write.conversationId : write.postId)
 	const draft = await getValue<string>(transaction, "drafts", key)
-	await setValue(transaction, "drafts", key, [draft, write.text].filter(Boolean).join("\n"))
+	const newDraft = [draft, write.text].filter(Boolean).join("\n")
+	await setValue(transaction, "drafts", key, newDraft)
+	return newDraft
 }

@@ -126,7 +126,9 @@ test.each([403, 422])("moves a write rejected with %i to the draft and goes on",
 
 	expect(await listStoredTexts()).toEqual(["a", "c"])
 	expect(await database.read((reader) => getValue(reader, "drafts", draftKey))).toBe("typed\nb")
-	expect(handleRejection.mock.calls).toEqual([[expect.objectContaining({ status })]])
+	expect(handleRejection.mock.calls).toEqual([
+		[{ error: expect.objectContaining({ status }), draft: "typed\nb" }],
+	])
 })
 
 test.each([408, 429, 502, 503, 504])("keeps retrying a write that gets %i", async (status) => {

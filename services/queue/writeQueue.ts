@@ -13,9 +13,15 @@ import type { SyncEngine } from "@/services/sync/syncEngine"
 import type { PendingWrite, Write } from "@/types/writes"
 import { restoreTextDraft } from "./textDrafts"
 
+export interface WriteRejection {
+	error: ApiError
+	/** The composer's draft including the write's text, or "" for other kinds of write. */
+	draft: string
+}
+
 /** Sends stored writes one at a time, in order, until the server accepts or rejects each. */
 export class WriteQueue {
-	readonly rejections = new Emitter<ApiError>()
+	readonly rejections = new Emitter<WriteRejection>()
 
 	private readonly backoff = new Backoff()
 	private isFlushing = false
@@ -85,11 +91,11 @@ export class WriteQueue {
 			}
 			if (error.isRetryable || error.status === 401) throw error
 
-			await this.database.write(async (transaction) => {
-				await restoreTextDraft(transaction, write)
+			const draft = await this.database.write(async (transaction) => {
 				await deleteWrite(transaction, write.clientId)
+				return restoreTextDraft(transaction, write)
 			})
-			this.rejections.emit(error)
+			this.rejections.emit({ error, draft })
 		}
 	}
 }
