@@ -5,6 +5,7 @@ import { useForm, type UseFormReturn } from "react-hook-form"
 import { useTranslation } from "react-i18next"
 import {
 	buildEventSchema,
+	mergeAddedTasks,
 	toEventUpdate,
 	type EventDraft,
 	type EventFormValues,
@@ -41,21 +42,24 @@ export function useEventForm({
 	const { t } = useTranslation()
 	const confirmDisclosure = useNameDisclosure()
 	const [clientId] = useState(() => draft?.clientId ?? randomUUID())
+	const currentTasks = event?.tasks ?? []
+	const [initialTaskIds] = useState(draft?.initialTaskIds ?? currentTasks.map(({ id }) => id))
 	const wasSubmitted = !!draft?.wasSubmitted
 	const form = useForm({
 		defaultValues: draft?.values ?? initialValues,
 		resolver: zodResolver(buildEventSchema(t)),
 	})
-	useFormDraft(form, (values) => onDraftChange({ clientId, wasSubmitted, values }))
+	useFormDraft(form, (values) => onDraftChange({ clientId, wasSubmitted, initialTaskIds, values }))
 
 	const { mutate, isMutating } = useMutation(
 		async (api, values: EventFormValues) => {
-			const body = toEventUpdate(values)
+			const addedTasks = currentTasks.filter(({ id }) => !initialTaskIds.includes(id))
+			const body = toEventUpdate(mergeAddedTasks(values, addedTasks))
 			const updateEvent = (id: string) =>
 				api.PUT("/events/{event_id}", { params: { path: { event_id: id } }, body })
 			if (event) return updateEvent(event.id)
 
-			onDraftChange({ clientId, wasSubmitted: true, values })
+			onDraftChange({ clientId, wasSubmitted: true, initialTaskIds, values })
 			const creation = api.POST("/events", { body: { ...body, clientId } })
 			return updateIfOutdated(creation, () => wasSubmitted, updateEvent)
 		},

@@ -1,7 +1,9 @@
-import { fireEvent, screen, waitFor } from "@testing-library/react-native"
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native"
 import { buildFamily } from "@/test/factories/classes"
-import { buildEvent } from "@/test/factories/events"
-import { buildErrorResponse, mockRoute } from "@/test/support/mockApi"
+import { buildEvent, buildTask } from "@/test/factories/events"
+import { buildAudience } from "@/test/factories/posts"
+import { pressByRole } from "@/test/support/interactions"
+import { buildErrorResponse, mockRoute, publishChanges } from "@/test/support/mockApi"
 import { renderScreen } from "@/test/support/renderScreen"
 
 async function submitWithServerError() {
@@ -39,4 +41,28 @@ test("a retry applies later edits to the event that the first request stored", a
 	expect(updates).toMatchObject([
 		{ params: { event_id: storedEvent.id }, body: { title: "Skidag" } },
 	])
+})
+
+test("saving keeps a task that a co-organizer added while the editor was open", async () => {
+	mockRoute("get", "/classes", () => ({ classes: [] }))
+	mockRoute("post", "/audience-size", () => ({ familyCount: 24 }))
+	const { schoolClass, entities } = buildFamily()
+	const event = buildEvent({
+		canEdit: true,
+		audience: buildAudience(schoolClass),
+	})
+	const addedTask = buildTask()
+	const updates = mockRoute("put", "/events/{event_id}", () => event)
+	const { session } = await renderScreen("EventEditor", {
+		params: { eventId: event.id },
+		entities: [...entities, event],
+	})
+	fireEvent.changeText(await screen.findByLabelText("Tittel"), "Skidag")
+
+	publishChanges([{ ...event, tasks: [addedTask] }])
+	await act(session.refresh)
+	await pressByRole("button", /^Lagre/)
+
+	await waitFor(() => expect(updates).toHaveLength(1))
+	expect(updates[0]?.body).toMatchObject({ title: "Skidag", tasks: [{ id: addedTask.id }] })
 })
