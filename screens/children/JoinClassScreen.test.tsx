@@ -90,6 +90,16 @@ test.each([
 	expect(await screen.findByRole("heading", { name })).toBeOnTheScreen()
 })
 
+test("a child is offered although its twin is in the class", async () => {
+	const placement = buildPlacement({ childId: child.id, classId: schoolClass.id })
+	const twin = buildOwnChild({ firstName: "Jonas" })
+
+	await renderScreen("JoinClass", { params: { code: CODE }, entities: [child, twin, placement] })
+
+	expect(await screen.findByRole("button", { name: /Jonas/ })).toBeOnTheScreen()
+	expect(screen.queryByRole("button", { name: /Emma/ })).not.toBeOnTheScreen()
+})
+
 test("an existing child joins the class without being added again", async () => {
 	mockRoute("get", "/schools", () => ({ schools: [school] }))
 	mockRoute("get", "/classes", () => ({ classes: [{ ...schoolClass, requiresApproval: true }] }))

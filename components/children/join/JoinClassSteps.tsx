@@ -31,10 +31,14 @@ export function JoinClassSteps({ schoolClass }: InvitedClassProps) {
 	// Stored in state, because the step must stay open once it has added the first child.
 	if (!isFirstLoad && children?.length === 0) setIsAddingChild(true)
 
-	const placement = placements
-		?.filter(({ classId }) => classId === schoolClass.id)
-		.find((candidate) => ["active", "pending"].includes(getPlacementState(candidate)))
+	const openPlacements = (placements ?? [])
+		.filter(({ classId }) => classId === schoolClass.id)
+		.filter((candidate) => ["active", "pending"].includes(getPlacementState(candidate)))
+	const [placement] = openPlacements
 	const placedChild = children?.find(({ id }) => id === placement?.childId)
+	const unplacedChildren = (children ?? []).filter(({ id }) =>
+		openPlacements.every(({ childId }) => childId !== id),
+	)
 
 	function handleChildSelect(childId: string) {
 		const params = {
@@ -61,14 +65,15 @@ export function JoinClassSteps({ schoolClass }: InvitedClassProps) {
 		>
 			<ScrollContent>
 				<FirstLoadFallback isReading={!children || !placements}>
-					{placement && placedChild ? (
+					{placement && placedChild && (
 						<ExistingPlacementState child={placedChild} placement={placement} />
-					) : (
+					)}
+					{unplacedChildren.length > 0 && (
 						<>
 							<InvitedClassCard schoolClass={schoolClass} />
 							<SectionTitle title={t("classInvite.join.chooseChild")} />
 							<ListCard>
-								{children?.map((child) => (
+								{unplacedChildren.map((child) => (
 									<ChildRow
 										key={child.id}
 										child={child}
