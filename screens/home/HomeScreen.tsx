@@ -16,6 +16,7 @@ import { ListCard } from "@/components/ui/ListCard"
 import { Screen } from "@/components/ui/Screen"
 import { ScrollContent } from "@/components/ui/ScrollContent"
 import { selectHomeContent } from "@/helpers/home"
+import { getPlacementState } from "@/helpers/placements"
 import { useActiveClasses } from "@/hooks/useActiveClasses"
 import { ANNOUNCEMENT_PAGE_SIZE, useAnnouncements } from "@/hooks/useAnnouncements"
 import { useEvents } from "@/hooks/useEvents"
@@ -47,6 +48,10 @@ export function HomeScreen({ navigation }: TabScreenProps<"Home">) {
 		announcements ?? [],
 		selectedChild && { childId: selectedChild.id, classes },
 	)
+	const isAwaitingApproval = familyItems?.some(
+		(item) => item.kind === "placement" && getPlacementState(item.placement) === "pending",
+	)
+	const emptyState = children?.length ? <NoClassState /> : <NoChildState />
 	const attentionSection = (
 		<AttentionSection invitations={content.invitations} familyItems={familyItems ?? []} />
 	)
@@ -67,7 +72,7 @@ export function HomeScreen({ navigation }: TabScreenProps<"Home">) {
 				{isReading || activeClasses.length === 0 ? (
 					<FirstLoadFallback isReading={isReading} skeleton="cards">
 						{attentionSection}
-						{children?.length ? <NoClassState /> : <NoChildState />}
+						{isAwaitingApproval ? <PermissionPrompt /> : emptyState}
 					</FirstLoadFallback>
 				) : (
 					<>
