@@ -12,7 +12,8 @@ import type { ReportTargetType } from "@/types/api"
 import { Stack } from "./stack"
 
 export type CouncilParamList = {
-	Council: { schoolId?: string } | undefined
+	/** Without `schoolId`, `roleId` selects the school of that council role. */
+	Council: { schoolId?: string; roleId?: string } | undefined
 	CouncilMatter: { matterId: string }
 	CouncilMatterEditor: { schoolId: string; matterId?: string }
 	CouncilPeople: { schoolId: string }

@@ -12,10 +12,9 @@ export function openNotificationTarget({ kind, targetId }: NotificationTarget): 
 		case "eventInvitation":
 		case "eventReminder":
 		case "eventChange":
+		case "eventCancellation":
 		case "eventComment":
 			return navigationRef.navigate("EventDetail", { eventId: targetId })
-		case "eventCancellation":
-			return navigationRef.navigate("Tabs", { screen: "EventList" }, { pop: true })
 		case "placementRequest":
 		case "schoolYear":
 			return navigationRef.navigate("Tabs", { screen: "Home" }, { pop: true })
@@ -33,6 +32,6 @@ export function openNotificationTarget({ kind, targetId }: NotificationTarget): 
 		case "councilMatterStatus":
 			return navigationRef.navigate("CouncilMatter", { matterId: targetId })
 		case "boardSeatClaim":
-			return navigationRef.navigate("Council")
+			return navigationRef.navigate("Council", { roleId: targetId })
 	}
 }

@@ -10,7 +10,7 @@ import { Screen } from "@/components/ui/Screen"
 import { SegmentedControl } from "@/components/ui/SegmentedControl"
 import { formatStatusTabLabel, MATTER_STATUSES } from "@/helpers/council"
 import { useCouncils } from "@/hooks/useCouncils"
-import { useEntities } from "@/hooks/useEntities"
+import { useEntities, useEntity } from "@/hooks/useEntities"
 import type { MatterStatus } from "@/types/api"
 import type { RootScreenProps } from "@/types/navigation"
 
@@ -18,11 +18,12 @@ export function CouncilScreen({ navigation, route }: RootScreenProps<"Council">)
 	const { t } = useTranslation()
 	const councils = useCouncils()
 	const allMatters = useEntities("councilMatter")
+	const role = useEntity("councilRole", route.params?.roleId)
 	const [status, setStatus] = useState<MatterStatus>("proposed")
-	if (!councils || !allMatters) return <CouncilFallback isReading />
+	if (!councils || !allMatters || role === undefined) return <CouncilFallback isReading />
 
-	const council =
-		councils.find(({ schoolId }) => schoolId === route.params?.schoolId) ?? councils[0]
+	const selectedSchoolId = route.params?.schoolId ?? role?.schoolId
+	const council = councils.find(({ schoolId }) => schoolId === selectedSchoolId) ?? councils[0]
 	if (!council) {
 		return (
 			<CouncilFallback isReading={false}>
