@@ -26,7 +26,8 @@ export function useCoOrganizerCandidates(
 	const classes = (useActiveClasses() ?? []).filter((schoolClass) =>
 		isClassInvited(audience, schoolClass),
 	)
-	const group = useFriendGroup(audience.friendGroup?.id)?.group
+	const groupId = audience.scope === "friendGroup" ? audience.friendGroup?.id : undefined
+	const group = useFriendGroup(groupId)?.group
 	const guardianIds = (useEntities("child") ?? [])
 		.filter((child) => !child.hidden && classes.some(({ id }) => child.classIds.includes(id)))
 		.filter((child) => !group || group.childIds.includes(child.id))
