@@ -3,13 +3,14 @@ import { z } from "zod"
 import { dayjs } from "@/lib/dayjs"
 import type { ChildInput } from "@/types/api"
 import { formatIsoDate } from "./dates"
+import { normalizeDigits } from "./digits"
+import { GUARDIAN_CODE_LENGTH, isGuardianCode } from "./inviteCodes"
 import { MAX_NAME_LENGTH } from "./limits"
 import { buildRequiredTextSchema } from "./validation"
 
 const MAX_AGE_YEARS = 20
 const SCHOOL_STARTING_AGE = 6
 const TYPICAL_KINDERGARTEN_AGE = 3
-const INVITE_CODE_LENGTH = 6
 
 export interface ChildFormValues {
 	firstName: string
@@ -49,10 +50,10 @@ export function buildInviteCodeSchema(
 	return z.object({
 		code: z
 			.string()
-			.transform((text) => text.replace(/\D/g, ""))
+			.transform((text) => normalizeDigits(text).replace(/\D/g, ""))
 			.refine(
-				(code) => !isRequired || code.length === INVITE_CODE_LENGTH,
-				t("children.received.codeLength", { length: INVITE_CODE_LENGTH }),
+				(code) => !isRequired || isGuardianCode(code),
+				t("children.received.codeLength", { length: GUARDIAN_CODE_LENGTH }),
 			),
 	})
 }

@@ -1,13 +1,12 @@
 import type { TFunction } from "i18next"
-import { parseDigits } from "libphonenumber-js"
 import { z } from "zod"
 import { i18n } from "@/lib/i18n"
 import type { CollectionDetails, CollectionInput } from "@/types/api"
 import { formatDayMonth, formatTime } from "./dates"
+import { normalizeDigits } from "./digits"
 import { MAX_SUGGESTED_AMOUNT } from "./limits"
 import { formatPhoneInput, formatPhoneNumber, normalizePhoneNumber } from "./phone"
 
-const ARABIC_DIGITS = /[٠-٩۰-۹]/g
 const CURRENCY_NAME = /^(?:kr\.?|nok)|(?:kr\.?|kroner|nok)$/gi
 // "1500" or "1.500", then an optional ",-" or ",00".
 const WHOLE_AMOUNT = /^(\d+|[1-9]\d{0,2}(?:[.,]\d{3})+)(?:[.,:](?:[-–—]+|0{1,2}))?$/
@@ -16,10 +15,6 @@ const SHORT_VIPPS_NUMBER = /^\d{4,6}$/
 export interface CollectionFormValues {
 	amount: string
 	vippsNumber: string
-}
-
-function normalizeDigits(text: string): string {
-	return text.replace(/\s/g, "").replace(ARABIC_DIGITS, (digit) => parseDigits(digit))
 }
 
 /** Returns the whole kroner in `text`, or NaN if it is anything else. */

@@ -1,4 +1,5 @@
 import { i18n } from "@/lib/i18n"
+import { buildInviteCodeSchema } from "./childForms"
 import { buildAnyInviteCodeSchema, parseInviteLink } from "./inviteCodes"
 
 const schema = buildAnyInviteCodeSchema(i18n.t)
@@ -23,4 +24,9 @@ test.each([
 	["ransel://events/1", null],
 ])("the class code in %s is %s", (url, expectedCode) => {
 	expect(parseInviteLink(url)).toBe(expectedCode)
+})
+
+test.each(["١٢٣ ٤٥٦", "۱۲۳۴۵۶"])("both code fields read %s as ASCII digits", (code) => {
+	expect(schema.parse({ code })).toEqual({ code: "123456" })
+	expect(buildInviteCodeSchema(i18n.t, true).parse({ code })).toEqual({ code: "123456" })
 })

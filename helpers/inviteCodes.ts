@@ -1,8 +1,11 @@
 import type { TFunction } from "i18next"
 import { z } from "zod"
+import { normalizeDigits } from "./digits"
+
+export const GUARDIAN_CODE_LENGTH = 6
 
 const CLASS_CODE_PATTERN = /^[A-Z]{8}$/
-const GUARDIAN_CODE_PATTERN = /^\d{6}$/
+const GUARDIAN_CODE_PATTERN = new RegExp(`^\\d{${GUARDIAN_CODE_LENGTH}}$`)
 const INVITE_LINK_PATTERN = /\/join\?code=(\w+)/
 
 export function isGuardianCode(code: string): boolean {
@@ -16,7 +19,11 @@ export function buildAnyInviteCodeSchema(
 	return z.object({
 		code: z
 			.string()
-			.transform((text) => text.toUpperCase().replace(/[^A-Z\d]/g, ""))
+			.transform((text) =>
+				normalizeDigits(text)
+					.toUpperCase()
+					.replace(/[^A-Z\d]/g, ""),
+			)
 			.refine(
 				(code) => CLASS_CODE_PATTERN.test(code) || isGuardianCode(code),
 				t("classInvite.join.formatError"),
