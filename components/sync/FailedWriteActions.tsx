@@ -3,6 +3,7 @@ import { View } from "react-native"
 import { AppText } from "@/components/ui/AppText"
 import { Button } from "@/components/ui/Button"
 import { Icon } from "@/components/ui/Icon"
+import { useConfirm } from "@/contexts/ConfirmContext"
 import { useSession } from "@/contexts/SessionContext"
 import { useScreenReaderMessage } from "@/hooks/useScreenReaderMessage"
 import { showErrorToast } from "@/services/api/errors"
@@ -16,13 +17,25 @@ interface FailedWriteActionsProps {
 export function FailedWriteActions({ label, writes }: FailedWriteActionsProps) {
 	const { t } = useTranslation()
 	const { queue } = useSession()
+	const confirm = useConfirm()
 	useScreenReaderMessage(label)
 
 	function handleRetry() {
 		for (const write of writes) queue.retryWrite(write.clientId).catch(showErrorToast)
 	}
 
-	function handleDiscard() {
+	async function confirmDiscard() {
+		const texts = writes.map((write) => ("text" in write ? write.text : "")).filter(Boolean)
+		if (texts.length === 0) return true
+		return confirm({
+			title: t("unsavedChanges.title"),
+			message: texts.join("\n"),
+			confirmLabel: t("unsavedChanges.discard"),
+		})
+	}
+
+	async function handleDiscard() {
+		if (!(await confirmDiscard())) return
 		for (const write of writes) queue.discardWrite(write.clientId).catch(showErrorToast)
 	}
 
