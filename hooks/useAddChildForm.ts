@@ -6,10 +6,13 @@ import { useForm, type Control } from "react-hook-form"
 import { useTranslation } from "react-i18next"
 import { buildChildSchema, type ChildDetails, type ChildFormValues } from "@/helpers/childForms"
 import type { ClassChoice } from "@/helpers/classChoice"
+import { MAX_CHILDREN_PER_GUARDIAN } from "@/helpers/limits"
+import { showToast } from "@/lib/toast"
 import type { ApiClient } from "@/services/api/client"
 import { unwrap, type ApiResult } from "@/services/api/unwrap"
 import type { ChildInput, ChildWithPlacement } from "@/types/api"
 import { useMutation } from "./useMutation"
+import { useOwnChildren } from "./useOwnChildren"
 import { useProfile } from "./useProfile"
 
 export interface AddChildForm {
@@ -43,9 +46,12 @@ async function updateChildAndClass(
 export function useAddChildForm(): AddChildForm {
 	const { t } = useTranslation()
 	const { lastName } = useProfile()
+	const childCount = useOwnChildren()?.length ?? 0
 	const [clientId] = useState(randomUUID)
 	const [submittedBodies, setSubmittedBodies] = useState<ChildInput[]>([])
 	const [storedChildId, setStoredChildId] = useState<string | null>(null)
+	// After a submission, `childCount` can include this form's child.
+	const isAtChildLimit = submittedBodies.length === 0 && childCount >= MAX_CHILDREN_PER_GUARDIAN
 	const [isHidden, setIsHidden] = useState(false)
 	const [result, setResult] = useState<ChildWithPlacement | null>(null)
 	const { control, handleSubmit, formState } = useForm({
@@ -54,7 +60,10 @@ export function useAddChildForm(): AddChildForm {
 	})
 	const { mutate, isMutating } = useMutation(saveChild, { onSuccess: setResult })
 
-	async function saveChild(api: ApiClient, body: ChildInput): Promise<ApiResult<ChildWithPlacement>> {
+	async function saveChild(
+		api: ApiClient,
+		body: ChildInput,
+	): Promise<ApiResult<ChildWithPlacement>> {
 		const createChild = () => api.POST("/children", { body })
 		setSubmittedBodies([...submittedBodies, body])
 		if (submittedBodies.every((submittedBody) => isEqual(submittedBody, body))) return createChild()
@@ -74,7 +83,9 @@ export function useAddChildForm(): AddChildForm {
 		setIsHidden,
 		submitChild: (schoolId, choice) =>
 			handleSubmit((details) =>
-				mutate({ clientId, schoolId, hidden: isHidden, ...choice, ...details }),
+				isAtChildLimit
+					? showToast(t("errors.too_many_children"), "error")
+					: mutate({ clientId, schoolId, hidden: isHidden, ...choice, ...details }),
 			)(),
 	}
 }
