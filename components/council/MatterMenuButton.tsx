@@ -1,8 +1,7 @@
 import { useNavigation } from "@react-navigation/native"
-import { useState } from "react"
 import { useTranslation } from "react-i18next"
-import { ActionSheet, type SheetAction } from "@/components/ui/ActionSheet"
-import { IconButton } from "@/components/ui/IconButton"
+import type { SheetAction } from "@/components/ui/ActionSheet"
+import { MenuButton } from "@/components/ui/MenuButton"
 import { useSession } from "@/contexts/SessionContext"
 import { useConfirmedMutation } from "@/hooks/useConfirmedMutation"
 import { useReportAction } from "@/hooks/useReportAction"
@@ -18,7 +17,6 @@ export function MatterMenuButton({ matter }: MatterMenuButtonProps) {
 	const { t } = useTranslation()
 	const navigation = useNavigation()
 	const { userId } = useSession()
-	const [isOpen, setIsOpen] = useState(false)
 	const reportAction = useReportAction({ targetType: "councilMatter", targetId: matter.id })
 	const { mutate: withdrawMatter } = useConfirmedMutation(
 		{
@@ -56,18 +54,5 @@ export function MatterMenuButton({ matter }: MatterMenuButtonProps) {
 		},
 	]
 
-	return (
-		<>
-			<IconButton
-				icon="ellipsis-horizontal"
-				label={t("common.moreActions")}
-				onPress={() => setIsOpen(true)}
-			/>
-			<ActionSheet
-				visible={isOpen}
-				actions={matter.canEdit ? proposerActions : [reportAction]}
-				onClose={() => setIsOpen(false)}
-			/>
-		</>
-	)
+	return <MenuButton actions={matter.canEdit ? proposerActions : [reportAction]} />
 }

@@ -1,8 +1,7 @@
 import { useNavigation } from "@react-navigation/native"
-import { useState } from "react"
 import { useTranslation } from "react-i18next"
-import { ActionSheet, type SheetAction } from "@/components/ui/ActionSheet"
-import { IconButton } from "@/components/ui/IconButton"
+import type { SheetAction } from "@/components/ui/ActionSheet"
+import { MenuButton } from "@/components/ui/MenuButton"
 import { useConfirmedMutation } from "@/hooks/useConfirmedMutation"
 import type { FriendGroupRoundEntity } from "@/types/api"
 
@@ -13,7 +12,6 @@ interface RoundMenuButtonProps {
 export function RoundMenuButton({ round }: RoundMenuButtonProps) {
 	const { t } = useTranslation()
 	const navigation = useNavigation()
-	const [isOpen, setIsOpen] = useState(false)
 	const { classId, id: roundId } = round
 	const { mutate: deleteRound } = useConfirmedMutation(
 		{
@@ -46,18 +44,5 @@ export function RoundMenuButton({ round }: RoundMenuButtonProps) {
 		},
 	]
 
-	return (
-		<>
-			<IconButton
-				icon="ellipsis-horizontal"
-				label={t("common.moreActions")}
-				onPress={() => setIsOpen(true)}
-			/>
-			<ActionSheet
-				visible={isOpen}
-				actions={round.canEdit ? editorActions : [createAction]}
-				onClose={() => setIsOpen(false)}
-			/>
-		</>
-	)
+	return <MenuButton actions={round.canEdit ? editorActions : [createAction]} />
 }
