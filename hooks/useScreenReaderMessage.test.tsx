@@ -2,8 +2,8 @@ import { act, fireEvent, screen } from "@testing-library/react-native"
 import { AccessibilityInfo, Platform } from "react-native"
 import { showToast } from "@/lib/toast"
 import nb from "@/locales/nb.json"
+import { pressByRole } from "@/test/support/interactions"
 import { setApiReachable } from "@/test/support/mockApi"
-import { pressButton } from "@/test/support/pressButton"
 import { renderScreen } from "@/test/support/renderScreen"
 
 const announce = jest.mocked(
@@ -19,7 +19,7 @@ test("announces a field's error", async () => {
 	await renderScreen("Profile")
 	fireEvent.changeText(screen.getByLabelText("Fornavn"), "")
 
-	await pressButton("Lagre")
+	await pressByRole("button", "Lagre")
 
 	expect(getAnnouncedMessages()).toHaveLength(1)
 	expect(screen.getByText(getAnnouncedMessages()[0]!)).toBeOnTheScreen()

@@ -2,9 +2,9 @@ import { act, fireEvent, screen, waitFor } from "@testing-library/react-native"
 import * as Haptics from "expo-haptics"
 import { buildPhoto } from "@/test/factories/photos"
 import { createDeferred } from "@/test/support/deferred"
+import { pressByRole } from "@/test/support/interactions"
 import { buildErrorResponse, mockRoute } from "@/test/support/mockApi"
 import { photoServices, pickFromLibrary } from "@/test/support/photoPicker"
-import { pressButton } from "@/test/support/pressButton"
 import { renderSignedIn } from "@/test/support/render"
 import { MessageComposer } from "./MessageComposer"
 
@@ -25,7 +25,7 @@ async function renderComposer(text: string, send = async () => true) {
 test("sends trimmed text with a haptic, and clears the draft", async () => {
 	const handleSend = await renderComposer("  Hei!\n")
 
-	await pressButton("Send")
+	await pressByRole("button", "Send")
 
 	expect(handleSend).toHaveBeenCalledWith({ text: "Hei!" })
 	expect(getInput()).toHaveDisplayValue("")
@@ -35,7 +35,7 @@ test("sends trimmed text with a haptic, and clears the draft", async () => {
 test("keeps the draft when the write is not queued", async () => {
 	await renderComposer("Hei!", async () => false)
 
-	await pressButton("Send")
+	await pressByRole("button", "Send")
 
 	expect(getInput()).toHaveDisplayValue("Hei!")
 })
@@ -44,8 +44,8 @@ test("ignores a second tap while the write is being queued", async () => {
 	const queueing = createDeferred()
 	const handleSend = await renderComposer("Hei!", () => queueing.promise.then(() => true))
 
-	await pressButton("Send")
-	await pressButton("Send")
+	await pressByRole("button", "Send")
+	await pressByRole("button", "Send")
 	await act(async () => queueing.resolve())
 
 	expect(handleSend).toHaveBeenCalledTimes(1)
@@ -55,7 +55,7 @@ test("keeps what is typed while the write is being queued", async () => {
 	const queueing = createDeferred()
 	await renderComposer("Hei!", () => queueing.promise.then(() => true))
 
-	await pressButton("Send")
+	await pressByRole("button", "Send")
 	await act(async () => fireEvent.changeText(getInput(), "Hei!Kommer"))
 	await act(async () => queueing.resolve())
 
@@ -82,7 +82,7 @@ test("sends a photo without text", async () => {
 	await pickFromLibrary("Legg ved bilde")
 	await waitFor(() => expect(getSendButton()).toBeEnabled())
 
-	await pressButton("Send")
+	await pressByRole("button", "Send")
 
 	expect(handleSend).toHaveBeenCalledWith({ text: "", photo })
 	expect(screen.queryByRole("button", { name: "Fjern bilde 1" })).toBeNull()

@@ -5,6 +5,7 @@ import { Button } from "@/components/ui/Button"
 import { usePhotoUploads } from "@/hooks/usePhotoUploads"
 import { buildPhoto } from "@/test/factories/photos"
 import { createDeferred } from "@/test/support/deferred"
+import { pressByRole } from "@/test/support/interactions"
 import { buildErrorResponse, mockRoute, setApiReachable } from "@/test/support/mockApi"
 import {
 	imagePickerMock,
@@ -12,7 +13,6 @@ import {
 	pickFromLibrary,
 	resizeImageMock,
 } from "@/test/support/photoPicker"
-import { pressButton } from "@/test/support/pressButton"
 import { renderSignedIn } from "@/test/support/render"
 import type { PhotoReference } from "@/types/api"
 import { PhotoField } from "./PhotoField"
@@ -49,7 +49,7 @@ function waitUntilSubmittable(photoCount: number) {
 test("reminds the user to ask before sharing pictures of children", async () => {
 	await renderForm()
 
-	await pressButton(ADD_LABEL)
+	await pressByRole("button", ADD_LABEL)
 
 	expect(screen.getByText(/Spør de foresatte før du deler/)).toBeOnTheScreen()
 })
@@ -71,8 +71,8 @@ test("uploads a photo from the camera with the user's token", async () => {
 	const requests = mockRoute("post", "/photos", () => buildPhoto())
 	const { session } = await renderForm()
 
-	await pressButton(ADD_LABEL)
-	await pressButton("Ta et bilde")
+	await pressByRole("button", ADD_LABEL)
+	await pressByRole("button", "Ta et bilde")
 
 	await waitUntilSubmittable(1)
 	expect(requests).toMatchObject([{ token: session.token }])
@@ -85,7 +85,7 @@ test("retries only the failed photo, with the same clientId", async () => {
 	await pickFromLibrary(ADD_LABEL, 2)
 	expect(await screen.findByRole("button", { name: "Submit 1" })).toBeDisabled()
 
-	await pressButton("Prøv igjen")
+	await pressByRole("button", "Prøv igjen")
 
 	await waitUntilSubmittable(2)
 	expect(requests).toHaveLength(3)
@@ -98,7 +98,7 @@ test("names the cause for a file that is no image, and lets the user remove it",
 	await pickFromLibrary(ADD_LABEL)
 	expect(await screen.findByText(/Filen er ikke et bilde/)).toBeOnTheScreen()
 
-	await pressButton("Fjern bilde 1")
+	await pressByRole("button", "Fjern bilde 1")
 
 	await waitUntilSubmittable(0)
 })
@@ -109,7 +109,7 @@ test("leaves out a photo that was removed during its upload", async () => {
 	await renderForm()
 	await pickFromLibrary(ADD_LABEL, 2)
 
-	await pressButton("Fjern bilde 1")
+	await pressByRole("button", "Fjern bilde 1")
 	response.resolve()
 
 	await waitUntilSubmittable(1)
@@ -136,11 +136,11 @@ test.each([
 	jest.mocked(Linking.openSettings).mockClear()
 	requestPermission.mockResolvedValueOnce({ granted: false })
 	await renderForm()
-	await pressButton(ADD_LABEL)
-	await pressButton(label)
+	await pressByRole("button", ADD_LABEL)
+	await pressByRole("button", label)
 	expect(screen.getByText(expectedTitle)).toBeOnTheScreen()
 
-	await pressButton("Åpne innstillinger")
+	await pressByRole("button", "Åpne innstillinger")
 
 	expect(Linking.openSettings).toHaveBeenCalledTimes(1)
 })
@@ -150,7 +150,7 @@ test("says that adding a photo needs a connection", async () => {
 	setApiReachable(false)
 	await act(session.refresh)
 
-	await pressButton(ADD_LABEL)
+	await pressByRole("button", ADD_LABEL)
 
 	expect(screen.getByText(/Du trenger nett for å legge til bilder/)).toBeOnTheScreen()
 	expect(screen.getByRole("button", { name: "Ta et bilde" })).toBeDisabled()

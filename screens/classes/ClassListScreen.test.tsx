@@ -9,8 +9,8 @@ import {
 	buildPlacement,
 } from "@/test/factories/classes"
 import { buildChild, buildGuardian } from "@/test/factories/people"
+import { pressByRole } from "@/test/support/interactions"
 import { mockRoute, publishChanges } from "@/test/support/mockApi"
-import { pressButton } from "@/test/support/pressButton"
 import { renderScreen } from "@/test/support/renderScreen"
 import type { ChildEntity, ClassEntity, GuardianEntity } from "@/types/api"
 import type { Entity } from "@/types/entities"
@@ -84,7 +84,7 @@ test.each([
 		],
 	})
 
-	await pressButton("3A · Eksempel skole")
+	await pressByRole("button", "3A · Eksempel skole")
 	fireEvent.press(screen.getByRole("radio", { name }))
 
 	expect(await screen.findByText(expectedText)).toBeOnTheScreen()
@@ -102,7 +102,7 @@ test("offers the co-guardian invite for a child that is listed twice", async () 
 		classmate: { firstName: "Emma", lastName: "Solheim" },
 	})
 
-	await pressButton("Inviter Kari som foresatt")
+	await pressByRole("button", "Inviter Kari som foresatt")
 
 	await waitFor(() =>
 		expect(navigationRef.getCurrentRoute()).toMatchObject({
@@ -121,7 +121,7 @@ describe("guardian details", () => {
 		["Kart", openMap, "Veien 1, Oslo"],
 	])("%s opens the phone's app", async (label, open, expected) => {
 		await renderClassList({ guardian })
-		await pressButton("Kari Hansen")
+		await pressByRole("button", "Kari Hansen")
 
 		fireEvent.press(await screen.findByLabelText(label))
 
@@ -131,7 +131,7 @@ describe("guardian details", () => {
 	test("offers only a message when no contact details are shared", async () => {
 		await renderClassList()
 
-		await pressButton("Kari Hansen")
+		await pressByRole("button", "Kari Hansen")
 
 		expect(await screen.findByLabelText("Melding")).toBeOnTheScreen()
 		expect(screen.queryByLabelText(/^(Ring|E-post|Kart)$/)).toBeNull()
@@ -140,20 +140,20 @@ describe("guardian details", () => {
 	test("blocks the guardian after a confirmation", async () => {
 		const requests = mockRoute("put", "/blocks/{user_id}", () => Response.json({}))
 		const { guardian } = await renderClassList()
-		await pressButton("Kari Hansen")
-		await pressButton("Flere valg")
+		await pressByRole("button", "Kari Hansen")
+		await pressByRole("button", "Flere valg")
 
-		await pressButton("Blokker Kari")
-		await pressButton("Blokker")
+		await pressByRole("button", "Blokker Kari")
+		await pressByRole("button", "Blokker")
 
 		await waitFor(() => expect(requests).toMatchObject([{ params: { user_id: guardian.id } }]))
 	})
 
 	test("offers invite, report and block in the menu", async () => {
 		await renderClassList()
-		await pressButton("Kari Hansen")
+		await pressByRole("button", "Kari Hansen")
 
-		await pressButton("Flere valg")
+		await pressByRole("button", "Flere valg")
 
 		for (const name of ["Inviter som foresatt til Emma", /Rapporter/, /Blokker/]) {
 			expect(await screen.findByRole("button", { name })).toBeOnTheScreen()

@@ -2,8 +2,8 @@ import { screen } from "@testing-library/react-native"
 import { buildClass } from "@/test/factories/classes"
 import { buildFriendGroupRound } from "@/test/factories/friendGroups"
 import { buildChild } from "@/test/factories/people"
+import { pressByRole } from "@/test/support/interactions"
 import { mockRoute } from "@/test/support/mockApi"
-import { pressButton } from "@/test/support/pressButton"
 import { renderScreen } from "@/test/support/renderScreen"
 
 const schoolClass = buildClass()
@@ -18,8 +18,8 @@ beforeEach(async () => {
 		params: { classId: schoolClass.id, roundId: round.id },
 		entities: [schoolClass, round, ...children],
 	})
-	await pressButton("Ida")
-	await pressButton("Flytt hit: Vennegruppe 2")
+	await pressByRole("button", "Ida")
+	await pressByRole("button", "Flytt hit: Vennegruppe 2")
 })
 
 it("counts and names the pair that a move repeats", async () => {
@@ -30,7 +30,7 @@ it("counts and names the pair that a move repeats", async () => {
 it("saves a newcomer, and omits a child that has left the class list", async () => {
 	const requests = mockRoute("put", "/friend-group-rounds/{round_id}", () => round)
 
-	await pressButton("Lagre")
+	await pressByRole("button", "Lagre")
 	await screen.findByRole("heading", { name: "Vennegrupper" })
 
 	expect(requests[0]?.body).toEqual({ groups: [["Emma"], ["Leo", "Ida"]] })

@@ -1,5 +1,5 @@
 import type { AppServices } from "@/types/services"
-import { pressButton } from "./pressButton"
+import { pressByRole } from "./interactions"
 
 export const imagePickerMock = {
 	requestCameraPermissionsAsync: jest.fn(async () => ({ granted: true })),
@@ -32,6 +32,6 @@ export const photoServices: Partial<AppServices> = {
 export async function pickFromLibrary(buttonName: string, fileCount = 1) {
 	const assets = Array.from({ length: fileCount }, (_, index) => ({ uri: `file:///${index}.jpg` }))
 	imagePickerMock.launchImageLibraryAsync.mockResolvedValueOnce({ assets })
-	await pressButton(buttonName)
-	await pressButton("Velg fra bildene dine")
+	await pressByRole("button", buttonName)
+	await pressByRole("button", "Velg fra bildene dine")
 }
