@@ -41,10 +41,12 @@ export function buildStackCases(
 	const event = findEntity("event", ({ title }) => title === "Akedag for 3A")
 	const childId = event.ownRsvps[0]!.childId
 	const conversationId = findEntity("conversation", ({ kind }) => kind === "group").id
-	const classConversation = findEntity("conversation", ({ kind }) => kind === "class")
-	const classId = findEntity("class", ({ label, isReadOnly }) => label === "3A" && !isReadOnly).id
-	const matter = findEntity("councilMatter", ({ status }) => status === "proposed")
-	const { schoolId } = matter
+	const { id: classId, schoolId } = findEntity("class", ({ label }) => label === "3A")
+	const classConversation = findEntity("conversation", (entity) => entity.classId === classId)
+	const matter = findEntity(
+		"councilMatter",
+		(entity) => entity.status === "proposed" && entity.schoolId === schoolId,
+	)
 	const roleId = findEntity("councilRole", ({ role }) => role === "board").id
 
 	return {
