@@ -17,7 +17,7 @@ export function Shortcut({ label, icon, tone, onPress }: ShortcutProps) {
 			role="button"
 			aria-label={label}
 			onPress={onPress}
-			className="min-w-14 max-w-full grow items-center gap-1.5 active:opacity-60"
+			className="min-w-14 shrink grow items-center gap-1.5 active:opacity-60"
 		>
 			<IconTile icon={icon} tone={tone} size={50} />
 			<AppText variant="smallStrong" className="text-center">

@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native"
 import { useTranslation } from "react-i18next"
+import { View } from "react-native"
 import { Card } from "@/components/ui/Card"
 import { Shortcut } from "./Shortcut"
 
@@ -9,30 +10,35 @@ export function ShortcutCard() {
 
 	return (
 		<Card className="flex-row flex-wrap gap-x-1 gap-y-3 px-2 py-3">
-			<Shortcut
-				label={t("home.newEvent")}
-				icon="calendar"
-				tone="primary"
-				onPress={() => navigation.navigate("EventEditor")}
-			/>
-			<Shortcut
-				label={t("home.newAnnouncement")}
-				icon="megaphone"
-				tone="warning"
-				onPress={() => navigation.navigate("AnnouncementEditor")}
-			/>
-			<Shortcut
-				label={t("tabs.conversations")}
-				icon="chatbubbles"
-				tone="info"
-				onPress={() => navigation.navigate("Tabs", { screen: "ConversationList" })}
-			/>
-			<Shortcut
-				label={t("home.classList")}
-				icon="people"
-				tone="success"
-				onPress={() => navigation.navigate("ClassList")}
-			/>
+			{/* Long labels wrap the pairs into two rows. */}
+			<View className="max-w-full grow flex-row gap-1">
+				<Shortcut
+					label={t("home.newEvent")}
+					icon="calendar"
+					tone="primary"
+					onPress={() => navigation.navigate("EventEditor")}
+				/>
+				<Shortcut
+					label={t("home.newAnnouncement")}
+					icon="megaphone"
+					tone="warning"
+					onPress={() => navigation.navigate("AnnouncementEditor")}
+				/>
+			</View>
+			<View className="max-w-full grow flex-row gap-1">
+				<Shortcut
+					label={t("tabs.conversations")}
+					icon="chatbubbles"
+					tone="info"
+					onPress={() => navigation.navigate("Tabs", { screen: "ConversationList" })}
+				/>
+				<Shortcut
+					label={t("home.classList")}
+					icon="people"
+					tone="success"
+					onPress={() => navigation.navigate("ClassList")}
+				/>
+			</View>
 		</Card>
 	)
 }
