@@ -21,6 +21,7 @@ import {
 	useAnnouncementPerAudience,
 	useAnnouncements,
 } from "@/hooks/useAnnouncements"
+import { useFocusedState } from "@/hooks/useFocusedState"
 import { useRefreshControl } from "@/hooks/useRefreshControl"
 import { useSyncStatus } from "@/hooks/useSyncStatus"
 import type { AnnouncementEntity } from "@/types/api"
@@ -49,7 +50,7 @@ export function AnnouncementListScreen({ navigation }: TabScreenProps<"Announcem
 	const announcements = useAnnouncements(filterId ? "all" : requestedCount)
 	const announcementPerAudience = useAnnouncementPerAudience()
 	// The list reports changed indexes, and not a new announcement at a visible index.
-	const [visibleIndexes, setVisibleIndexes] = useState<number[]>([])
+	const [visibleIndexes, setVisibleIndexes] = useFocusedState<number[]>([])
 
 	const filters = listAnnouncementFilters(
 		announcementPerAudience ?? announcements ?? [],

@@ -17,7 +17,7 @@ async function renderEditor(matter?: CouncilMatterEntity) {
 
 async function submitTitle(title: string) {
 	await act(async () => fireEvent.changeText(screen.getByLabelText("Tittel"), title))
-	const button = await screen.findByRole("button", { name: "Send forslaget", busy: false })
+	const button = await screen.findByRole("button", { name: "Send forslaget", disabled: false })
 	await act(async () => fireEvent.press(button))
 }
 
