@@ -4,6 +4,7 @@ from tests.access.matrix import CASES, Role, Scenario
 from tests.support.discovery import import_submodules
 from tests.support.factories import create_guardian, join_class
 from tests.support.guardian import expect_success
+from tests.support.routes import list_http_routes
 
 import_submodules("tests.access.cases")
 
@@ -22,15 +23,7 @@ def get_outcome(response):
 
 
 def test_every_route_has_an_access_case(app):
-    routes = {
-        f"{method} {rule.rule}"
-        for rule in app.url_map.iter_rules()
-        for method in rule.methods - {"HEAD", "OPTIONS"}
-        # The socket needs a real server, so tests/realtime/ covers it.
-        if rule.endpoint != "static" and not rule.websocket
-    }
-
-    assert routes == CASES.keys()
+    assert list_http_routes(app) == CASES.keys()
 
 
 @pytest.mark.parametrize("route", sorted(CASES))
