@@ -5,7 +5,7 @@ import click
 from dev.app import select_job_queue
 from dev.environment import SERVER_DIRECTORY, apply_local_defaults
 from dev.logins import sign_in_by_name
-from dev.rollover import rollover
+from dev.rollover import run_rollover
 from dev.serve import prepare_data, serve_api
 from ransel.app import create_app
 from ransel.core.database import create_session
@@ -42,6 +42,6 @@ def manage_register() -> None:
     prepare_data()
 
 
-cli.add_command(rollover)
+cli.add_command(run_rollover)
 cli.add_command(serve_api)
 cli()

@@ -13,9 +13,9 @@ def simulate_rollover(school_id: str | None = None) -> None:
         roll_over(session, date(get_school_year(get_today()) + 1, SCHOOL_YEAR_START_MONTH, 1), school_id)
 
 
-@click.command()
+@click.command("rollover")
 @click.option("--school-id", help="Roll over only the school with this organization number.")
-def rollover(school_id: str | None) -> None:
+def run_rollover(school_id: str | None) -> None:
     """Run the next 1 August on the dev database."""
     with create_app().app_context():
         simulate_rollover(school_id)

@@ -70,7 +70,7 @@ def outsider():
 
 @pytest.fixture
 def count_queries():
-    def count(action):
+    def count_action_queries(action):
         statements = []
 
         def collect_statement(_connection, _cursor, statement, *_arguments):
@@ -83,4 +83,4 @@ def count_queries():
             event.remove(get_engine(), "before_cursor_execute", collect_statement)
         return len(statements)
 
-    return count
+    return count_action_queries

@@ -9,16 +9,11 @@ from ransel.access.council import select_listed_roles
 from ransel.access.members import select_active_guardian_ids
 from ransel.children.models import Guardianship
 from ransel.classes.models import Placement, PlacementStatus, SchoolClass
-from ransel.council.models import CouncilMatter, CouncilRole
+from ransel.council.models import CouncilMatter, CouncilRole, build_council_id
 from ransel.notifications.service import delete_notifications, record_notifications
 from ransel.sync.changes import record_change, reset_scopes
 from ransel.sync.models import EntityType
 from ransel.users.models import User
-
-
-def build_council_id(school_id: str) -> UUID:
-    """Sync identifies entities by UUID, and a school's id is its organization number."""
-    return UUID(int=int(school_id))
 
 
 def record_matter(session: Session, matter: CouncilMatter) -> None:

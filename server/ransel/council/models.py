@@ -11,6 +11,11 @@ from ransel.schools.models import School
 from ransel.users.models import User
 
 
+def build_council_id(school_id: str) -> UUID:
+    """Sync identifies entities by UUID, and a school's id is its organization number."""
+    return UUID(int=int(school_id))
+
+
 class MatterStatus(StrEnum):
     PROPOSED = auto()
     ACTIVE = auto()

@@ -6,8 +6,7 @@ from sqlalchemy.orm import Session, joinedload
 
 from ransel.access.council import can_edit_matter, load_council_permissions, select_visible_roles
 from ransel.access.viewer import Viewer
-from ransel.council.changes import build_council_id
-from ransel.council.models import CouncilMatter, CouncilRole
+from ransel.council.models import CouncilMatter, CouncilRole, build_council_id
 from ransel.council.schemas import CouncilEntity, CouncilMatterEntity, CouncilRoleEntity
 from ransel.schools.models import School
 from ransel.users.schemas import Person

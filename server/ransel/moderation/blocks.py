@@ -3,7 +3,7 @@ from uuid import UUID
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
-from ransel.access.moderation import get_known_person
+from ransel.moderation.known_people import get_known_person
 from ransel.moderation.models import Block
 from ransel.sync.changes import record_change
 from ransel.sync.models import EntityType

@@ -1,9 +1,9 @@
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
-from ransel.access.moderation import get_report_target
 from ransel.core.database import acquire_lock
 from ransel.moderation.models import Report
+from ransel.moderation.report_targets import get_report_target
 from ransel.moderation.schemas import ReportInput
 from ransel.users.models import User
 

@@ -48,8 +48,8 @@ CASES: dict[str, AccessCase] = {}
 def access_case(route, allowed_roles):
     """Register a function that creates what `route` needs, and returns request options such as `path` and `json`."""
 
-    def register(build_request):
+    def register_case(build_request):
         CASES[route] = AccessCase(allowed_roles, build_request)
         return build_request
 
-    return register
+    return register_case

@@ -5,8 +5,9 @@ from sqlalchemy import select
 
 from ransel.core.models import Base
 from tests.support.announcements import create_comment
-from tests.support.council import claim_seat, create_family, propose_matter, put_matter_status
+from tests.support.council import claim_seat, propose_matter, put_matter_status
 from tests.support.events import build_schedule, create_event, update_event
+from tests.support.factories import create_family
 from tests.support.families import add_co_guardian, invite_by_phone, set_hidden
 from tests.support.guardian import expect_success
 from tests.support.moderation import list_operator_rows, post_report

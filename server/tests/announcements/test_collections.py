@@ -9,8 +9,7 @@ from tests.support.announcements import (
     send_payment,
     update_announcement,
 )
-from tests.support.conversations import create_classmate
-from tests.support.factories import join_class, leave_class
+from tests.support.factories import create_family, join_class, leave_class
 from tests.support.families import add_families
 from tests.support.guardian import expect_success, get_error
 
@@ -60,7 +59,7 @@ def test_repeated_payment_reaches_the_collector_and_the_payer_once(guardian, cla
 
 
 def test_payment_changes_nothing_in_another_guardians_sync(guardian, classmate, announcement):
-    other_guardian = create_classmate(guardian)
+    other_guardian = create_family(guardian)
     expected_snapshot = other_guardian.get("/sync").json
 
     expect_success(send_payment(classmate, announcement))

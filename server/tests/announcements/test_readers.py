@@ -3,8 +3,7 @@ from uuid import uuid4
 import pytest
 
 from tests.support.announcements import create_announcement, send_read_marker
-from tests.support.conversations import create_classmate
-from tests.support.factories import join_class
+from tests.support.factories import create_family, join_class
 from tests.support.families import set_hidden
 
 
@@ -48,7 +47,7 @@ def test_missing_announcement_is_skipped(guardian, classmate, announcement):
 
 
 def test_reading_changes_nothing_in_the_audiences_sync(guardian, classmate, announcement):
-    audience = [classmate, create_classmate(guardian)]
+    audience = [classmate, create_family(guardian)]
     expected_snapshots = [member.get("/sync").json for member in audience]
 
     send_read_marker(classmate, announcement)

@@ -7,7 +7,7 @@ from joserfc.jwk import RSAKey
 from dev import identity_provider
 from dev.environment import build_discovery_url
 from dev.services import run_identity_provider
-from tests.support.sign_in import authorize, choose_login, parse_query, start_login
+from tests.support.sign_in import authorize_login, choose_login, parse_query, start_login
 
 
 def list_links(response):
@@ -91,7 +91,7 @@ def test_callback_works_once(client):
 
 
 def test_cancelling_at_the_provider_returns_access_denied(client):
-    assert authorize(client, name="") == {"error": "access_denied", "state": "app-state"}
+    assert authorize_login(client, name="") == {"error": "access_denied", "state": "app-state"}
 
 
 def test_provider_error_returns_server_error(client):
@@ -120,7 +120,7 @@ def test_provider_outage_at_the_callback_returns_temporarily_unavailable(client,
 def test_wrong_client_secret_returns_server_error(client, monkeypatch):
     monkeypatch.setenv("VIPPS_CLIENT_SECRET", "wrong")
 
-    assert authorize(client)["error"] == "server_error"
+    assert authorize_login(client)["error"] == "server_error"
 
 
 @pytest.mark.parametrize(
@@ -130,7 +130,7 @@ def test_id_token_with_an_invalid_claim_is_refused(client, monkeypatch, claims):
     build_claims = identity_provider.build_id_token_claims
     monkeypatch.setattr(identity_provider, "build_id_token_claims", lambda *args: build_claims(*args) | claims)
 
-    assert authorize(client, "bankid") == {"error": "server_error", "state": "app-state"}
+    assert authorize_login(client, "bankid") == {"error": "server_error", "state": "app-state"}
 
 
 def test_id_token_with_an_invalid_signature_is_refused(client, monkeypatch):
@@ -138,4 +138,4 @@ def test_id_token_with_an_invalid_signature_is_refused(client, monkeypatch):
     foreign_key = RSAKey.generate_key()
     monkeypatch.setattr(identity_provider.jwt, "encode", lambda header, claims, _: encode(header, claims, foreign_key))
 
-    assert authorize(client, "bankid") == {"error": "server_error", "state": "app-state"}
+    assert authorize_login(client, "bankid") == {"error": "server_error", "state": "app-state"}

@@ -27,7 +27,7 @@ def add_twin_as_co_guardian(guardian):
     join_class(add_co_guardian(guardian))
 
 
-def move_up(guardian):
+def complete_rollover(guardian):
     run_rollover()
     confirm_rollover(guardian)
 
@@ -39,7 +39,9 @@ def test_removed_family_is_told(guardian, classmate):
     assert classmate.get_entity("notification")["kind"] == "placementRemoval"
 
 
-@pytest.mark.parametrize("apply_change", [set_hidden, leave_class, join_class, add_twin_as_co_guardian, move_up])
+@pytest.mark.parametrize(
+    "apply_change", [set_hidden, leave_class, join_class, add_twin_as_co_guardian, complete_rollover]
+)
 def test_undo_leaves_no_access_whatever_the_family_did_since(guardian, classmate, apply_change):
     apply_change(classmate)
 

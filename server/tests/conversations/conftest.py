@@ -1,6 +1,7 @@
 import pytest
 
-from tests.support.conversations import create_classmate, get_class_conversation, start_conversation
+from tests.support.conversations import get_class_conversation, start_conversation
+from tests.support.factories import create_family
 
 
 @pytest.fixture
@@ -20,4 +21,4 @@ def group(guardian, classmate):
 
 @pytest.fixture
 def other_classmate(guardian):
-    return create_classmate(guardian)
+    return create_family(guardian)

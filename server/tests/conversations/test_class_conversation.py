@@ -1,18 +1,17 @@
 from tests.support.conversations import (
     count_unread_messages,
-    create_classmate,
     get_class_conversation,
     get_member_ids,
     list_message_texts,
     post_members,
     send_message,
 )
-from tests.support.factories import leave_class
+from tests.support.factories import create_family, leave_class
 from tests.support.guardian import expect_success, get_error
 
 
 def test_members_follow_new_placement(guardian, classmate, class_conversation):
-    newcomer = create_classmate(guardian)
+    newcomer = create_family(guardian)
 
     assert get_member_ids(guardian, class_conversation) == {guardian.id, classmate.id, newcomer.id}
 
@@ -42,7 +41,7 @@ def test_conversation_is_read_only_for_past_member(classmate):
 
 
 def test_hidden_family_receives_messages_without_being_listed(guardian, classmate, class_conversation):
-    hidden_guardian = create_classmate(guardian, hidden=True)
+    hidden_guardian = create_family(guardian, hidden=True)
 
     send_message(guardian, class_conversation, "Hei")
 
@@ -60,7 +59,7 @@ def test_hiding_child_removes_family_from_stored_members(guardian, classmate, cl
 
 def test_newcomer_gets_history_as_read(guardian, class_conversation):
     send_message(guardian, class_conversation, "Before")
-    newcomer = create_classmate(guardian)
+    newcomer = create_family(guardian)
     send_message(guardian, class_conversation, "After")
 
     assert list_message_texts(newcomer, class_conversation) == ["Before", "After"]

@@ -2,7 +2,6 @@ from functools import partial
 
 from tests.support.conversations import (
     build_members_body,
-    create_classmate,
     get_member_ids,
     list_message_texts,
     post_members,
@@ -10,7 +9,7 @@ from tests.support.conversations import (
     send_message,
     start_conversation,
 )
-from tests.support.factories import run_concurrently
+from tests.support.factories import create_family, run_concurrently
 from tests.support.guardian import expect_success, get_error
 
 
@@ -59,7 +58,7 @@ def test_conversation_with_oneself_is_rejected(guardian):
 
 
 def test_hidden_family_cannot_be_contacted(guardian):
-    hidden_guardian = create_classmate(guardian, hidden=True)
+    hidden_guardian = create_family(guardian, hidden=True)
 
     assert guardian.post("/conversations", build_members_body([hidden_guardian])).status_code == 403
 

@@ -2,8 +2,8 @@ from functools import partial
 
 import pytest
 
-from tests.support.conversations import create_classmate, list_message_texts, post_message, send_message
-from tests.support.factories import run_concurrently
+from tests.support.conversations import list_message_texts, post_message, send_message
+from tests.support.factories import create_family, run_concurrently
 from tests.support.guardian import expect_success, get_error
 from tests.support.photos import upload_photo
 
@@ -81,6 +81,6 @@ def test_deletion_erases_content_and_keeps_sequence_number(guardian, classmate, 
 def test_send_query_count_is_independent_of_member_count(count_queries, guardian, class_conversation):
     expected_count = count_queries(lambda: send_message(guardian, class_conversation))
     for _ in range(5):
-        create_classmate(guardian)
+        create_family(guardian)
 
     assert count_queries(lambda: send_message(guardian, class_conversation)) == expected_count

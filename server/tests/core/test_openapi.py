@@ -7,7 +7,8 @@ from ransel.openapi import build_openapi_document
 
 
 def list_subclasses(base_class):
-    return {found for subclass in base_class.__subclasses__() for found in (subclass, *list_subclasses(subclass))}
+    subclasses = base_class.__subclasses__()
+    return set(subclasses).union(*map(list_subclasses, subclasses))
 
 
 def test_each_view_returns_its_declared_output(app):

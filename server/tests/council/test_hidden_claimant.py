@@ -1,4 +1,5 @@
-from tests.support.council import claim_seat, create_family
+from tests.support.council import claim_seat
+from tests.support.factories import create_family
 from tests.support.families import set_hidden
 
 

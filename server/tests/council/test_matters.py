@@ -1,8 +1,8 @@
 import pytest
 
-from tests.support.council import build_matter_body, claim_seat, create_family, propose_matter, put_matter_status
+from tests.support.council import build_matter_body, claim_seat, propose_matter, put_matter_status
 from tests.support.database import OTHER_SCHOOL_ID
-from tests.support.factories import join_class, leave_class
+from tests.support.factories import create_family, join_class, leave_class
 from tests.support.guardian import expect_success, get_error
 
 

@@ -1,15 +1,8 @@
 import pytest
 
-from tests.support.council import (
-    CLAIM_PATH,
-    claim_seat,
-    create_family,
-    propose_matter,
-    put_class_contact,
-    put_matter_status,
-)
+from tests.support.council import CLAIM_PATH, claim_seat, propose_matter, put_class_contact, put_matter_status
 from tests.support.database import OTHER_SCHOOL_ID
-from tests.support.factories import join_class, leave_class
+from tests.support.factories import create_family, join_class, leave_class
 from tests.support.families import (
     add_co_guardian,
     change_class,

@@ -4,14 +4,13 @@ from tests.support.council import (
     CLAIM_PATH,
     build_role_body,
     claim_seat,
-    create_family,
     propose_matter,
     put_class_contact,
     put_matter_status,
     put_seat,
 )
 from tests.support.database import SCHOOL_ID
-from tests.support.factories import run_concurrently
+from tests.support.factories import create_family, run_concurrently
 from tests.support.guardian import expect_success, get_error
 
 

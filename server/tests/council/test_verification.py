@@ -1,5 +1,6 @@
-from tests.support.council import claim_seat, create_family
+from tests.support.council import claim_seat
 from tests.support.database import OTHER_SCHOOL_ID, SCHOOL_ID
+from tests.support.factories import create_family
 from tests.support.guardian import expect_success, get_error
 
 

@@ -18,12 +18,12 @@ from tests.support.guardian import expect_success
 
 @pytest.fixture
 def read_feed(client):
-    def read(guardian):
+    def fetch_feed_events(guardian):
         response = client.get(enable_calendar_feed(guardian))
         assert response.content_type == "text/calendar; charset=utf-8"
         return vobject.readOne(response.text, validate=True).contents.get("vevent", [])
 
-    return read
+    return fetch_feed_events
 
 
 def test_feed_is_off_until_enabled(guardian):

@@ -79,7 +79,7 @@ def test_school_event_syncs_counts_and_serves_names_on_request(guardian, classma
     assert summarize_invitees(invitees) == {("Sofie", "yes", "Marte"), ("Emma", None, None)}
 
 
-def test_founder_of_an_invented_class_gets_no_names_by_inviting_the_whole_school(guardian, classmate, outsider):
+def test_creator_of_an_invented_class_gets_no_names_by_inviting_the_whole_school(guardian, classmate, outsider):
     join_class(create_guardian(), approver=guardian)
     join_class(outsider, className="X", firstName="Fiktiv")
 

@@ -3,7 +3,7 @@ from functools import partial
 import pytest
 
 from tests.support.events import build_event_body, build_taker_path, create_event, get_class_id, update_event
-from tests.support.factories import create_guardian, join_class, run_concurrently
+from tests.support.factories import create_family, run_concurrently
 from tests.support.guardian import expect_success, get_error
 
 
@@ -17,12 +17,10 @@ def test_full_task_shows_its_taker_and_rejects_another(guardian, classmate):
 
 
 def test_twenty_concurrent_requests_for_the_last_slot_give_one_taker(guardian):
-    competitors = [create_guardian() for _ in range(20)]
-    for competitor in competitors:
-        join_class(competitor, approver=guardian)
+    classmates = [create_family(guardian) for _ in range(20)]
     path = build_taker_path(create_event(guardian))
 
-    responses = run_concurrently([partial(competitor.put, path) for competitor in competitors])
+    responses = run_concurrently([partial(classmate.put, path) for classmate in classmates])
 
     assert sorted(response.status_code for response in responses) == [200] + [422] * 19
     assert guardian.get_entity("event")["tasks"][0]["takerCount"] == 1

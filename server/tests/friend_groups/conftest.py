@@ -1,13 +1,13 @@
 import pytest
 
-from tests.support.conversations import create_classmate
+from tests.support.factories import create_family
 from tests.support.friend_groups import publish_round
 
 
 @pytest.fixture
 def other_guardian(guardian):
     """A guardian in 3A whose child is in group 2 of `group_round`."""
-    return create_classmate(guardian)
+    return create_family(guardian)
 
 
 @pytest.fixture

@@ -1,7 +1,6 @@
-from tests.support.conversations import create_classmate
 from tests.support.council import put_class_contact
 from tests.support.events import get_class_id
-from tests.support.factories import leave_class
+from tests.support.factories import create_family, leave_class
 from tests.support.families import confirm_rollover, get_own_child_id, run_rollover, set_hidden
 from tests.support.friend_groups import (
     build_round_body,
@@ -77,7 +76,7 @@ def test_class_contact_can_delete_the_round(guardian, classmate, group_round):
 
 
 def test_proposal_avoids_earlier_pairs(guardian, classmate, other_guardian):
-    guardian_groups = [[guardian, classmate], [other_guardian, create_classmate(guardian)]]
+    guardian_groups = [[guardian, classmate], [other_guardian, create_family(guardian)]]
     publish_round(guardian, guardian_groups)
 
     proposed_pairs = {frozenset(group) for _ in range(10) for group in propose_groups(guardian, 2)}

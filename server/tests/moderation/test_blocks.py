@@ -1,5 +1,6 @@
 from tests.support.conversations import get_class_conversation, send_message
-from tests.support.council import create_family, propose_matter
+from tests.support.council import propose_matter
+from tests.support.factories import create_family
 from tests.support.guardian import expect_success, get_error
 
 

@@ -6,9 +6,9 @@ import time_machine
 from ransel.core.clock import get_now
 from ransel.notifications.tasks import prune_notifications
 from tests.support.announcements import WHOLE_SCHOOL, create_announcement, create_comment, update_announcement
-from tests.support.council import claim_seat, create_family, propose_matter
+from tests.support.council import claim_seat, propose_matter
 from tests.support.events import add_kindergarten_child, create_event, get_class_id, update_event
-from tests.support.factories import join_class, leave_class
+from tests.support.factories import create_family, join_class, leave_class
 from tests.support.families import invite_by_phone
 from tests.support.guardian import expect_success
 from tests.support.notifications import mark_read

@@ -8,9 +8,9 @@ from ransel.notifications.models import NotificationRecipient
 from ransel.notifications.service import notify_users
 from tests.support.announcements import build_announcement_body, create_announcement, create_comment
 from tests.support.conversations import get_class_conversation, send_message
-from tests.support.council import claim_seat, create_family, propose_matter, put_matter_status, put_seat
+from tests.support.council import claim_seat, propose_matter, put_matter_status, put_seat
 from tests.support.events import create_event, get_class_id, update_event
-from tests.support.factories import create_guardian, join_class
+from tests.support.factories import create_family, create_guardian, join_class
 from tests.support.families import add_co_guardian, add_families, invite_by_phone, run_rollover
 from tests.support.friend_groups import publish_round
 from tests.support.guardian import expect_success

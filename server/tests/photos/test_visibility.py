@@ -18,7 +18,7 @@ from tests.support.photos import add_event_photo, get_download_status, list_phot
 
 
 @pytest.fixture
-def founder(session, guardian, outsider):
+def class_creator(session, guardian, outsider):
     """The only guardian in the unverified class 3X, at a school where 3A is verified."""
     verify_class(session, session.get(SchoolClass, UUID(get_class_id(guardian))))
     session.commit()
@@ -85,28 +85,28 @@ def test_sibling_only_guardian_gets_no_photos(guardian, outsider):
     assert get_download_status(outsider, photo_id) == 403
 
 
-def test_unverified_class_gets_a_school_post_without_its_photos(guardian, founder):
+def test_unverified_class_gets_a_school_post_without_its_photos(guardian, class_creator):
     photo_id = upload_photo(guardian)
     create_announcement(guardian, audience=WHOLE_SCHOOL, photoIds=[photo_id])
 
-    assert founder.get_entity("announcement")["engagement"]["arePhotosWithheld"]
-    assert photo_id.encode() not in founder.received_bytes
-    assert get_download_status(founder, photo_id) == 403
+    assert class_creator.get_entity("announcement")["engagement"]["arePhotosWithheld"]
+    assert photo_id.encode() not in class_creator.received_bytes
+    assert get_download_status(class_creator, photo_id) == 403
 
 
-def test_unverified_class_gets_no_comment_photo_by_inviting_the_school(guardian, founder):
+def test_unverified_class_gets_no_comment_photo_by_inviting_the_school(guardian, class_creator):
     photo_id = upload_photo(guardian)
-    create_comment(guardian, create_event(founder, "3X", audience=WHOLE_SCHOOL), photoId=photo_id)
+    create_comment(guardian, create_event(class_creator, "3X", audience=WHOLE_SCHOOL), photoId=photo_id)
 
-    assert founder.get_entity("comment", isPhotoWithheld=True)["photo"] is None
-    assert get_download_status(founder, photo_id) == 403
+    assert class_creator.get_entity("comment", isPhotoWithheld=True)["photo"] is None
+    assert get_download_status(class_creator, photo_id) == 403
 
 
-def test_unverified_class_gets_the_photos_of_a_guardian_who_joins_it(guardian, founder):
+def test_unverified_class_gets_the_photos_of_a_guardian_who_joins_it(guardian, class_creator):
     photo_id = upload_photo(guardian)
     create_announcement(guardian, audience=WHOLE_SCHOOL, photoIds=[photo_id])
-    founder.sync()
+    class_creator.sync()
 
-    join_class(guardian, approver=founder, className="X")
+    join_class(guardian, approver=class_creator, className="X")
 
-    assert list_photo_ids(founder.get_entity("announcement")) == [photo_id]
+    assert list_photo_ids(class_creator.get_entity("announcement")) == [photo_id]

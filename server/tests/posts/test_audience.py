@@ -5,17 +5,11 @@ import pytest
 from ransel.classes.models import SchoolClass
 from tests.support.database import KINDERGARTEN_ID, OTHER_SCHOOL_ID, SCHOOL_ID
 from tests.support.events import add_kindergarten_child, build_event_body, create_event, get_class_id, update_event
-from tests.support.factories import create_guardian, join_class, leave_class
+from tests.support.factories import create_family, create_guardian, join_class, leave_class
 from tests.support.guardian import expect_success, get_error
 
 WHOLE_SCHOOL = {"schoolId": SCHOOL_ID}
 THIRD_GRADE = {"schoolId": SCHOOL_ID, "grades": [3]}
-
-
-def create_founder(**class_fields):
-    founder = create_guardian()
-    join_class(founder, **class_fields)
-    return founder
 
 
 @pytest.mark.parametrize(
@@ -27,16 +21,16 @@ def test_post_reaches_exactly_its_audience_including_later_classes(guardian, cla
 
     readers = {
         "3A": classmate,
-        "3B": create_founder(className="B"),
-        "5A": create_founder(grade=5),
-        "other school": create_founder(schoolId=OTHER_SCHOOL_ID),
+        "3B": create_family(className="B"),
+        "5A": create_family(grade=5),
+        "other school": create_family(schoolId=OTHER_SCHOOL_ID),
     }
 
     assert {label for label, reader in readers.items() if reader.list_entities("event")} == expected_labels
 
 
 def test_grade_audience_excludes_the_same_grade_in_another_school_year(guardian, session):
-    next_year_guardian = create_founder(className="B")
+    next_year_guardian = create_family(className="B")
     session.get(SchoolClass, UUID(get_class_id(next_year_guardian, "3B"))).school_year += 1
     session.commit()
 
@@ -82,7 +76,7 @@ def test_post_cannot_move_to_another_school(guardian):
 
 
 def test_narrowed_audience_removes_the_post_from_other_phones(guardian):
-    parallel_guardian = create_founder(className="B")
+    parallel_guardian = create_family(className="B")
     event = create_event(guardian, audience=WHOLE_SCHOOL)
     assert parallel_guardian.list_entities("event")
 
@@ -93,7 +87,7 @@ def test_narrowed_audience_removes_the_post_from_other_phones(guardian):
 
 @pytest.mark.parametrize("audience", [THIRD_GRADE, WHOLE_SCHOOL])
 def test_widened_audience_does_not_reach_a_family_that_left(guardian, audience):
-    former_guardian = create_founder(className="B")
+    former_guardian = create_family(className="B")
     event = create_event(guardian)
     leave_class(former_guardian)
 
@@ -107,8 +101,8 @@ def test_audience_size_counts_each_visible_family_once(guardian, classmate):
     join_class(classmate, firstName="Tvilling")
     join_class(create_guardian(), approver=guardian, hidden=True)
     join_class(create_guardian())
-    create_founder(className="B")
-    create_founder(grade=5)
+    create_family(className="B")
+    create_family(grade=5)
     audiences = [{"classIds": [get_class_id(guardian)]}, THIRD_GRADE, WHOLE_SCHOOL]
 
     sizes = [expect_success(guardian.post("/audience-size", audience)) for audience in audiences]

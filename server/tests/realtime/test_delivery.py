@@ -1,13 +1,7 @@
 import json
 
-from tests.support.conversations import (
-    count_unread_messages,
-    create_classmate,
-    list_message_texts,
-    send_message,
-    start_conversation,
-)
-from tests.support.factories import create_guardian, join_class, leave_class, run_concurrently
+from tests.support.conversations import count_unread_messages, list_message_texts, send_message, start_conversation
+from tests.support.factories import create_family, create_guardian, join_class, leave_class, run_concurrently
 from tests.support.guardian import expect_success
 from tests.support.server import ServerProcess
 
@@ -64,7 +58,7 @@ def test_first_direct_message_reaches_other_user(connect, guardian, classmate):
 def test_new_family_causes_membership_frame(connect, guardian, classmate, conversation):
     recipient = connect(classmate)
 
-    create_classmate(guardian)
+    create_family(guardian)
 
     assert recipient.receive_frame("membership.changed")["conversationId"] == conversation["id"]
 

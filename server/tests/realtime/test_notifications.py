@@ -2,7 +2,7 @@ import pytest
 
 from tests.support.announcements import create_announcement
 from tests.support.conversations import send_message
-from tests.support.council import create_family
+from tests.support.factories import create_family
 from tests.support.guardian import expect_success
 from tests.support.notifications import fetch_notifications, register_device
 

@@ -1,13 +1,7 @@
 from operator import itemgetter
 
-from tests.support.factories import create_client_id, create_guardian, join_class
+from tests.support.factories import create_client_id
 from tests.support.guardian import expect_success
-
-
-def create_classmate(approver, **child_fields):
-    classmate = create_guardian()
-    join_class(classmate, approver=approver, **child_fields)
-    return classmate
 
 
 def get_class_conversation(guardian):

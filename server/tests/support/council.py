@@ -1,15 +1,8 @@
 from tests.support.database import SCHOOL_ID
-from tests.support.factories import create_client_id, create_guardian, join_class
+from tests.support.factories import create_client_id
 from tests.support.guardian import expect_success
 
 CLAIM_PATH = f"/schools/{SCHOOL_ID}/board/claim"
-
-
-def create_family(approver=None, **child_fields):
-    """Create a guardian with one placed child."""
-    guardian = create_guardian()
-    join_class(guardian, approver, **child_fields)
-    return guardian
 
 
 def build_matter_body(**fields):

@@ -44,6 +44,13 @@ def join_class(guardian, approver=None, **child_fields):
     return placement
 
 
+def create_family(approver=None, **child_fields):
+    """Create a guardian with one child, in 3A by default, and return the guardian."""
+    guardian = create_guardian()
+    join_class(guardian, approver, **child_fields)
+    return guardian
+
+
 def leave_class(guardian):
     """End the only active placement of the guardian's family."""
     placement = guardian.get_entity("placement", status="active")

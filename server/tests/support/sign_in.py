@@ -28,14 +28,14 @@ def choose_login(provider_url, name):
     return requests.post(provider_url, data={"name": name}, allow_redirects=False, timeout=10).headers["Location"]
 
 
-def authorize(client, provider="vipps", name="Åse Marie Vik"):
+def authorize_login(client, provider="vipps", name="Åse Marie Vik"):
     """Run the browser's part of sign-in, and return the parameters that the app receives."""
     callback_url = choose_login(start_login(client, provider=provider).location, name)
     return parse_query(client.get(callback_url).location)
 
 
 def build_exchange_body(client, provider="vipps", name="Åse Marie Vik"):
-    return {"code": authorize(client, provider, name)["code"], "codeVerifier": CODE_VERIFIER}
+    return {"code": authorize_login(client, provider, name)["code"], "codeVerifier": CODE_VERIFIER}
 
 
 def sign_in(client, provider="vipps", name="Åse Marie Vik", **fields):

@@ -2,11 +2,11 @@ from tests.access.matrix import MEMBERS, OWNER_ONLY, READERS, access_case
 from tests.support.conversations import (
     build_members_body,
     build_message_body,
-    create_classmate,
     get_class_conversation,
     send_message,
     start_conversation,
 )
+from tests.support.factories import create_family
 
 
 def get_class_path(scenario):
@@ -14,13 +14,13 @@ def get_class_path(scenario):
 
 
 def create_group_path(scenario):
-    group = start_conversation(scenario.owner, [create_classmate(scenario.owner)], name="Dugnad")
+    group = start_conversation(scenario.owner, [create_family(scenario.owner)], name="Dugnad")
     return f"/conversations/{group['id']}"
 
 
 @access_case("POST /conversations", MEMBERS)
 def build_conversation_start(scenario):
-    return {"json": build_members_body([create_classmate(scenario.owner)])}
+    return {"json": build_members_body([create_family(scenario.owner)])}
 
 
 @access_case("PATCH /conversations/<uuid:conversation_id>", OWNER_ONLY)
@@ -30,7 +30,7 @@ def build_rename(scenario):
 
 @access_case("POST /conversations/<uuid:conversation_id>/members", OWNER_ONLY)
 def build_member_addition(scenario):
-    body = build_members_body([create_classmate(scenario.owner)])
+    body = build_members_body([create_family(scenario.owner)])
     return {"path": f"{create_group_path(scenario)}/members", "json": body}
 
 

@@ -1,6 +1,6 @@
 from tests.access.matrix import EVERYONE, READERS, SIGNED_IN, access_case
-from tests.support.council import create_family
 from tests.support.events import create_event
+from tests.support.factories import create_family
 from tests.support.moderation import build_feedback_body, build_report_body
 
 
