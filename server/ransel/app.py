@@ -66,7 +66,7 @@ def create_app() -> Application:
     settings = get_settings()
     app = Application("ransel", title="Ransel", version="1", docs_path=None, spec_path=None)
     app.config.update(
-        SECRET_KEY=settings.secret_key.get_secret_value(),
+        JWT_SECRET_KEY=settings.secret_key.get_secret_value(),
         MAX_CONTENT_LENGTH=MAX_JSON_BODY_BYTES,
         OPENAPI_VERSION="3.1.0",
         AUTO_404_RESPONSE=False,

@@ -1,19 +1,34 @@
 """Which sync scopes a user reads, and which users read a scope."""
 
-from collections import defaultdict
 from collections.abc import Collection, Sequence
 from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Integer, Text, any_, bindparam, func, literal_column, select, union
+from sqlalchemy import (
+    ARRAY,
+    Integer,
+    Text,
+    any_,
+    bindparam,
+    case,
+    false,
+    func,
+    literal_column,
+    null,
+    select,
+    true,
+    union,
+    union_all,
+)
+from sqlalchemy.dialects.postgresql import array
 from sqlalchemy.orm import Session
 
 from ransel.access.members import select_active_guardian_ids
-from ransel.access.viewer import Membership, Viewer, get_access_end
-from ransel.classes.models import SchoolClass
+from ransel.children.models import Guardianship
+from ransel.classes.models import MEMBER_STATUSES, Placement, SchoolClass
 from ransel.conversations.models import Conversation, ConversationMember
-from ransel.friend_groups.models import FriendGroup, FriendGroupMember
+from ransel.friend_groups.models import FRIEND_GROUP_SCOPE_IDS, FriendGroup, FriendGroupMember
 from ransel.schools.models import School
 from ransel.sync.models import Scope
 from ransel.users.models import User
@@ -32,11 +47,30 @@ class ReadableScope:
     is_primary: bool
 
 
-_SCOPE_IDS = bindparam("scope_ids", type_=ARRAY(Integer))
+_PLACEMENTS = (
+    select(
+        (array([SchoolClass.scope_id, School.scope_id]) + FRIEND_GROUP_SCOPE_IDS).label("scope_ids"),
+        Conversation.scope_id.label("conversation_scope_id"),
+        Placement.ended_at,
+    )
+    .join_from(Guardianship, Placement, Placement.child_id == Guardianship.child_id)
+    .join(SchoolClass, SchoolClass.id == Placement.class_id)
+    .join(School, School.id == SchoolClass.school_id)
+    .join(Conversation, Conversation.class_id == SchoolClass.id)
+    .where(Guardianship.user_id == bindparam("user_id"), Placement.status.in_(MEMBER_STATUSES))
+    .cte()
+)
 
-_READABLE_SCOPE_IDS = union(
-    select(func.unnest(_SCOPE_IDS).label("id")),
-    select(Conversation.scope_id)
+# One row for each reason that the user reads a scope.
+_GRANTS = union_all(
+    select(
+        func.unnest(_PLACEMENTS.c.scope_ids).label("scope_id"),
+        _PLACEMENTS.c.ended_at,
+        _PLACEMENTS.c.ended_at.is_(None).label("is_primary"),
+    ),
+    select(_PLACEMENTS.c.conversation_scope_id, _PLACEMENTS.c.ended_at, false()),
+    select(bindparam("user_scope_id", type_=Integer), null(), true()),
+    select(Conversation.scope_id, null(), false())
     .join(ConversationMember)
     .where(ConversationMember.user_id == bindparam("user_id"), ConversationMember.left_at.is_(None)),
 ).subquery()
@@ -45,12 +79,21 @@ _READABLE_SCOPE_IDS = union(
 # time, and pg_restore changes the table's OID.
 _DATABASE_EPOCH = literal_column("left(md5(concat(pg_postmaster_start_time(), 'scopes'::regclass::oid)), 8)", Text)
 
-_SCOPE_VERSION_QUERY = (
-    select(_READABLE_SCOPE_IDS.c.id, func.coalesce(Scope.version, 0), func.coalesce(Scope.reset_version, 0))
-    .add_columns(_DATABASE_EPOCH)
-    .outerjoin_from(_READABLE_SCOPE_IDS, Scope, Scope.id == _READABLE_SCOPE_IDS.c.id)
-    .order_by(_READABLE_SCOPE_IDS.c.id.desc())
+_READABLE_SCOPE_QUERY = (
+    select(
+        _GRANTS.c.scope_id,
+        func.coalesce(Scope.version, 0),
+        func.coalesce(Scope.reset_version, 0),
+        _DATABASE_EPOCH,
+        case((func.bool_and(_GRANTS.c.ended_at.is_not(None)), func.max(_GRANTS.c.ended_at))),
+        func.bool_or(_GRANTS.c.is_primary),
+    )
+    .outerjoin_from(_GRANTS, Scope, Scope.id == _GRANTS.c.scope_id)
+    .group_by(_GRANTS.c.scope_id, Scope.id)
+    .order_by(_GRANTS.c.scope_id.desc())
 )
+
+_SCOPE_IDS = bindparam("scope_ids", type_=ARRAY(Integer))
 
 _SCOPE_USER_QUERY = union(
     select(User.id).where(User.scope_id == any_(_SCOPE_IDS)),
@@ -67,23 +110,9 @@ _SCOPE_USER_QUERY = union(
 )
 
 
-def list_readable_scopes(session: Session, viewer: Viewer) -> list[ReadableScope]:
-    memberships_by_scope_id: dict[int, list[Membership]] = defaultdict(list)
-    for membership in viewer.memberships:
-        class_scope_ids = [membership.class_scope_id, membership.school_scope_id, membership.conversation_scope_id]
-        for scope_id in class_scope_ids + membership.friend_group_scope_ids:
-            memberships_by_scope_id[scope_id].append(membership)
-    end_times = {scope_id: get_access_end(memberships) for scope_id, memberships in memberships_by_scope_id.items()}
-
-    primary_scope_ids = {viewer.user.scope_id}
-    for membership in viewer.active_memberships:
-        primary_scope_ids |= {membership.class_scope_id, membership.school_scope_id, *membership.friend_group_scope_ids}
-
-    parameters = {"scope_ids": [viewer.user.scope_id, *end_times], "user_id": viewer.user.id}
-    return [
-        ReadableScope(scope_id, version, reset_version, epoch, end_times.get(scope_id), scope_id in primary_scope_ids)
-        for scope_id, version, reset_version, epoch in session.execute(_SCOPE_VERSION_QUERY, parameters)
-    ]
+def list_readable_scopes(session: Session, user: User) -> list[ReadableScope]:
+    rows = session.execute(_READABLE_SCOPE_QUERY, {"user_id": user.id, "user_scope_id": user.scope_id})
+    return [ReadableScope(*row) for row in rows]
 
 
 def list_scope_user_ids(session: Session, scope_ids: Collection[int]) -> Sequence[UUID]:

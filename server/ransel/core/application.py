@@ -3,7 +3,9 @@ from typing import NoReturn
 
 from apiflask import APIFlask
 from flask import Request, Response
+from flask.json.provider import DefaultJSONProvider
 from flask.typing import ResponseReturnValue
+from pydantic_core import to_json
 
 from ransel.core.errors import ApiError
 from ransel.core.request import get_session
@@ -14,7 +16,15 @@ class JsonRequest(Request):
         raise ApiError(HTTPStatus.BAD_REQUEST, "malformed_json", f"The request body is not valid JSON: {e}.")
 
 
+class PydanticJsonProvider(DefaultJSONProvider):
+    """Encodes several times faster than the standard library, and does not escape non-ASCII text."""
+
+    def dumps(self, obj: object, **_options: object) -> str:
+        return to_json(obj).decode()
+
+
 class Application(APIFlask):
+    json_provider_class = PydanticJsonProvider
     request_class = JsonRequest
 
     def dispatch_request(self) -> ResponseReturnValue:

@@ -3,11 +3,12 @@ from collections.abc import Callable
 from functools import cache
 
 import psycopg
-from sqlalchemy import Engine, create_engine, event, func, make_url, select
+from sqlalchemy import Engine, bindparam, create_engine, event, func, make_url, select
 from sqlalchemy.orm import Session, SessionTransaction
 
 from ransel.core.settings import get_settings
 
+POOL_SIZE = 20
 # Planning takes longer than execution for most of our queries, and there are several hundred of them.
 PREPARED_STATEMENT_COUNT = 500
 
@@ -20,6 +21,8 @@ SESSION_SETTINGS = {
     "random_page_cost": "1.1",
 }
 
+_LOCK_QUERY = select(func.pg_advisory_xact_lock(func.hashtextextended(bindparam("key"), 0)))
+
 logger = logging.getLogger(__name__)
 
 
@@ -31,7 +34,9 @@ def get_engine() -> Engine:
     engine = create_engine(
         url,
         hide_parameters=True,
-        pool_size=10,
+        pool_size=POOL_SIZE,
+        # An overflow connection is closed after one transaction, so a busy worker would keep reconnecting.
+        max_overflow=0,
         # The connection that was used last has the most statements prepared.
         pool_use_lifo=True,
         query_cache_size=2 * PREPARED_STATEMENT_COUNT,
@@ -52,8 +57,7 @@ def create_session() -> Session:
 
 def acquire_lock(session: Session, *key_parts: object) -> None:
     """Serialize the transactions that pass the same `key_parts`, for invariants that have no row to lock yet."""
-    key = ":".join(str(part) for part in key_parts)
-    session.execute(select(func.pg_advisory_xact_lock(func.hashtextextended(key, 0))))
+    session.execute(_LOCK_QUERY, {"key": ":".join(str(part) for part in key_parts)})
 
 
 def run_after_commit(session: Session, callback: Callable[[], object]) -> None:

@@ -26,13 +26,16 @@ DEFERRED_TYPES = {
 
 
 def build_sync_page(session: Session, user: User, since: str) -> SyncPage:
-    viewer = load_viewer(session, user)
-    scopes = list_readable_scopes(session, viewer)
+    scopes = list_readable_scopes(session, user)
     cursor = _get_valid_cursor(since, scopes)
     versions, history_start_id = cursor.versions, cursor.history_start_id
 
     changed_scopes = [scope for scope in scopes if scope.version > versions.get(scope.id, scope.version)]
     new_scopes = [scope for scope in scopes if scope.id not in versions]
+    if not (changed_scopes or new_scopes or history_start_id):
+        return SyncPage(cursor=since, is_reset=False, has_more=False, entities=[], removed_entities=[])
+
+    viewer = load_viewer(session, user)
     # Home needs only the primary scopes, so they get a page of their own.
     snapshot_scopes = [scope for scope in new_scopes if scope.is_primary] or new_scopes[:SCOPES_PER_PAGE]
     has_more_scopes = len(snapshot_scopes) < len(new_scopes)

@@ -8,7 +8,9 @@ from dev.logins import build_login
 from ransel.auth.identities import delete_user_credentials, hash_subject
 from ransel.auth.models import Identity
 from ransel.auth.settings import get_auth_settings
+from ransel.auth.tokens import TokenPurpose, verify_token
 from ransel.core.clock import get_now
+from ransel.core.errors import UnauthorizedError
 from ransel.core.redis import get_redis
 from ransel.users.models import User
 from tests.support.factories import run_concurrently
@@ -104,6 +106,15 @@ def test_session_lasts_180_days(client, age_days, expected_status):
 
     with time_machine.travel(get_now() + timedelta(days=age_days)):
         assert user.get("/me").status_code == expected_status
+
+
+def test_socket_token_expires_after_it_was_verified(app, session, outsider):
+    token = expect_success(outsider.post("/socket-token"))["token"]
+    with app.app_context():
+        verify_token(session, token, TokenPurpose.SOCKET)
+
+        with time_machine.travel(get_now() + timedelta(seconds=61)), pytest.raises(UnauthorizedError):
+            verify_token(session, token, TokenPurpose.SOCKET)
 
 
 def test_device_list_marks_the_current_device(client, outsider):

@@ -1,3 +1,5 @@
+import json
+
 import pytest
 
 from ransel.core.limits import MAX_JSON_BODY_BYTES
@@ -28,7 +30,9 @@ def test_invalid_input_names_the_field_and_the_limit(outsider):
 
 @pytest.mark.parametrize("text", ["a\0b", "\ud800"])
 def test_text_that_postgresql_cannot_store_is_refused(outsider, text):
-    assert get_error(outsider.patch("/me", {"firstName": text})) == (422, "invalid_input")
+    response = outsider.patch("/me", data=json.dumps({"firstName": text}), content_type="application/json")
+
+    assert get_error(response) == (422, "invalid_input")
 
 
 def test_unknown_route_has_the_common_error_body(client):
