@@ -29,6 +29,16 @@ test("names each child with its current class", () => {
 	expect(describeGuardian(guardian.id).summary).toBe("Foresatt til Emil i Blåbær og Sofie i 3A")
 })
 
+test("names the class of twins once", () => {
+	const twins = ["Ida", "Leo"].map((firstName) =>
+		buildChild({ firstName, classIds: [currentClass.id], guardianIds }),
+	)
+
+	const { summary } = createGuardianDescriber([guardian], twins, [currentClass])(guardian.id)
+
+	expect(summary).toBe("Foresatt til Ida og Leo i 3A")
+})
+
 test("names only the children in the given class", () => {
 	expect(describeGuardian(guardian.id, pastClass.id)).toEqual({
 		childNames: "Sofie",

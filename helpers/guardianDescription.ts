@@ -39,9 +39,15 @@ function describeByChildren(
 	})
 	if (entries.length === 0) return null
 
-	const labels = entries.map(({ name, schoolClass }) =>
-		i18n.t("guardians.childInClass", { name, className: schoolClass.label }),
-	)
+	const labels = uniq(entries.map(({ schoolClass }) => schoolClass)).map((schoolClass) => {
+		const names = entries
+			.filter((entry) => entry.schoolClass === schoolClass)
+			.map(({ name }) => name)
+		return i18n.t("guardians.childInClass", {
+			name: formatNames(names),
+			className: schoolClass.label,
+		})
+	})
 	const summary = i18n.t("guardians.guardianOf", { children: formatNames(labels) })
 	return {
 		childNames: formatNames(entries.map(({ name }) => name)),

@@ -1,4 +1,4 @@
-import { normalizePhoneNumber } from "./phone"
+import { formatPhoneInput, formatPhoneNumber, normalizePhoneNumber } from "./phone"
 
 test.each([
 	["912 34 567", "+4791234567"],
@@ -9,4 +9,17 @@ test.each([
 	["9123456", null],
 ])("normalizes %s to %s", (text, expectedNumber) => {
 	expect(normalizePhoneNumber(text)).toBe(expectedNumber)
+})
+
+test.each([
+	["+4790640576", "906 40 576"],
+	["+4740000000", "400 00 000"],
+	["+4722334455", "22 33 44 55"],
+	["+48512345678", "+48 512 345 678"],
+])("formats %s as %s", (number, expectedText) => {
+	expect(formatPhoneInput(number)).toBe(expectedText)
+})
+
+test("a displayed number has no-break spaces", () => {
+	expect(formatPhoneNumber("+4790640576")).toBe("906\u00A040\u00A0576")
 })

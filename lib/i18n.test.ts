@@ -61,8 +61,8 @@ test("keeps a right-to-left sentence and the Latin names in it in order", async 
 })
 
 test.each([
-	["ar", "\u2068+48 512 345 678\u2069"],
-	["pl", "+48 512 345 678"],
+	["ar", "\u2068+48\u00A0512\u00A0345\u00A0678\u2069"],
+	["pl", "+48\u00A0512\u00A0345\u00A0678"],
 ] as const)("shows a phone number left-to-right in %s", async (code, expected) => {
 	await setLanguage(code)
 

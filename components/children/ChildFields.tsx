@@ -6,6 +6,7 @@ import { Card } from "@/components/ui/Card"
 import { DateTimeField } from "@/components/ui/DateTimeField"
 import { FormTextField } from "@/components/ui/FormTextField"
 import { getEarliestBirthDate, type ChildDetails, type ChildFormValues } from "@/helpers/childForms"
+import { formatDayMonth } from "@/helpers/dates"
 
 const NAME_FIELDS = ["firstName", "lastName"] as const
 
@@ -40,6 +41,7 @@ export function ChildFields({ control, initialBirthDate }: ChildFieldsProps) {
 					initialDate={initialBirthDate}
 					minimumDate={getEarliestBirthDate()}
 					maximumDate={new Date()}
+					formatDate={formatDayMonth}
 					error={birthDate.fieldState.error?.message}
 					onChange={birthDate.field.onChange}
 				/>

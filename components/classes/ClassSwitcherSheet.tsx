@@ -1,43 +1,38 @@
 import { useTranslation } from "react-i18next"
-import { BottomSheet } from "@/components/ui/BottomSheet"
-import { ChoiceRow } from "@/components/ui/ChoiceRow"
-import { DividedList } from "@/components/ui/DividedList"
+import { ChoiceSheet } from "@/components/ui/ChoiceSheet"
 import { formatClassAndSchool, formatSchoolYear } from "@/helpers/placements"
-import type { ClassChoice } from "@/hooks/useClassChoices"
-import { ClassChoiceTile } from "./ClassChoiceTile"
+import type { ClassMembership } from "@/hooks/useClassMemberships"
+import { ClassMembershipTile } from "./ClassMembershipTile"
 
 interface ClassSwitcherSheetProps {
 	visible: boolean
-	choices: ClassChoice[]
-	selectedClassId: string | undefined
+	memberships: ClassMembership[]
+	selectedClassId: string | null
 	onSelect: (classId: string) => void
 	onClose: () => void
 }
 
 export function ClassSwitcherSheet({
-	choices,
+	memberships,
 	selectedClassId,
-	onSelect,
 	...sheetProps
 }: ClassSwitcherSheetProps) {
 	const { t } = useTranslation()
+	const options = memberships.map((membership) => ({
+		value: membership.schoolClass.id,
+		title: formatClassAndSchool(membership.schoolClass),
+		subtitle: t(`classList.switcher.${membership.status}`, {
+			schoolYear: formatSchoolYear(membership.schoolClass.schoolYear),
+		}),
+		leading: <ClassMembershipTile membership={membership} />,
+	}))
 
 	return (
-		<BottomSheet title={t("classList.switcher.title")} {...sheetProps}>
-			<DividedList>
-				{choices.map((choice) => (
-					<ChoiceRow
-						key={choice.schoolClass.id}
-						title={formatClassAndSchool(choice.schoolClass)}
-						subtitle={t(`classList.switcher.${choice.status}`, {
-							schoolYear: formatSchoolYear(choice.schoolClass.schoolYear),
-						})}
-						leading={<ClassChoiceTile choice={choice} />}
-						checked={choice.schoolClass.id === selectedClassId}
-						onPress={() => onSelect(choice.schoolClass.id)}
-					/>
-				))}
-			</DividedList>
-		</BottomSheet>
+		<ChoiceSheet
+			title={t("classList.switcher.title")}
+			options={options}
+			selectedValue={selectedClassId}
+			{...sheetProps}
+		/>
 	)
 }

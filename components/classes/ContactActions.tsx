@@ -1,9 +1,9 @@
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
+import { TileButton } from "@/components/ui/TileButton"
 import { useOpenDirectConversation } from "@/hooks/useOpenDirectConversation"
 import { openLink, openMap } from "@/services/device/links"
 import type { GuardianEntity } from "@/types/api"
-import { ContactAction } from "./ContactAction"
 
 interface ContactActionsProps {
 	guardian: GuardianEntity
@@ -23,7 +23,8 @@ export function ContactActions({ guardian, onClose }: ContactActionsProps) {
 	return (
 		<View className="flex-row flex-wrap justify-center gap-y-3">
 			{!!phone && (
-				<ContactAction
+				<TileButton
+					className="min-w-[25%]"
 					label={t("guardians.call")}
 					icon="call"
 					tone="success"
@@ -31,7 +32,8 @@ export function ContactActions({ guardian, onClose }: ContactActionsProps) {
 				/>
 			)}
 			{canMessage && (
-				<ContactAction
+				<TileButton
+					className="min-w-[25%]"
 					label={t("guardians.message")}
 					icon="chatbubble"
 					tone="primary"
@@ -40,7 +42,8 @@ export function ContactActions({ guardian, onClose }: ContactActionsProps) {
 				/>
 			)}
 			{!!email && (
-				<ContactAction
+				<TileButton
+					className="min-w-[25%]"
 					label={t("guardians.email")}
 					icon="mail"
 					tone="info"
@@ -48,7 +51,8 @@ export function ContactActions({ guardian, onClose }: ContactActionsProps) {
 				/>
 			)}
 			{!!address && (
-				<ContactAction
+				<TileButton
+					className="min-w-[25%]"
 					label={t("guardians.map")}
 					icon="map"
 					tone="warning"

@@ -1,7 +1,10 @@
 import { useState } from "react"
 import { useTranslation } from "react-i18next"
+import { PersonChoiceList } from "@/components/classes/PersonChoiceList"
 import { OfflineNotice } from "@/components/sync/OfflineNotice"
+import { AppText } from "@/components/ui/AppText"
 import { Button } from "@/components/ui/Button"
+import { EmptyState } from "@/components/ui/EmptyState"
 import { ErrorState } from "@/components/ui/ErrorState"
 import { Notice } from "@/components/ui/Notice"
 import { Screen } from "@/components/ui/Screen"
@@ -16,7 +19,6 @@ import { useCouncilRoles } from "@/hooks/useCouncils"
 import { useIsOnline } from "@/hooks/useIsOnline"
 import { useStoredResource } from "@/hooks/useStoredResource"
 import type { Person } from "@/types/api"
-import { CandidateList } from "./CandidateList"
 
 interface CandidatePickerProps {
 	target: RoleTarget
@@ -52,6 +54,9 @@ export function CandidatePicker({
 	const eligiblePeople = data && roles && listEligiblePeople(data.candidates, roles, target)
 	const people = eligiblePeople?.filter((person) => matchesSearch(getFullName(person), query))
 	const selectedPerson = people?.find(({ id }) => id === selectedId)
+	const scopeHint = target.classId
+		? t("council.roles.contactCandidateScope")
+		: t("council.roles.candidateScope")
 
 	return (
 		<Screen
@@ -77,15 +82,22 @@ export function CandidatePicker({
 			}
 		>
 			{people ? (
-				<CandidateList
+				<PersonChoiceList
 					people={people}
 					selectedId={selectedId}
-					hint={
-						target.classId
-							? t("council.roles.contactCandidateScope")
-							: t("council.roles.candidateScope")
+					emptyState={
+						<EmptyState
+							illustration="search"
+							title={t("council.roles.noCandidates")}
+							message={scopeHint}
+						/>
 					}
-					onSelect={({ id }) => setSelectedId(id)}
+					footer={
+						<AppText variant="caption" color="muted" className="px-1 pt-3">
+							{scopeHint}
+						</AppText>
+					}
+					onSelect={setSelectedId}
 				/>
 			) : (
 				<ScrollContent>

@@ -1,8 +1,6 @@
 import { useState, type ReactNode } from "react"
 import { useTranslation } from "react-i18next"
-import { BottomSheet } from "@/components/ui/BottomSheet"
-import { ChoiceRow } from "@/components/ui/ChoiceRow"
-import { DividedList } from "@/components/ui/DividedList"
+import { ChoiceSheet } from "@/components/ui/ChoiceSheet"
 import { ScreenHeader } from "@/components/ui/ScreenHeader"
 import type { CouncilEntity } from "@/types/api"
 
@@ -18,11 +16,6 @@ export function CouncilHeader({ council, councils, onSchoolChange, children }: C
 	const { t } = useTranslation()
 	const [isSwitcherOpen, setIsSwitcherOpen] = useState(false)
 
-	function handleSelect(schoolId: string) {
-		setIsSwitcherOpen(false)
-		onSchoolChange(schoolId)
-	}
-
 	return (
 		<>
 			<ScreenHeader
@@ -31,22 +24,17 @@ export function CouncilHeader({ council, councils, onSchoolChange, children }: C
 			>
 				{children}
 			</ScreenHeader>
-			<BottomSheet
+			<ChoiceSheet
 				visible={isSwitcherOpen}
 				title={t("council.switchSchool")}
+				options={councils.map(({ schoolId, schoolName }) => ({
+					value: schoolId,
+					title: schoolName,
+				}))}
+				selectedValue={council.schoolId}
+				onSelect={onSchoolChange}
 				onClose={() => setIsSwitcherOpen(false)}
-			>
-				<DividedList>
-					{councils.map(({ schoolId, schoolName }) => (
-						<ChoiceRow
-							key={schoolId}
-							title={schoolName}
-							checked={schoolId === council.schoolId}
-							onPress={() => handleSelect(schoolId)}
-						/>
-					))}
-				</DividedList>
-			</BottomSheet>
+			/>
 		</>
 	)
 }

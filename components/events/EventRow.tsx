@@ -1,7 +1,8 @@
 import { useNavigation } from "@react-navigation/native"
 import { compact, isEqual } from "es-toolkit"
 import { memo } from "react"
-import { ListItem } from "@/components/ui/ListItem"
+import { Pressable, View } from "react-native"
+import { AppText } from "@/components/ui/AppText"
 import { formatAudience } from "@/helpers/audience"
 import { formatEventWeekday } from "@/helpers/eventDates"
 import { useMinuteRefresh } from "@/hooks/useMinuteRefresh"
@@ -20,13 +21,23 @@ export const EventRow = memo(function EventRow({ event }: EventRowProps) {
 	const audienceLabel = event.audience && formatAudience(event.audience)
 
 	return (
-		<ListItem
-			title={event.title}
-			subtitle={compact([formatEventWeekday(event), audienceLabel]).join(" · ")}
-			leading={<EventDateTile event={event} />}
+		<Pressable
+			role="button"
 			onPress={() => navigation.navigate("EventDetail", { eventId: event.id })}
+			className="flex-row items-center gap-3 py-3 active:opacity-60"
 		>
-			<EventStatusTag event={event} />
-		</ListItem>
+			<EventDateTile event={event} />
+			<View className="flex-1 gap-0.5">
+				<View className="flex-row flex-wrap items-center gap-x-2 gap-y-0.5">
+					<AppText variant="bodyStrong" className="max-w-full grow">
+						{event.title}
+					</AppText>
+					<EventStatusTag event={event} />
+				</View>
+				<AppText variant="caption" color="muted">
+					{compact([formatEventWeekday(event), audienceLabel]).join(" · ")}
+				</AppText>
+			</View>
+		</Pressable>
 	)
 }, isEqual)

@@ -21,13 +21,14 @@ export function InvitationItem({ event, childId }: Invitation) {
 
 	const question = t("events.rsvp.question", { name: child.firstName, title: event.title })
 	const audienceLabel = event.audience && formatAudience(event.audience)
+	const summary = compact([formatEventStart(event), audienceLabel]).join(" · ")
 	const deadline = event.rsvpDeadline && formatDeadline(event.rsvpDeadline)
 
 	return (
 		<View role="group" aria-label={question} className="pb-3">
 			<ListItem
 				title={question}
-				subtitle={compact([formatEventStart(event), audienceLabel, deadline]).join(" · ")}
+				subtitle={compact([summary, deadline]).join("\n")}
 				leading={<IconTile icon="mail-open" />}
 				showChevron={false}
 				onPress={() => navigation.navigate("EventDetail", { eventId: event.id })}

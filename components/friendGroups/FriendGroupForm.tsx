@@ -66,7 +66,7 @@ export function FriendGroupForm({ header, onDiscard, ...options }: FriendGroupFo
 				/>
 			) : (
 				<EmptyState
-					illustration="people"
+					illustration="friends"
 					title={t("friendGroups.editor.introTitle", { count: classChildren.length })}
 					message={t("friendGroups.editor.introMessage")}
 				/>

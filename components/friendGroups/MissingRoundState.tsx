@@ -5,7 +5,7 @@ export function MissingRoundState() {
 	const { t } = useTranslation()
 	return (
 		<EmptyState
-			illustration="people"
+			illustration="friends"
 			title={t("friendGroups.missingTitle")}
 			message={t("friendGroups.missingMessage")}
 		/>

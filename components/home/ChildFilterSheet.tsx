@@ -1,9 +1,9 @@
 import { useTranslation } from "react-i18next"
 import { Avatar } from "@/components/ui/Avatar"
-import { BottomSheet } from "@/components/ui/BottomSheet"
-import { ChoiceRow } from "@/components/ui/ChoiceRow"
-import { DividedList } from "@/components/ui/DividedList"
+import { ChoiceSheet } from "@/components/ui/ChoiceSheet"
 import { IconTile } from "@/components/ui/IconTile"
+import { formatClassAndSchool } from "@/helpers/placements"
+import { useActiveClasses } from "@/hooks/useActiveClasses"
 import type { OwnChild } from "@/hooks/useOwnChildren"
 
 interface ChildFilterSheetProps {
@@ -15,38 +15,34 @@ interface ChildFilterSheetProps {
 }
 
 export function ChildFilterSheet({
-	visible,
 	ownChildren,
 	selectedChildId,
-	onSelect,
-	onClose,
+	...sheetProps
 }: ChildFilterSheetProps) {
 	const { t } = useTranslation()
+	const classes = useActiveClasses() ?? []
 
-	function handleSelect(childId: string | null) {
-		onSelect(childId)
-		onClose()
+	const allOption = {
+		value: null,
+		title: t("home.allChildren"),
+		leading: <IconTile icon="people" round />,
 	}
+	const childOptions = ownChildren.map(({ id, firstName, classIds, tone }) => ({
+		value: id,
+		title: firstName,
+		subtitle: classes
+			.filter((schoolClass) => classIds.includes(schoolClass.id))
+			.map(formatClassAndSchool)
+			.join("\n"),
+		leading: <Avatar name={firstName} tone={tone} />,
+	}))
 
 	return (
-		<BottomSheet visible={visible} onClose={onClose} title={t("home.filterTitle")}>
-			<DividedList>
-				<ChoiceRow
-					title={t("home.allChildren")}
-					leading={<IconTile icon="people" round />}
-					checked={selectedChildId === null}
-					onPress={() => handleSelect(null)}
-				/>
-				{ownChildren.map((child) => (
-					<ChoiceRow
-						key={child.id}
-						title={child.firstName}
-						leading={<Avatar name={child.firstName} tone={child.tone} size={44} />}
-						checked={child.id === selectedChildId}
-						onPress={() => handleSelect(child.id)}
-					/>
-				))}
-			</DividedList>
-		</BottomSheet>
+		<ChoiceSheet
+			title={t("home.filterTitle")}
+			options={[allOption, ...childOptions]}
+			selectedValue={selectedChildId}
+			{...sheetProps}
+		/>
 	)
 }

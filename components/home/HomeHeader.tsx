@@ -6,6 +6,7 @@ import { AvatarStack } from "@/components/ui/AvatarStack"
 import { IconButton } from "@/components/ui/IconButton"
 import { ScreenHeader } from "@/components/ui/ScreenHeader"
 import { formatNames } from "@/helpers/names"
+import { formatClassAndSchool } from "@/helpers/placements"
 import type { OwnChild } from "@/hooks/useOwnChildren"
 import { useProfile } from "@/hooks/useProfile"
 import type { ClassEntity } from "@/types/api"
@@ -17,6 +18,15 @@ interface HomeHeaderProps {
 	/** The classes of the selected child, or of all children. */
 	classes: ClassEntity[]
 	onSelectChild: (childId: string | null) => void
+}
+
+/** "3A · Solbakken skole" for one class, and "3A · Blåbær" for several. */
+function formatClasses(classes: ClassEntity[]): string {
+	return classes
+		.map((schoolClass) =>
+			classes.length === 1 ? formatClassAndSchool(schoolClass) : schoolClass.label,
+		)
+		.join(" · ")
 }
 
 export function HomeHeader({
@@ -41,7 +51,7 @@ export function HomeHeader({
 			<ScreenHeader
 				variant="plain"
 				title={formatNames(children.map((child) => child.firstName))}
-				subtitle={classes.map(({ label }) => label).join(" · ")}
+				subtitle={formatClasses(classes)}
 				leading={
 					<AvatarStack
 						people={children.map(({ firstName, tone }) => ({ name: firstName, tone }))}

@@ -2,37 +2,41 @@ import { useNavigation } from "@react-navigation/native"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 import { Card } from "@/components/ui/Card"
-import { Shortcut } from "./Shortcut"
+import { TileButton } from "@/components/ui/TileButton"
 
 export function ShortcutCard() {
 	const { t } = useTranslation()
 	const navigation = useNavigation()
 
 	return (
-		<Card className="flex-row flex-wrap gap-x-1 gap-y-3 px-2 py-3">
+		<Card className="flex-row flex-wrap gap-x-2 gap-y-3 px-2 py-3">
 			{/* Long labels wrap the pairs into two rows. */}
-			<View className="max-w-full grow flex-row gap-1">
-				<Shortcut
+			<View className="max-w-full grow flex-row gap-2">
+				<TileButton
+					className="shrink grow"
 					label={t("home.newEvent")}
 					icon="calendar"
 					tone="primary"
 					onPress={() => navigation.navigate("EventEditor")}
 				/>
-				<Shortcut
+				<TileButton
+					className="shrink grow"
 					label={t("home.newAnnouncement")}
 					icon="megaphone"
 					tone="warning"
 					onPress={() => navigation.navigate("AnnouncementEditor")}
 				/>
 			</View>
-			<View className="max-w-full grow flex-row gap-1">
-				<Shortcut
+			<View className="max-w-full grow flex-row gap-2">
+				<TileButton
+					className="shrink grow"
 					label={t("tabs.conversations")}
 					icon="chatbubbles"
 					tone="info"
 					onPress={() => navigation.navigate("Tabs", { screen: "ConversationList" })}
 				/>
-				<Shortcut
+				<TileButton
+					className="shrink grow"
 					label={t("home.classList")}
 					icon="people"
 					tone="success"

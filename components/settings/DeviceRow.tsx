@@ -1,9 +1,8 @@
 import { useTranslation } from "react-i18next"
 import { Button } from "@/components/ui/Button"
-import { useConfirm } from "@/contexts/ConfirmContext"
 import { formatDayMonth, formatTime } from "@/helpers/dates"
+import { useConfirmedMutation } from "@/hooks/useConfirmedMutation"
 import { useIsOnline } from "@/hooks/useIsOnline"
-import { useMutation } from "@/hooks/useMutation"
 import type { DeviceSession } from "@/types/api"
 import { SettingsRow } from "./SettingsRow"
 
@@ -14,23 +13,17 @@ interface DeviceRowProps {
 
 export function DeviceRow({ device, onSignedOut }: DeviceRowProps) {
 	const { t } = useTranslation()
-	const confirm = useConfirm()
 	const isOnline = useIsOnline()
 	const { id, deviceName, createdAt, isCurrent } = device
-	const { mutate, isMutating } = useMutation(
-		(api) => api.DELETE("/auth/sessions/{session_id}", { params: { path: { session_id: id } } }),
-		{ onSuccess: onSignedOut },
-	)
-
-	async function handleSignOut() {
-		const isConfirmed = await confirm({
+	const { mutate, isMutating } = useConfirmedMutation(
+		{
 			title: t("account.signOutDeviceTitle", { deviceName }),
 			message: t("account.signOutDeviceMessage"),
 			confirmLabel: t("session.signOutConfirm"),
-			destructive: true,
-		})
-		if (isConfirmed) await mutate()
-	}
+		},
+		(api) => api.DELETE("/auth/sessions/{session_id}", { params: { path: { session_id: id } } }),
+		{ onSuccess: onSignedOut },
+	)
 
 	const subtitle = isCurrent
 		? t("account.currentDevice")
@@ -51,7 +44,7 @@ export function DeviceRow({ device, onSignedOut }: DeviceRowProps) {
 					aria-label={t("account.signOutDevice", { deviceName })}
 					loading={isMutating}
 					disabled={!isOnline}
-					onPress={handleSignOut}
+					onPress={mutate}
 				/>
 			)}
 		</SettingsRow>

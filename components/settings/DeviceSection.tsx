@@ -1,10 +1,10 @@
 import { orderBy } from "es-toolkit"
 import { useTranslation } from "react-i18next"
+import { SectionFallback } from "@/components/sync/SectionFallback"
 import { ListCard } from "@/components/ui/ListCard"
 import { SectionTitle } from "@/components/ui/SectionTitle"
 import { useStoredResource } from "@/hooks/useStoredResource"
 import { DeviceRow } from "./DeviceRow"
-import { SectionFallback } from "./SectionFallback"
 
 export function DeviceSection() {
 	const { t } = useTranslation()

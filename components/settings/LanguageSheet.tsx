@@ -1,11 +1,11 @@
 import { useTranslation } from "react-i18next"
+import { ChoiceSheet } from "@/components/ui/ChoiceSheet"
 import { useServices } from "@/contexts/ServicesContext"
 import { LANGUAGES, type LanguageCode } from "@/lib/languages"
 import { showErrorToast } from "@/services/api/errors"
 import { storeLanguage } from "@/services/device/storedLanguage"
-import { ChoiceSheet } from "./ChoiceSheet"
 
-const OPTIONS = LANGUAGES.map(({ code, name }) => ({ value: code, label: name }))
+const OPTIONS = LANGUAGES.map(({ code, name }) => ({ value: code, title: name }))
 
 interface LanguageSheetProps {
 	visible: boolean

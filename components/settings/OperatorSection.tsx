@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next"
 import useSWR from "swr"
+import { SectionFallback } from "@/components/sync/SectionFallback"
 import { ListCard } from "@/components/ui/ListCard"
 import { SectionTitle } from "@/components/ui/SectionTitle"
 import { useServices } from "@/contexts/ServicesContext"
@@ -8,7 +9,6 @@ import { getErrorMessage } from "@/services/api/errors"
 import { unwrap } from "@/services/api/unwrap"
 import { openLink } from "@/services/device/links"
 import type { Operator } from "@/types/api"
-import { SectionFallback } from "./SectionFallback"
 import { SettingsRow } from "./SettingsRow"
 
 /** Shows who runs the server. Needs no session. */

@@ -1,10 +1,10 @@
 import { useTranslation } from "react-i18next"
+import { SectionFallback } from "@/components/sync/SectionFallback"
 import { AppText } from "@/components/ui/AppText"
 import { ListCard } from "@/components/ui/ListCard"
 import { SectionTitle } from "@/components/ui/SectionTitle"
 import { useStoredResource } from "@/hooks/useStoredResource"
 import { ProviderRow } from "./ProviderRow"
-import { SectionFallback } from "./SectionFallback"
 
 export function ProviderSection() {
 	const { t } = useTranslation()

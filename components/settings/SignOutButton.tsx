@@ -16,7 +16,6 @@ export function SignOutButton() {
 			title: t("session.signOutTitle"),
 			message: [warning, t("session.signOutMessage")].filter(Boolean).join("\n\n"),
 			confirmLabel: warning ? t("session.signOutAnyway") : t("session.signOutConfirm"),
-			destructive: true,
 		})
 		if (isConfirmed) await signOut()
 	}

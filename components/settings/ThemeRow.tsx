@@ -1,9 +1,9 @@
 import { useState } from "react"
 import { useTranslation } from "react-i18next"
+import { ChoiceSheet } from "@/components/ui/ChoiceSheet"
 import { useEnqueue } from "@/hooks/useEnqueue"
 import { useProfile } from "@/hooks/useProfile"
 import type { Theme } from "@/types/api"
-import { ChoiceSheet } from "./ChoiceSheet"
 import { SettingsRow } from "./SettingsRow"
 
 const THEMES: Theme[] = ["system", "light", "dark"]
@@ -26,7 +26,7 @@ export function ThemeRow() {
 			<ChoiceSheet
 				visible={isSheetOpen}
 				title={t("settings.theme")}
-				options={THEMES.map((theme) => ({ value: theme, label: t(`settings.themes.${theme}`) }))}
+				options={THEMES.map((theme) => ({ value: theme, title: t(`settings.themes.${theme}`) }))}
 				selectedValue={profile.theme}
 				onSelect={(theme) => enqueue({ kind: "preferences", changes: { theme } })}
 				onClose={() => setIsSheetOpen(false)}

@@ -42,10 +42,10 @@ export function FailedWriteActions({ label, writes }: FailedWriteActionsProps) {
 	return (
 		<View role="alert" className="flex-row flex-wrap items-center gap-x-1.5">
 			<Icon name="alert-circle" size={18} color="danger" />
-			<AppText variant="captionStrong" color="danger">
+			<AppText variant="captionStrong" color="danger" className="max-w-[85%]">
 				{label}
 			</AppText>
-			<View className="ms-auto flex-row">
+			<View className="ms-auto max-w-full flex-row flex-wrap gap-x-4">
 				<Button small variant="text" label={t("common.retry")} onPress={handleRetry} />
 				<Button small variant="dangerText" label={t("sync.discard")} onPress={handleDiscard} />
 			</View>

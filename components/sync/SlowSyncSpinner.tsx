@@ -5,9 +5,10 @@ import { useSyncStatus } from "@/hooks/useSyncStatus"
 
 /** Floats over the content below it, so that nothing moves when it appears. */
 export function SlowSyncSpinner() {
-	const { isSlow } = useSyncStatus()
+	const { isSlow, isFirstLoad } = useSyncStatus()
 	const isOnline = useIsOnline()
-	if (!isSlow || !isOnline) return null
+	// The first load shows a skeleton instead.
+	if (!isSlow || isFirstLoad || !isOnline) return null
 
 	return (
 		<View className="pointer-events-none z-10 items-center">

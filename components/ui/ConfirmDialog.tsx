@@ -34,7 +34,7 @@ export function ConfirmDialog({
 			<View
 				role="alertdialog"
 				aria-label={title}
-				className="my-auto max-h-[80%] w-[88%] max-w-sm self-center rounded-sheet bg-surface"
+				className="my-auto max-h-[80%] w-[88%] max-w-sm self-center rounded-sheet border border-border bg-surface"
 				style={shadows.floating}
 			>
 				<ScrollView alwaysBounceVertical={false} contentContainerClassName="gap-2 p-6">

@@ -1,22 +1,19 @@
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 import { useServices } from "@/contexts/ServicesContext"
-import { formatShortDate, formatTime } from "@/helpers/dates"
 import { AppText } from "./AppText"
 import type { DatePickerProps } from "./NativeDatePicker"
 
-const MODES = {
-	date: { formatValue: formatShortDate, placeholderKey: "dates.selectDate" },
-	time: { formatValue: formatTime, placeholderKey: "dates.selectTime" },
-} as const
+const PLACEHOLDER_KEYS = { date: "dates.selectDate", time: "dates.selectTime" } as const
 
-type DatePillProps = Omit<DatePickerProps, "valueText" | "children">
+interface DatePillProps extends Omit<DatePickerProps, "valueText" | "children"> {
+	formatValue: (value: Date) => string
+}
 
-export function DatePill(props: DatePillProps) {
+export function DatePill({ formatValue, ...props }: DatePillProps) {
 	const { t } = useTranslation()
 	const { DatePicker } = useServices()
-	const { formatValue, placeholderKey } = MODES[props.mode]
-	const valueText = props.value ? formatValue(props.value) : t(placeholderKey)
+	const valueText = props.value ? formatValue(props.value) : t(PLACEHOLDER_KEYS[props.mode])
 
 	return (
 		<DatePicker {...props} valueText={valueText}>

@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
+import { formatShortDate, formatTime } from "@/helpers/dates"
 import { AppText } from "./AppText"
 import { DatePill } from "./DatePill"
 import { FieldError } from "./FieldError"
@@ -13,6 +14,8 @@ interface DateTimeFieldProps {
 	/** Limits the day only. The form must validate the time. */
 	minimumDate?: Date
 	maximumDate?: Date
+	/** Defaults to a short date with the weekday. */
+	formatDate?: (value: Date) => string
 	error?: string
 	onChange: (value: Date) => void
 }
@@ -24,6 +27,7 @@ export function DateTimeField({
 	initialDate = new Date(),
 	minimumDate,
 	maximumDate,
+	formatDate = formatShortDate,
 	error,
 	onChange,
 }: DateTimeFieldProps) {
@@ -39,12 +43,18 @@ export function DateTimeField({
 					<DatePill
 						mode="date"
 						label={hasTime ? t("dates.dateLabel", { label }) : label}
+						formatValue={formatDate}
 						minimumDate={minimumDate}
 						maximumDate={maximumDate}
 						{...pillProps}
 					/>
 					{hasTime && (
-						<DatePill mode="time" label={t("dates.timeLabel", { label })} {...pillProps} />
+						<DatePill
+							mode="time"
+							label={t("dates.timeLabel", { label })}
+							formatValue={formatTime}
+							{...pillProps}
+						/>
 					)}
 				</View>
 			</View>

@@ -1,5 +1,7 @@
+import { clsx } from "clsx"
 import type { ReactNode } from "react"
 import { View } from "react-native"
+import { useCompactLayout } from "@/hooks/useCompactLayout"
 import { AppText } from "./AppText"
 import { Button, type ButtonAction } from "./Button"
 import { Illustration, type IllustrationName } from "./Illustration"
@@ -14,9 +16,11 @@ interface EmptyStateProps {
 }
 
 export function EmptyState({ illustration, title, message, action, children }: EmptyStateProps) {
+	const { isShort } = useCompactLayout()
+
 	return (
-		<View className="grow items-center justify-center gap-2 px-4 py-6">
-			<Illustration name={illustration} />
+		<View className={clsx("grow items-center justify-center gap-2", !isShort && "px-4 py-6")}>
+			<Illustration name={illustration} size={isShort ? 112 : 180} />
 			<AppText role="heading" variant="title" className="max-w-full text-center">
 				{title}
 			</AppText>

@@ -12,8 +12,10 @@ export function FieldError({ message }: FieldErrorProps) {
 	if (!message) return null
 
 	return (
-		<View accessible role="alert" className="flex-row items-center gap-1.5">
-			<Icon name="alert-circle" size={16} color="danger" />
+		<View accessible role="alert" className="flex-row gap-1.5">
+			<View className="pt-0.5">
+				<Icon name="alert-circle" size={16} color="danger" />
+			</View>
 			<AppText variant="captionStrong" color="danger" className="shrink">
 				{message}
 			</AppText>

@@ -25,8 +25,9 @@ export function FormScreen({ header, banner, footer, children }: FormScreenProps
 				bottomOffset={footerHeight - bottomInset + FIELD_CLEARANCE}
 				keyboardShouldPersistTaps="handled"
 				style={{ flex: 1 }}
+				contentContainerStyle={{ flexGrow: 1 }}
 			>
-				<View className="gap-3 p-4">{children}</View>
+				<View className="grow gap-3 p-4">{children}</View>
 			</KeyboardAwareScrollView>
 			<KeyboardStickyView
 				offset={{ opened: bottomInset }}

@@ -1,14 +1,13 @@
 import { clsx } from "clsx"
 import type { ReactNode } from "react"
-import { Pressable, useWindowDimensions, View } from "react-native"
+import { Pressable, View } from "react-native"
+import { useCompactLayout } from "@/hooks/useCompactLayout"
 import { AppText } from "./AppText"
 import { Icon } from "./Icon"
 
 const ROW_CLASSES = "min-h-11 flex-1 flex-row items-center gap-2.5"
 // The header does not scroll, so large text in it would leave little room for the content.
 const MAX_FONT_SCALE = 1.3
-// On a narrower screen the title needs the avatar's space.
-const MIN_WIDTH_FOR_AVATAR = 360
 
 export interface HeaderTitleProps {
 	title?: string
@@ -21,10 +20,10 @@ export interface HeaderTitleProps {
 }
 
 export function HeaderTitle({ title, subtitle, leading, large, onTitlePress }: HeaderTitleProps) {
-	const { width } = useWindowDimensions()
+	const { isNarrow } = useCompactLayout()
 	const content = (
 		<>
-			{width >= MIN_WIDTH_FOR_AVATAR && leading}
+			{!isNarrow && leading}
 			<View className="flex-1">
 				<View className="flex-row items-center gap-1">
 					{!!title && (

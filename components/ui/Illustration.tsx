@@ -6,6 +6,9 @@ import { AnnouncementsDrawing } from "./illustrations/AnnouncementsDrawing"
 import { CalendarDrawing } from "./illustrations/CalendarDrawing"
 import { CouncilDrawing } from "./illustrations/CouncilDrawing"
 import { ErrorDrawing } from "./illustrations/ErrorDrawing"
+import { FriendsDrawing } from "./illustrations/FriendsDrawing"
+import { HourglassDrawing } from "./illustrations/HourglassDrawing"
+import { InvitationDrawing } from "./illustrations/InvitationDrawing"
 import { LockedDrawing } from "./illustrations/LockedDrawing"
 import { MessagesDrawing } from "./illustrations/MessagesDrawing"
 import { NotificationsDrawing } from "./illustrations/NotificationsDrawing"
@@ -19,9 +22,12 @@ const DRAWINGS = {
 	announcements: AnnouncementsDrawing,
 	messages: MessagesDrawing,
 	people: PeopleDrawing,
+	friends: FriendsDrawing,
+	invitation: InvitationDrawing,
 	search: SearchDrawing,
 	council: CouncilDrawing,
 	notifications: NotificationsDrawing,
+	hourglass: HourglassDrawing,
 	locked: LockedDrawing,
 	error: ErrorDrawing,
 }
@@ -30,10 +36,10 @@ export type IllustrationName = keyof typeof DRAWINGS
 
 interface IllustrationProps {
 	name: IllustrationName
-	size?: number
+	size: number
 }
 
-export function Illustration({ name, size = 180 }: IllustrationProps) {
+export function Illustration({ name, size }: IllustrationProps) {
 	const colors = useColors()
 	const Drawing = DRAWINGS[name]
 

@@ -6,8 +6,9 @@ import { AppText } from "./AppText"
 import { Icon } from "./Icon"
 
 const ROW_CLASSES = "min-h-[52px] flex-row items-center gap-3 py-3"
-// The value and the children wrap under the title rather than leave it narrower than this.
-const MIN_TITLE_WIDTH = 120
+// The value and the children wrap under the title rather than leave it narrower than these.
+const MIN_TITLE_WIDTH = 96
+const MIN_SUBTITLE_WIDTH = 120
 
 interface ListItemProps extends AccessibilityProps {
 	title: string
@@ -41,11 +42,12 @@ export function ListItem({
 }: ListItemProps) {
 	const { fontScale } = useWindowDimensions()
 
+	const minTextWidth = subtitle ? MIN_SUBTITLE_WIDTH : MIN_TITLE_WIDTH
 	const content = (
 		<>
 			{leading}
 			<View className="flex-1 flex-row flex-wrap items-center gap-x-3 gap-y-1">
-				<View className="shrink grow" style={{ width: MIN_TITLE_WIDTH * fontScale }}>
+				<View className="shrink grow" style={{ width: minTextWidth * fontScale }}>
 					<AppText variant="bodyStrong" color={titleColor}>
 						{title}
 					</AppText>

@@ -50,7 +50,7 @@ export function ChildrenScreen({ navigation }: RootScreenProps<"Children">) {
 								/>
 							))}
 						</ListCard>
-						<Button {...addAction} />
+						<Button variant="tonal" {...addAction} />
 					</>
 				) : (
 					<FirstLoadFallback isReading={!children || !placements}>

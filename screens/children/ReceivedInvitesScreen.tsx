@@ -26,7 +26,7 @@ export function ReceivedInvitesScreen({ navigation, route }: RootScreenProps<"Re
 			) : (
 				<FirstLoadFallback isReading={!invites}>
 					<EmptyState
-						illustration="people"
+						illustration="invitation"
 						title={t("children.received.emptyTitle")}
 						message={
 							phone

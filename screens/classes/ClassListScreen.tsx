@@ -13,37 +13,41 @@ import { ScreenHeader } from "@/components/ui/ScreenHeader"
 import { ScrollContent } from "@/components/ui/ScrollContent"
 import { SearchField } from "@/components/ui/SearchField"
 import { formatClassAndSchool } from "@/helpers/placements"
-import { useClassChoices } from "@/hooks/useClassChoices"
+import { useClassMemberships } from "@/hooks/useClassMemberships"
 import { useSyncStatus } from "@/hooks/useSyncStatus"
 import type { RootScreenProps } from "@/types/navigation"
 
 export function ClassListScreen({ navigation, route }: RootScreenProps<"ClassList">) {
 	const { t } = useTranslation()
 	const { refresh } = useSyncStatus()
-	const choices = useClassChoices()
+	const memberships = useClassMemberships()
 	const [query, setQuery] = useState(route.params?.query ?? "")
 	const [isSwitcherOpen, setIsSwitcherOpen] = useState(false)
 
-	const choice =
-		choices?.find(({ schoolClass }) => schoolClass.id === route.params?.classId) ?? choices?.[0]
-	const readableClass = choice?.status === "locked" ? undefined : choice?.schoolClass
+	const membership =
+		memberships?.find(({ schoolClass }) => schoolClass.id === route.params?.classId) ??
+		memberships?.[0]
+	const readableClass = membership?.status === "locked" ? undefined : membership?.schoolClass
 
 	function handleSelectClass(classId: string) {
-		setIsSwitcherOpen(false)
 		setQuery("")
 		navigation.setParams({ classId })
 	}
 
 	const header = (
 		<ScreenHeader
-			title={choice ? formatClassAndSchool(choice.schoolClass) : t("classList.title")}
-			onTitlePress={choices && choices.length > 1 ? () => setIsSwitcherOpen(true) : undefined}
+			title={membership ? formatClassAndSchool(membership.schoolClass) : t("classList.title")}
+			onTitlePress={
+				memberships && memberships.length > 1 ? () => setIsSwitcherOpen(true) : undefined
+			}
 			actions={
-				choice?.status === "active" && (
+				membership?.status === "active" && (
 					<IconButton
 						icon="person-add-outline"
 						label={t("classInvite.title")}
-						onPress={() => navigation.navigate("ClassInvite", { classId: choice.schoolClass.id })}
+						onPress={() =>
+							navigation.navigate("ClassInvite", { classId: membership.schoolClass.id })
+						}
 					/>
 				)
 			}
@@ -56,7 +60,7 @@ export function ClassListScreen({ navigation, route }: RootScreenProps<"ClassLis
 	const banner = (
 		<>
 			<SyncBanner />
-			{choice?.status === "past" && (
+			{membership?.status === "past" && (
 				<Notice
 					variant="strip"
 					icon="time"
@@ -73,9 +77,9 @@ export function ClassListScreen({ navigation, route }: RootScreenProps<"ClassLis
 				<RosterList key={readableClass.id} schoolClass={readableClass} query={query.trim()} />
 			) : (
 				<ScrollContent onRefresh={refresh}>
-					<FirstLoadFallback isReading={!choices} skeleton="rows">
-						{choice?.status === "locked" ? (
-							<LockedClassState placement={choice.placement} />
+					<FirstLoadFallback isReading={!memberships} skeleton="rows">
+						{membership?.status === "locked" ? (
+							<LockedClassState placement={membership.placement} />
 						) : (
 							<NoClassState />
 						)}
@@ -84,8 +88,8 @@ export function ClassListScreen({ navigation, route }: RootScreenProps<"ClassLis
 			)}
 			<ClassSwitcherSheet
 				visible={isSwitcherOpen}
-				choices={choices ?? []}
-				selectedClassId={choice?.schoolClass.id}
+				memberships={memberships ?? []}
+				selectedClassId={membership?.schoolClass.id ?? null}
 				onSelect={handleSelectClass}
 				onClose={() => setIsSwitcherOpen(false)}
 			/>

@@ -28,9 +28,6 @@ export function PlacementRequestsScreen() {
 				{requests?.length ? (
 					<>
 						<Notice message={t("children.request.advice")} />
-						<View className="items-start">
-							<VerifiedNameTag />
-						</View>
 						<ListCard>
 							{requests.map(({ request, schoolClass }) => (
 								<PlacementDecisionRow
@@ -40,6 +37,9 @@ export function PlacementRequestsScreen() {
 								/>
 							))}
 						</ListCard>
+						<View className="items-center">
+							<VerifiedNameTag />
+						</View>
 					</>
 				) : (
 					<FirstLoadFallback isReading={!requests}>

@@ -3,7 +3,6 @@ import { ClassContactSection } from "@/components/council/ClassContactSection"
 import { CouncilFallback } from "@/components/council/CouncilFallback"
 import { NoBoardCard } from "@/components/council/NoBoardCard"
 import { SeatSection } from "@/components/council/SeatSection"
-import { OfflineNotice } from "@/components/sync/OfflineNotice"
 import { SyncBanner } from "@/components/sync/SyncBanner"
 import { IconTile } from "@/components/ui/IconTile"
 import { ListCard } from "@/components/ui/ListCard"
@@ -13,7 +12,6 @@ import { ScreenHeader } from "@/components/ui/ScreenHeader"
 import { ScrollContent } from "@/components/ui/ScrollContent"
 import { useActiveClasses } from "@/hooks/useActiveClasses"
 import { useCouncil, useCouncilRoles } from "@/hooks/useCouncils"
-import { useIsOnline } from "@/hooks/useIsOnline"
 import { useSyncStatus } from "@/hooks/useSyncStatus"
 import type { RootScreenProps } from "@/types/navigation"
 
@@ -23,7 +21,6 @@ export function CouncilPeopleScreen({ navigation, route }: RootScreenProps<"Coun
 	const council = useCouncil(schoolId)
 	const roles = useCouncilRoles(schoolId)
 	const classes = useActiveClasses()?.filter((schoolClass) => schoolClass.schoolId === schoolId)
-	const isOnline = useIsOnline()
 	const { refresh } = useSyncStatus()
 
 	const isReading = council === undefined || !roles || !classes
@@ -37,13 +34,7 @@ export function CouncilPeopleScreen({ navigation, route }: RootScreenProps<"Coun
 					subtitle={council.schoolName}
 				/>
 			}
-			banner={
-				isOnline ? (
-					<SyncBanner />
-				) : (
-					<OfflineNotice variant="strip" message={t("council.people.offline")} />
-				)
-			}
+			banner={<SyncBanner offlineMessage={t("council.people.offline")} />}
 		>
 			<ScrollContent onRefresh={refresh}>
 				{council.hasBoard ? (

@@ -57,7 +57,7 @@ export function FriendGroupEditorScreen({
 						<MissingRoundState />
 					) : (
 						<EmptyState
-							illustration="people"
+							illustration="friends"
 							title={t("friendGroups.editor.tooFewTitle")}
 							message={t("friendGroups.editor.tooFewMessage")}
 						/>

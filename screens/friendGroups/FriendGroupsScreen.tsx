@@ -55,7 +55,7 @@ export function FriendGroupsScreen({ navigation, route }: RootScreenProps<"Frien
 					>
 						{schoolClass && !schoolClass.isReadOnly ? (
 							<EmptyState
-								illustration="people"
+								illustration="friends"
 								title={t("friendGroups.emptyTitle")}
 								message={t("friendGroups.emptyMessage")}
 								action={{

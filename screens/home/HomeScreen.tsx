@@ -6,17 +6,16 @@ import { EventRow } from "@/components/events/EventRow"
 import { AttentionSection } from "@/components/home/AttentionSection"
 import { HomeHeader } from "@/components/home/HomeHeader"
 import { HomeSection } from "@/components/home/HomeSection"
-import { NoChildState } from "@/components/home/NoChildState"
+import { InviteClassPrompt } from "@/components/home/InviteClassPrompt"
+import { NoClassContent } from "@/components/home/NoClassContent"
 import { ShortcutCard } from "@/components/home/ShortcutCard"
 import { PermissionPrompt } from "@/components/notifications/PermissionPrompt"
-import { NoClassState } from "@/components/posts/NoClassState"
 import { FirstLoadFallback } from "@/components/sync/FirstLoadFallback"
 import { SyncBanner } from "@/components/sync/SyncBanner"
 import { ListCard } from "@/components/ui/ListCard"
 import { Screen } from "@/components/ui/Screen"
 import { ScrollContent } from "@/components/ui/ScrollContent"
 import { selectHomeContent } from "@/helpers/home"
-import { getPlacementState } from "@/helpers/placements"
 import { useActiveClasses } from "@/hooks/useActiveClasses"
 import { ANNOUNCEMENT_PAGE_SIZE, useAnnouncements } from "@/hooks/useAnnouncements"
 import { useEvents } from "@/hooks/useEvents"
@@ -48,13 +47,6 @@ export function HomeScreen({ navigation }: TabScreenProps<"Home">) {
 		announcements ?? [],
 		selectedChild && { childId: selectedChild.id, classes },
 	)
-	const isAwaitingApproval = familyItems?.some(
-		(item) => item.kind === "placement" && getPlacementState(item.placement) === "pending",
-	)
-	const emptyState = children?.length ? <NoClassState /> : <NoChildState />
-	const attentionSection = (
-		<AttentionSection invitations={content.invitations} familyItems={familyItems ?? []} />
-	)
 
 	return (
 		<Screen
@@ -71,14 +63,18 @@ export function HomeScreen({ navigation }: TabScreenProps<"Home">) {
 			<ScrollContent onRefresh={refresh}>
 				{isReading || activeClasses.length === 0 ? (
 					<FirstLoadFallback isReading={isReading} skeleton="cards">
-						{attentionSection}
-						{isAwaitingApproval ? <PermissionPrompt /> : emptyState}
+						<NoClassContent
+							hasChild={!!children?.length}
+							invitations={content.invitations}
+							familyItems={familyItems ?? []}
+						/>
 					</FirstLoadFallback>
 				) : (
 					<>
 						<ShortcutCard />
 						<PermissionPrompt />
-						{attentionSection}
+						<AttentionSection invitations={content.invitations} familyItems={familyItems} />
+						<InviteClassPrompt classes={classes} />
 						<HomeSection
 							title={t("home.events")}
 							isEmpty={content.events.length === 0}

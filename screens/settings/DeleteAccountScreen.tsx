@@ -37,7 +37,6 @@ export function DeleteAccountScreen() {
 			title: t("account.deletion.confirmTitle"),
 			message: t("account.deletion.confirmMessage"),
 			confirmLabel: t("account.deletion.confirm"),
-			destructive: true,
 		})
 		if (isConfirmed) await trigger()
 	}

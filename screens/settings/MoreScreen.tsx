@@ -1,6 +1,5 @@
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
-import { AreaTile } from "@/components/settings/AreaTile"
 import { LanguageRow } from "@/components/settings/LanguageRow"
 import { SettingsRow } from "@/components/settings/SettingsRow"
 import { SignOutButton } from "@/components/settings/SignOutButton"
@@ -14,10 +13,13 @@ import { Screen } from "@/components/ui/Screen"
 import { ScreenHeader } from "@/components/ui/ScreenHeader"
 import { ScrollContent } from "@/components/ui/ScrollContent"
 import { SectionTitle } from "@/components/ui/SectionTitle"
+import { TileButton } from "@/components/ui/TileButton"
 import { getFullName } from "@/helpers/names"
 import { useProfile } from "@/hooks/useProfile"
 import { useSyncStatus } from "@/hooks/useSyncStatus"
 import type { TabScreenProps } from "@/types/navigation"
+
+const AREA_TILE_PROPS = { variant: "card", className: "min-w-[30%] grow" } as const
 
 export function MoreScreen({ navigation }: TabScreenProps<"More">) {
 	const { t } = useTranslation()
@@ -48,19 +50,22 @@ export function MoreScreen({ navigation }: TabScreenProps<"More">) {
 					/>
 				</ListCard>
 				<View className="flex-row flex-wrap gap-2.5">
-					<AreaTile
+					<TileButton
+						{...AREA_TILE_PROPS}
 						icon="people"
 						tone="success"
 						label={t("settings.classList")}
 						onPress={() => navigation.navigate("ClassList")}
 					/>
-					<AreaTile
+					<TileButton
+						{...AREA_TILE_PROPS}
 						icon="happy"
 						tone="warning"
 						label={t("settings.children")}
 						onPress={() => navigation.navigate("Children")}
 					/>
-					<AreaTile
+					<TileButton
+						{...AREA_TILE_PROPS}
 						icon="school"
 						tone="accent"
 						label={t("settings.council")}

@@ -1,22 +1,15 @@
 import { randomUUID } from "node:crypto"
-import type { Page } from "@playwright/test"
 import { goOffline, openScreen } from "@/test/e2e/support/app"
 import {
 	fillChildForm,
 	generatePhoneNumber,
 	getButton,
-	getVisibleText,
 	selectGrade,
 	selectSchoolAndGrade,
 } from "@/test/e2e/support/children"
-import { expect, test } from "@/test/e2e/support/fixtures"
-import { captureState } from "@/test/e2e/support/screenshots"
+import { test } from "@/test/e2e/support/fixtures"
+import { captureWithText } from "@/test/e2e/support/screenshots"
 import { addChild, createUser, getUser, postDevRoute } from "@/test/e2e/support/users"
-
-async function captureWithText(page: Page, name: string, expectedText: string) {
-	await expect(getVisibleText(page, expectedText).first()).toBeVisible()
-	await captureState(page, `children/${name}`)
-}
 
 async function createNamedClass(name: string, kind = "school") {
 	const { id: schoolId } = await postDevRoute<{ id: string }>("schools", { name, kind })
@@ -33,28 +26,28 @@ async function createNamedUser(name: string) {
 test("add child", async ({ openApp }) => {
 	const page = await openApp(await createUser("Tone Bakke"))
 	await openScreen(page, "Children")
-	await captureWithText(page, "list-empty", "Ingen barn ennå")
+	await captureWithText(page, "children/list-empty", "Ingen barn ennå")
 
 	await openScreen(page, "AddChild", { isOnboarding: true })
-	await captureWithText(page, "add-school", "Hopp over")
+	await captureWithText(page, "children/add-school", "Hopp over")
 	await selectSchoolAndGrade(page, "Solbakken skole", 3)
 	await getButton(page, "Klassen står ikke her").click()
 	await getButton(page, "Neste").click()
-	await captureWithText(page, "add-class-missing", "Velg en klasse")
+	await captureWithText(page, "children/add-class-missing", "Velg en klasse")
 	await page.getByRole("radio", { name: "3A" }).click()
-	await captureWithText(page, "add-class", "Klassen står ikke her")
+	await captureWithText(page, "children/add-class", "Klassen står ikke her")
 
 	await getButton(page, "Neste").click()
 	await getButton(page, "Legg til").click()
-	await captureWithText(page, "add-child-errors", "Velg fødselsdato.")
+	await captureWithText(page, "children/add-child-errors", "Velg fødselsdato.")
 	await fillChildForm(page, "Selma")
 	await page.getByRole("switch").click()
-	await captureWithText(page, "add-child-hidden", "ser de navnet ditt")
+	await captureWithText(page, "children/add-child-hidden", "ser de navnet ditt")
 	await getButton(page, "Slik blir du invitert").click()
-	await captureWithText(page, "invites-empty", "Ingen invitasjon ennå")
+	await captureWithText(page, "children/invites-empty", "Ingen invitasjon ennå")
 	await getButton(page, "Tilbake").click()
 	await goOffline(page)
-	await captureWithText(page, "add-child-offline", "Dette krever nett")
+	await captureWithText(page, "children/add-child-offline", "Dette krever nett")
 })
 
 test("school year question", async ({ openApp }) => {
@@ -64,7 +57,7 @@ test("school year question", async ({ openApp }) => {
 	await openScreen(page, "AddChild")
 	await selectSchoolAndGrade(page, "Solbakken skole", 3)
 	await getButton(page, "Vis alle trinn").click()
-	await captureWithText(page, "add-class-year", "Fra august")
+	await captureWithText(page, "children/add-class-year", "Klassen står ikke her")
 })
 
 test("kindergarten department", async ({ openApp }) => {
@@ -75,7 +68,7 @@ test("kindergarten department", async ({ openApp }) => {
 	await openScreen(page, "AddChild")
 	await page.getByRole("searchbox").fill("Tusse barnehage")
 	await getButton(page, /Tusse barnehage.*Oslo/).click()
-	await captureWithText(page, "add-department", "Blåbær")
+	await captureWithText(page, "children/add-department", "Blåbær")
 })
 
 test("result and invite", async ({ openApp }) => {
@@ -88,50 +81,50 @@ test("result and invite", async ({ openApp }) => {
 	await getButton(page, "Neste").click()
 	await fillChildForm(page, "Selma")
 	await getButton(page, "Legg til").click()
-	await captureWithText(page, "result-pending", "3A er låst")
+	await captureWithText(page, "children/result-pending", "Du får beskjed")
 
 	const kariPage = await openApp(kari)
 	await getButton(kariPage, /Ny familie/).click()
 	await getButton(kariPage, "Godkjenn").click()
-	await captureWithText(page, "result-active", "Selma er med i 3A")
+	await captureWithText(page, "children/result-active", "Selma er med i 3A")
 	await openScreen(kariPage, "Children")
-	await captureWithText(kariPage, "list-approvals", "Familier du har godkjent")
+	await captureWithText(kariPage, "children/list-approvals", "Familier du har godkjent")
 
 	await getButton(page, "Inviter en foresatt").click()
 	await page.getByLabel("Mobilnummeret til den du inviterer").fill("912 34 567")
-	await captureWithText(page, "invite-phone", "kan se og endre alt")
+	await captureWithText(page, "children/invite-phone", "kan se og endre alt")
 	await getButton(page, "Inviter").click()
-	await captureWithText(page, "invite-code", "Invitasjonen er klar")
+	await captureWithText(page, "children/invite-code", "Invitasjonen er klar")
 	await getButton(page, "Ferdig").click()
 	await openScreen(page, "Children")
 	await getButton(page, /Selma Bakke/).click()
-	await captureWithText(page, "detail-invited", "Engangskode")
+	await captureWithText(page, "children/detail-invited", "Engangskode")
 })
 
 test("the demo family", async ({ openApp }) => {
 	const page = await openApp(await getUser("Ingrid Solheim"))
 	await getButton(page, /Ny familie/).click()
-	await captureWithText(page, "request", "Godkjenn bare hvis")
+	await captureWithText(page, "children/request", "Godkjenn bare hvis")
 	await getButton(page, "Lukk").click()
 
 	await openScreen(page, "Children")
-	await captureWithText(page, "list", "Emma Solheim")
+	await captureWithText(page, "children/list", "Emma Solheim")
 	await getButton(page, /Emma Solheim/).click()
-	await captureWithText(page, "detail", "Henrik Solheim")
+	await captureWithText(page, "children/detail", "Henrik Solheim")
 	await getButton(page, "Rediger barn").click()
-	await captureWithText(page, "edit", "Fornavn")
+	await captureWithText(page, "children/edit", "Fornavn")
 	await getButton(page, "Lukk").click()
 	await getButton(page, "Inviter en foresatt").click()
 	await page.getByRole("tab", { name: "Fra klasselisten" }).click()
 	await page.getByRole("radio", { name: "Anna Nowak" }).click()
-	await captureWithText(page, "invite-list", "Inviter Anna Nowak")
+	await captureWithText(page, "children/invite-list", "Inviter Anna Nowak")
 	await getButton(page, "Lukk").click()
 	await getButton(page, "Bytt klasse").click()
 	await selectGrade(page, 3)
-	await captureWithText(page, "change-class", "Klassen står ikke her")
+	await captureWithText(page, "children/change-class", "Klassen står ikke her")
 	await getButton(page, "Tilbake").click()
 	await getButton(page, "Fjern meg som foresatt").click()
-	await captureWithText(page, "remove-self", "Du mister tilgangen")
+	await captureWithText(page, "children/remove-self", "Du mister tilgangen")
 })
 
 test("attention items", async ({ openApp }) => {
@@ -146,7 +139,7 @@ test("attention items", async ({ openApp }) => {
 	await addChild(tone, "Aksel Bakke", department)
 	for (const { schoolId } of [schoolClass, department]) await postDevRoute("rollover", { schoolId })
 	const page = await openApp(tone)
-	await captureWithText(page, "attention-school-year", "Hvor begynner Aksel nå?")
+	await captureWithText(page, "children/attention-school-year", "Hvor begynner Aksel nå?")
 
 	const otherClass = await createNamedClass("Granlia skole")
 	await addChild(tone, "Vilde Bakke", otherClass)
@@ -155,12 +148,16 @@ test("attention items", async ({ openApp }) => {
 	await tone.api.POST("/placements/{placement_id}/reject", {
 		params: { path: { placement_id: nora.placementId } },
 	})
-	await captureWithText(await openApp(kari), "attention-requests", "Nora ble ikke godkjent")
+	await captureWithText(
+		await openApp(kari),
+		"children/attention-requests",
+		"Nora ble ikke godkjent",
+	)
 
 	await kari.api.POST("/children/{child_id}/invites", {
 		params: { path: { child_id: nora.childId } },
 		body: { clientId: randomUUID(), phone },
 	})
 	await openScreen(page, "AddChild", { isOnboarding: true })
-	await captureWithText(page, "invite-received", "Engangskode")
+	await captureWithText(page, "children/invite-received", "Engangskode")
 })

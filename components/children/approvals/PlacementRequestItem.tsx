@@ -9,7 +9,9 @@ import { PlacementDecisionForm } from "./PlacementDecisionForm"
 export function PlacementRequestItem({ request, schoolClass }: PendingRequest) {
 	const { t } = useTranslation()
 	const [isSheetOpen, setIsSheetOpen] = useState(false)
-	const { childName, requesterVerifiedName: name } = request
+	const name = request.requesterVerifiedName
+	// The sheet shows the full name.
+	const childName = request.childName?.split(" ")[0]
 
 	return (
 		<>

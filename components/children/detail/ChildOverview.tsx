@@ -1,7 +1,6 @@
 import { useNavigation } from "@react-navigation/native"
 import { partition } from "es-toolkit"
 import { useTranslation } from "react-i18next"
-import { OfflineNotice } from "@/components/sync/OfflineNotice"
 import { SyncBanner } from "@/components/sync/SyncBanner"
 import { Avatar } from "@/components/ui/Avatar"
 import { IconButton } from "@/components/ui/IconButton"
@@ -12,7 +11,6 @@ import { ScrollContent } from "@/components/ui/ScrollContent"
 import { SectionTitle } from "@/components/ui/SectionTitle"
 import { formatDayMonth } from "@/helpers/dates"
 import { getFullName } from "@/helpers/names"
-import { useIsOnline } from "@/hooks/useIsOnline"
 import type { OwnChild } from "@/hooks/useOwnChildren"
 import { useSyncStatus } from "@/hooks/useSyncStatus"
 import type { PlacementEntity } from "@/types/api"
@@ -30,7 +28,6 @@ interface ChildOverviewProps {
 export function ChildOverview({ child, placements }: ChildOverviewProps) {
 	const { t } = useTranslation()
 	const navigation = useNavigation()
-	const isOnline = useIsOnline()
 	const { refresh } = useSyncStatus()
 	const [pastPlacements, currentPlacements] = partition(
 		placements,
@@ -54,13 +51,7 @@ export function ChildOverview({ child, placements }: ChildOverviewProps) {
 					}
 				/>
 			}
-			banner={
-				isOnline ? (
-					<SyncBanner />
-				) : (
-					<OfflineNotice variant="strip" message={t("children.offline")} />
-				)
-			}
+			banner={<SyncBanner offlineMessage={t("children.offline")} />}
 		>
 			<ScrollContent onRefresh={refresh}>
 				<ClassSection child={child} placements={currentPlacements} />

@@ -1,12 +1,9 @@
-import { FlashList } from "@shopify/flash-list"
 import { useMemo, useState } from "react"
 import { useTranslation } from "react-i18next"
-import { View } from "react-native"
+import { PersonChoiceList } from "@/components/classes/PersonChoiceList"
 import { OfflineNotice } from "@/components/sync/OfflineNotice"
-import { Avatar } from "@/components/ui/Avatar"
-import { ChoiceRow } from "@/components/ui/ChoiceRow"
 import { EmptyState } from "@/components/ui/EmptyState"
-import { ListCardRow } from "@/components/ui/ListCardRow"
+import { HeaderExtension } from "@/components/ui/HeaderExtension"
 import { Screen } from "@/components/ui/Screen"
 import { SearchField } from "@/components/ui/SearchField"
 import { getFullName, sortByName } from "@/helpers/names"
@@ -40,14 +37,11 @@ export function GuardianInviteForm({
 			({ id, canMessage }) => canMessage && !child.guardianIds.includes(id),
 		)
 		return sortByName(invitableGuardians, getFullName).map((guardian) => ({
-			id: guardian.id,
-			name: getFullName(guardian),
-			...describeGuardian(guardian.id),
+			...guardian,
+			searchText: `${getFullName(guardian)} ${describeGuardian(guardian.id).childNames}`,
 		}))
 	}, [guardians, child.guardianIds, describeGuardian])
-	const matches = candidates.filter(({ name, childNames }) =>
-		matchesSearch(`${name} ${childNames}`, query),
-	)
+	const matches = candidates.filter(({ searchText }) => matchesSearch(searchText, query))
 	const selection = candidates.find(({ id }) => id === guardianId)
 
 	async function handleSubmit() {
@@ -59,13 +53,13 @@ export function GuardianInviteForm({
 			header={
 				<>
 					{header}
-					<View className="-mt-px border-b border-border bg-surface px-4 pb-3">
+					<HeaderExtension>
 						<SearchField
 							value={query}
 							placeholder={t("children.invite.search")}
 							onChangeText={setQuery}
 						/>
-					</View>
+					</HeaderExtension>
 				</>
 			}
 			banner={<OfflineNotice variant="strip" />}
@@ -73,40 +67,27 @@ export function GuardianInviteForm({
 				selection && (
 					<InviteFooter
 						childName={child.firstName}
-						label={t("children.invite.submitNamed", { name: selection.name })}
+						label={t("children.invite.submitNamed", { name: getFullName(selection) })}
 						isSubmitting={isSubmitting}
 						onSubmit={handleSubmit}
 					/>
 				)
 			}
 		>
-			<FlashList
-				data={matches}
-				keyExtractor={({ id }) => id}
-				keyboardShouldPersistTaps="handled"
-				maintainVisibleContentPosition={{ disabled: true }}
-				contentContainerStyle={{ padding: 16 }}
-				renderItem={({ item, index }) => (
-					<ListCardRow first={index === 0} last={index === matches.length - 1}>
-						<ChoiceRow
-							title={item.name}
-							subtitle={item.summary}
-							leading={<Avatar name={item.name} id={item.id} />}
-							checked={item.id === guardianId}
-							onPress={() => setGuardianId(item.id)}
-						/>
-					</ListCardRow>
-				)}
-				ListEmptyComponent={
-					guardians && (
+			{guardians && (
+				<PersonChoiceList
+					people={matches}
+					selectedId={guardianId}
+					emptyState={
 						<EmptyState
 							illustration="search"
 							title={t("children.invite.noGuardiansTitle")}
 							message={t("children.invite.noGuardiansMessage")}
 						/>
-					)
-				}
-			/>
+					}
+					onSelect={setGuardianId}
+				/>
+			)}
 		</Screen>
 	)
 }

@@ -29,7 +29,7 @@ export function InviteCodeResult({ inviteText }: InviteCodeResultProps) {
 		>
 			<ScrollContent>
 				<EmptyState
-					illustration="people"
+					illustration="invitation"
 					title={t("children.invite.readyTitle")}
 					message={t("children.invite.readyMessage", inviteText)}
 				>

@@ -2,6 +2,7 @@ import { StackActions, useNavigation } from "@react-navigation/native"
 import { useTranslation } from "react-i18next"
 import { EmptyState } from "@/components/ui/EmptyState"
 import type { ChildWithPlacement } from "@/types/api"
+import { PendingPlacementState } from "../placements/PendingPlacementState"
 
 export function ExistingPlacementState({ child, placement }: ChildWithPlacement) {
 	const { t } = useTranslation()
@@ -10,13 +11,7 @@ export function ExistingPlacementState({ child, placement }: ChildWithPlacement)
 	const names = { childName: child.firstName, className: schoolClass.label }
 
 	if (status === "pending") {
-		return (
-			<EmptyState
-				illustration="locked"
-				title={t("children.placement.pendingTitle", names)}
-				message={t("children.result.pendingMessage", names)}
-			/>
-		)
+		return <PendingPlacementState childName={child.firstName} classLabel={schoolClass.label} />
 	}
 	return (
 		<EmptyState

@@ -1,13 +1,12 @@
 import { zodResolver } from "@hookform/resolvers/zod"
-import { useForm } from "react-hook-form"
+import { useController, useForm } from "react-hook-form"
 import { useTranslation } from "react-i18next"
 import { OfflineNotice } from "@/components/sync/OfflineNotice"
 import { Button } from "@/components/ui/Button"
 import { Card } from "@/components/ui/Card"
-import { FieldError } from "@/components/ui/FieldError"
 import { FormScreen } from "@/components/ui/FormScreen"
-import { FormTextField } from "@/components/ui/FormTextField"
 import { ScreenHeader } from "@/components/ui/ScreenHeader"
+import { TextField } from "@/components/ui/TextField"
 import { buildAnyInviteCodeSchema } from "@/helpers/inviteCodes"
 
 interface InviteCodeStepProps {
@@ -25,10 +24,12 @@ export function InviteCodeStep({
 	onSubmit,
 }: InviteCodeStepProps) {
 	const { t } = useTranslation()
-	const { control, handleSubmit, formState } = useForm({
+	const { control, handleSubmit } = useForm({
 		resolver: zodResolver(buildAnyInviteCodeSchema(t)),
 		values: { code: submittedCode },
 	})
+	const { field, fieldState } = useController({ control, name: "code" })
+	const isLookupCurrent = field.value === submittedCode && !isSubmitting
 	const submitForm = handleSubmit(({ code }) => onSubmit(code))
 
 	return (
@@ -37,10 +38,10 @@ export function InviteCodeStep({
 			banner={<OfflineNotice variant="strip" />}
 			footer={<Button label={t("common.next")} loading={isSubmitting} onPress={submitForm} />}
 		>
-			<Card className="gap-2">
-				<FormTextField
-					control={control}
-					name="code"
+			<Card>
+				<TextField
+					value={field.value}
+					error={fieldState.error?.message ?? (isLookupCurrent ? errorMessage : undefined)}
 					label={t("classInvite.join.title")}
 					hint={t("classInvite.join.hint")}
 					icon="key-outline"
@@ -49,9 +50,9 @@ export function InviteCodeStep({
 					autoComplete="one-time-code"
 					autoCorrect={false}
 					returnKeyType="go"
+					onChangeText={field.onChange}
 					onSubmitEditing={submitForm}
 				/>
-				{!formState.errors.code && !isSubmitting && <FieldError message={errorMessage} />}
 			</Card>
 		</FormScreen>
 	)

@@ -70,7 +70,7 @@ export function JoinClassSteps({ schoolClass }: InvitedClassProps) {
 					)}
 					{unplacedChildren.length > 0 && (
 						<>
-							<InvitedClassCard schoolClass={schoolClass} />
+							{!placedChild && <InvitedClassCard schoolClass={schoolClass} />}
 							<SectionTitle title={t("classInvite.join.chooseChild")} />
 							<ListCard>
 								{unplacedChildren.map((child) => (

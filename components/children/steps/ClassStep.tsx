@@ -4,12 +4,11 @@ import { useController, useForm } from "react-hook-form"
 import { useTranslation } from "react-i18next"
 import { SchoolRow } from "@/components/schools/SchoolRow"
 import { OfflineNotice } from "@/components/sync/OfflineNotice"
+import { SectionFallback } from "@/components/sync/SectionFallback"
 import { Button } from "@/components/ui/Button"
 import { FormScreen } from "@/components/ui/FormScreen"
 import { ListCard } from "@/components/ui/ListCard"
-import { Notice } from "@/components/ui/Notice"
 import { SectionTitle } from "@/components/ui/SectionTitle"
-import { SkeletonList } from "@/components/ui/SkeletonList"
 import {
 	buildClassChoiceSchema,
 	getUpcomingSchoolYear,
@@ -119,7 +118,7 @@ export function ClassStep({
 			{hasYear && (school.kind === "kindergarten" || grade.value !== null) && (
 				<>
 					<SectionTitle title={t(`children.steps.class.${school.kind}`)} />
-					{data && (
+					{data ? (
 						<ClassNameField
 							key={grade.value}
 							schoolKind={school.kind}
@@ -129,15 +128,8 @@ export function ClassStep({
 							error={formState.errors.className?.message}
 							onChange={className.onChange}
 						/>
-					)}
-					{!data && !errorMessage && <SkeletonList count={2} />}
-					{!data && !!errorMessage && (
-						<Notice
-							tone="danger"
-							icon="alert-circle"
-							message={errorMessage}
-							action={{ label: t("common.retry"), onPress: retry }}
-						/>
+					) : (
+						<SectionFallback errorMessage={errorMessage} rowCount={2} onRetry={retry} />
 					)}
 				</>
 			)}

@@ -6,6 +6,7 @@ import { Screen } from "@/components/ui/Screen"
 import { ScrollContent } from "@/components/ui/ScrollContent"
 import { useEntity } from "@/hooks/useEntities"
 import type { ChildWithPlacement } from "@/types/api"
+import { PendingPlacementState } from "../placements/PendingPlacementState"
 
 export function PlacementResult({ child, placement }: ChildWithPlacement) {
 	const { t } = useTranslation()
@@ -36,7 +37,7 @@ export function PlacementResult({ child, placement }: ChildWithPlacement) {
 			}
 		>
 			<ScrollContent>
-				{status === "active" ? (
+				{status === "active" && (
 					<EmptyState
 						illustration="satchel"
 						title={t("children.result.activeTitle", names)}
@@ -48,17 +49,12 @@ export function PlacementResult({ child, placement }: ChildWithPlacement) {
 							onPress={handleOpenClass}
 						/>
 					</EmptyState>
-				) : (
-					<EmptyState
-						illustration="locked"
-						title={t(
-							status === "pending"
-								? "children.placement.pendingTitle"
-								: "children.placement.rejectedTitle",
-							names,
-						)}
-						message={status === "pending" ? t("children.result.pendingMessage", names) : undefined}
-					/>
+				)}
+				{status === "pending" && (
+					<PendingPlacementState childName={child.firstName} classLabel={schoolClass.label} />
+				)}
+				{status !== "active" && status !== "pending" && (
+					<EmptyState illustration="locked" title={t("children.placement.rejectedTitle", names)} />
 				)}
 			</ScrollContent>
 		</Screen>

@@ -1,4 +1,5 @@
 import type { Page } from "@playwright/test"
+import { getVisibleText } from "./children"
 
 // Ends with the default variant, in which the test continues.
 const VARIANTS = [
@@ -26,4 +27,10 @@ export async function captureState(page: Page, name: string) {
 		await page.setViewportSize({ width, height })
 		await captureStableFrame(page, `screenshots/${name}-${colorScheme}-${width}.png`)
 	}
+}
+
+/** Like `captureState`, once `expectedText` is visible. */
+export async function captureWithText(page: Page, name: string, expectedText: string) {
+	await getVisibleText(page, expectedText).first().waitFor()
+	await captureState(page, name)
 }

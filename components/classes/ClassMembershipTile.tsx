@@ -1,13 +1,15 @@
 import { Avatar } from "@/components/ui/Avatar"
 import { IconTile } from "@/components/ui/IconTile"
-import type { ClassChoice } from "@/hooks/useClassChoices"
+import type { ClassMembership } from "@/hooks/useClassMemberships"
 import { useClassTone } from "@/hooks/useOwnChildren"
 
-interface ClassChoiceTileProps {
-	choice: ClassChoice
+interface ClassMembershipTileProps {
+	membership: ClassMembership
 }
 
-export function ClassChoiceTile({ choice: { status, schoolClass } }: ClassChoiceTileProps) {
+export function ClassMembershipTile({
+	membership: { status, schoolClass },
+}: ClassMembershipTileProps) {
 	const tone = useClassTone([schoolClass.id])
 
 	if (status === "locked") return <IconTile icon="lock-closed" tone="warning" />

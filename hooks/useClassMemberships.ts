@@ -3,12 +3,12 @@ import type { ClassEntity, ClassSummary, PlacementEntity } from "@/types/api"
 import { useActiveClasses } from "./useActiveClasses"
 import { useEntities } from "./useEntities"
 
-export type ClassChoice =
+export type ClassMembership =
 	| { status: "active" | "past"; schoolClass: ClassEntity }
 	| { status: "locked"; schoolClass: ClassSummary; placement: PlacementEntity }
 
 /** Returns the current classes, then the pending ones, then the past ones; undefined while reading. */
-export function useClassChoices(): ClassChoice[] | undefined {
+export function useClassMemberships(): ClassMembership[] | undefined {
 	const activeClasses = useActiveClasses()
 	const classes = useEntities("class")
 	const placements = useEntities("placement")
@@ -16,17 +16,17 @@ export function useClassChoices(): ClassChoice[] | undefined {
 
 	const pendingPlacements = placements.filter(({ status }) => status === "pending")
 	const pastClasses = classes.filter(({ isReadOnly }) => isReadOnly)
-	const choices = [
-		...activeClasses.map((schoolClass): ClassChoice => ({ status: "active", schoolClass })),
-		...pendingPlacements.map((placement): ClassChoice => ({
+	const memberships = [
+		...activeClasses.map((schoolClass): ClassMembership => ({ status: "active", schoolClass })),
+		...pendingPlacements.map((placement): ClassMembership => ({
 			status: "locked",
 			schoolClass: placement.schoolClass,
 			placement,
 		})),
-		...orderBy(pastClasses, ["schoolYear"], ["desc"]).map((schoolClass): ClassChoice => ({
+		...orderBy(pastClasses, ["schoolYear"], ["desc"]).map((schoolClass): ClassMembership => ({
 			status: "past",
 			schoolClass,
 		})),
 	]
-	return uniqBy(choices, ({ schoolClass }) => schoolClass.id)
+	return uniqBy(memberships, ({ schoolClass }) => schoolClass.id)
 }

@@ -1,18 +1,27 @@
+import type { ReactNode } from "react"
 import { View } from "react-native"
-import { BottomSheet } from "@/components/ui/BottomSheet"
-import { ChoiceRow } from "@/components/ui/ChoiceRow"
-import { DividedList } from "@/components/ui/DividedList"
+import { BottomSheet } from "./BottomSheet"
+import { ChoiceRow } from "./ChoiceRow"
+import { DividedList } from "./DividedList"
+
+interface ChoiceOption<Value> {
+	value: Value
+	title: string
+	subtitle?: string
+	leading?: ReactNode
+}
 
 interface ChoiceSheetProps<Value> {
 	visible: boolean
 	title: string
-	options: { value: Value; label: string }[]
-	selectedValue: string
+	options: ChoiceOption<Value>[]
+	selectedValue: string | null
+	/** Called after `onClose`, unless the option was already selected. */
 	onSelect: (value: Value) => void
 	onClose: () => void
 }
 
-export function ChoiceSheet<Value extends string>({
+export function ChoiceSheet<Value extends string | null>({
 	options,
 	selectedValue,
 	onSelect,
@@ -27,10 +36,10 @@ export function ChoiceSheet<Value extends string>({
 		<BottomSheet {...sheetProps}>
 			<View role="radiogroup" aria-label={sheetProps.title}>
 				<DividedList>
-					{options.map(({ value, label }) => (
+					{options.map(({ value, ...rowProps }) => (
 						<ChoiceRow
 							key={value}
-							title={label}
+							{...rowProps}
 							checked={value === selectedValue}
 							onPress={() => handlePress(value)}
 						/>

@@ -1,6 +1,9 @@
 import { useTranslation } from "react-i18next"
-import { Notice } from "@/components/ui/Notice"
+import { AppText } from "@/components/ui/AppText"
+import { Button } from "@/components/ui/Button"
+import { Card } from "@/components/ui/Card"
 import { SkeletonList } from "@/components/ui/SkeletonList"
+import { useScreenReaderMessage } from "@/hooks/useScreenReaderMessage"
 
 interface SectionFallbackProps {
 	errorMessage: string | null
@@ -11,14 +14,15 @@ interface SectionFallbackProps {
 /** Replaces a section's card while its data is loading or after that has failed. */
 export function SectionFallback({ errorMessage, rowCount, onRetry }: SectionFallbackProps) {
 	const { t } = useTranslation()
+	useScreenReaderMessage(errorMessage)
 	if (!errorMessage) return <SkeletonList count={rowCount} />
 
 	return (
-		<Notice
-			tone="danger"
-			icon="alert-circle"
-			message={errorMessage}
-			action={{ label: t("common.retry"), onPress: onRetry }}
-		/>
+		<Card className="items-start pb-1">
+			<AppText variant="caption" color="muted">
+				{errorMessage}
+			</AppText>
+			<Button variant="text" small icon="refresh" label={t("common.retry")} onPress={onRetry} />
+		</Card>
 	)
 }

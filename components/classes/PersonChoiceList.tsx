@@ -1,34 +1,31 @@
 import { FlashList } from "@shopify/flash-list"
-import { useTranslation } from "react-i18next"
-import { AppText } from "@/components/ui/AppText"
+import type { ReactElement } from "react"
 import { Avatar } from "@/components/ui/Avatar"
 import { ChoiceRow } from "@/components/ui/ChoiceRow"
-import { EmptyState } from "@/components/ui/EmptyState"
 import { ListCardRow } from "@/components/ui/ListCardRow"
 import { ScrollContent } from "@/components/ui/ScrollContent"
 import { getFullName } from "@/helpers/names"
 import { useDescribeGuardian } from "@/hooks/useDescribeGuardian"
 import type { Person } from "@/types/api"
 
-interface CandidateListProps {
+interface PersonChoiceListProps {
 	people: Person[]
 	selectedId: string | undefined
-	/** Explains who can be chosen. */
-	hint: string
-	onSelect: (person: Person) => void
+	emptyState: ReactElement
+	footer?: ReactElement
+	onSelect: (personId: string) => void
 }
 
-export function CandidateList({ people, selectedId, hint, onSelect }: CandidateListProps) {
-	const { t } = useTranslation()
+/** A list from which one adult is chosen. Each is identified by child and class. */
+export function PersonChoiceList({
+	people,
+	selectedId,
+	emptyState,
+	footer,
+	onSelect,
+}: PersonChoiceListProps) {
 	const describeGuardian = useDescribeGuardian()
-
-	if (people.length === 0) {
-		return (
-			<ScrollContent>
-				<EmptyState illustration="search" title={t("council.roles.noCandidates")} message={hint} />
-			</ScrollContent>
-		)
-	}
+	if (people.length === 0) return <ScrollContent>{emptyState}</ScrollContent>
 
 	return (
 		<FlashList
@@ -41,15 +38,11 @@ export function CandidateList({ people, selectedId, hint, onSelect }: CandidateL
 						subtitle={describeGuardian(person.id).summary}
 						leading={<Avatar id={person.id} name={getFullName(person)} />}
 						checked={person.id === selectedId}
-						onPress={() => onSelect(person)}
+						onPress={() => onSelect(person.id)}
 					/>
 				</ListCardRow>
 			)}
-			ListFooterComponent={
-				<AppText variant="caption" color="muted" className="px-1 pt-3">
-					{hint}
-				</AppText>
-			}
+			ListFooterComponent={footer}
 			keyboardShouldPersistTaps="handled"
 			maintainVisibleContentPosition={{ disabled: true }}
 			contentContainerStyle={{ padding: 16 }}
