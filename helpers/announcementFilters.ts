@@ -1,17 +1,12 @@
 import { uniqBy } from "es-toolkit"
 import { i18n } from "@/lib/i18n"
-import type { AnnouncementEntity, Audience, ClassSummary } from "@/types/api"
+import type { AnnouncementEntity, ClassSummary } from "@/types/api"
+import { includesClass } from "./audience"
 
 export interface AnnouncementFilter {
 	id: string
 	label: string
 	matches: (announcement: AnnouncementEntity) => boolean
-}
-
-export function includesClass(audience: Audience, { id, schoolId, grade }: ClassSummary): boolean {
-	const includesGrade =
-		audience.schoolId === schoolId && grade !== null && audience.grades.includes(grade)
-	return includesGrade || audience.classIds.includes(id)
 }
 
 /** Returns a filter for each class, for each school's own posts and for past classes, if it has a match. */

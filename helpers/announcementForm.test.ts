@@ -2,7 +2,7 @@ import { i18n } from "@/lib/i18n"
 import { buildAudience } from "@/test/factories/posts"
 import {
 	buildAnnouncementSchema,
-	buildEmptyFormValues,
+	buildNewAnnouncementValues,
 	toAnnouncementUpdate,
 	type AnnouncementFormValues,
 } from "./announcementForm"
@@ -17,7 +17,7 @@ function buildOptions(...texts: string[]) {
 
 function parseValues(overrides: Partial<AnnouncementFormValues>) {
 	return buildAnnouncementSchema(i18n.t).safeParse({
-		...buildEmptyFormValues(audience),
+		...buildNewAnnouncementValues(audience),
 		text: "Hvor?",
 		...overrides,
 	})

@@ -31,7 +31,7 @@ export interface AnnouncementFormValues {
 	collection: CollectionFormValues
 }
 
-export function buildEmptyFormValues(audience: AudienceSelection): AnnouncementFormValues {
+export function buildNewAnnouncementValues(audience: AudienceSelection): AnnouncementFormValues {
 	return {
 		text: "",
 		audience,
@@ -43,7 +43,7 @@ export function buildEmptyFormValues(audience: AudienceSelection): AnnouncementF
 	}
 }
 
-export function toFormValues({
+export function toAnnouncementFormValues({
 	text,
 	audience,
 	engagement,

@@ -18,6 +18,19 @@ export interface AudienceSelection {
 	friendGroup?: { id: string; number: number }
 }
 
+/** The fields that an `Audience` and an `AudienceSelection` have in common. */
+export type AudienceTarget = Partial<Pick<Audience, "schoolId" | "classIds" | "grades">>
+
+/** Whether `audience` lists the class or its grade. An audience of a whole school lists neither. */
+export function includesClass(
+	{ schoolId, classIds = [], grades = [] }: AudienceTarget,
+	schoolClass: ClassSummary,
+): boolean {
+	const includesGrade =
+		schoolClass.schoolId === schoolId && grades.some((grade) => grade === schoolClass.grade)
+	return includesGrade || classIds.includes(schoolClass.id)
+}
+
 export function isSelectionEmpty({ scope, classIds, grades }: AudienceSelection): boolean {
 	return (
 		(scope === "classes" && classIds.length === 0) || (scope === "grades" && grades.length === 0)

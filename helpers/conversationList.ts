@@ -1,7 +1,7 @@
 import { groupBy, orderBy, sortBy } from "es-toolkit"
 import type { TitledConversation } from "./conversations"
 import type { DescribeGuardian } from "./guardianDescription"
-import { getFullName } from "./names"
+import { matchesRecipient } from "./recipients"
 import { matchesSearch } from "./search"
 import type { ThreadMessage } from "./thread"
 
@@ -62,8 +62,6 @@ export function matchesConversation(
 	if (matchesSearch(title, query)) return true
 	return (
 		kind !== "class" &&
-		members.some((member) =>
-			matchesSearch(`${getFullName(member)} ${describeGuardian(member.id).childNames}`, query),
-		)
+		members.some((member) => matchesRecipient({ ...member, ...describeGuardian(member.id) }, query))
 	)
 }

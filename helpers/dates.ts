@@ -75,6 +75,11 @@ export function formatDateTime(date: DateInput): string {
 	return upperFirst(appendTime(formatDate(date, "longDate"), date))
 }
 
+/** "lør. 16. jan. kl. 11.00" */
+export function formatShortDateTime(date: DateInput): string {
+	return appendTime(formatShortDate(date), date)
+}
+
 /** "Lørdag 16. januar kl. 11.00–14.00", with the end's date too when it is another day. */
 export function formatDateTimeRange(start: DateInput, end: DateInput): string {
 	return dayjs(start).isSame(end, "day")

@@ -21,6 +21,11 @@ export function isScheduled(event: EventEntity): boolean {
 	return isUpcoming(event) && !event.isCancelled
 }
 
+/** Whether the event is still going to take place, in a class that the family has not left. */
+export function canAttend(event: EventEntity): boolean {
+	return isScheduled(event) && !event.isReadOnly
+}
+
 /** Omits the events of a class that the family has left. */
 export function listUpcomingEvents(events: EventEntity[]): EventEntity[] {
 	return events.filter((event) => isUpcoming(event) && !event.isReadOnly)
@@ -28,8 +33,8 @@ export function listUpcomingEvents(events: EventEntity[]): EventEntity[] {
 
 /** Omits siblings, whose answer is optional. */
 export function listUnansweredInvitations(events: EventEntity[]): Invitation[] {
-	return listUpcomingEvents(events)
-		.filter(isScheduled)
+	return events
+		.filter(canAttend)
 		.flatMap((event) =>
 			event.ownRsvps
 				.filter((rsvp) => !rsvp.answer && !rsvp.isSibling)

@@ -1,6 +1,6 @@
 import type { AnnouncementEntity, ClassEntity, EventEntity } from "@/types/api"
-import { includesClass } from "./announcementFilters"
 import { sortAnnouncements } from "./announcementOrder"
+import { includesClass } from "./audience"
 import { listUnansweredInvitations, listUpcomingEvents, type Invitation } from "./events"
 
 const SECTION_ITEM_COUNT = 5

@@ -4,8 +4,10 @@ import { getFullName, sortByName } from "./names"
 
 export const RSVP_STATUSES = ["yes", "no", "unanswered"] as const
 
+export type RsvpStatus = (typeof RSVP_STATUSES)[number]
+
 export interface InviteeGroup {
-	status: (typeof RSVP_STATUSES)[number]
+	status: RsvpStatus
 	childCount: number
 	siblingCount: number
 	/** The user's children first, then by name. */

@@ -1,11 +1,21 @@
 import { uniqBy } from "es-toolkit"
-import type { ChildEntity, ClassEntity, GuardianEntity } from "@/types/api"
+import type { ChildEntity, ClassEntity, GuardianEntity, Person } from "@/types/api"
+import type { GuardianDescription } from "./guardianDescription"
+import { getFullName } from "./names"
+import { matchesSearch } from "./search"
+
+export type Recipient = Person & GuardianDescription
 
 /** A class or school by which the people picker can be filtered. */
 export interface RecipientFilter {
 	id: string
 	label: string
 	guardianIds: Set<string>
+}
+
+/** Matches the name of `recipient` or of their children. */
+export function matchesRecipient(recipient: Recipient, query: string): boolean {
+	return matchesSearch(`${getFullName(recipient)} ${recipient.childNames}`, query)
 }
 
 export function buildRecipientFilters(

@@ -1,20 +1,15 @@
-import type { AudienceSelection } from "@/helpers/audience"
+import { includesClass, type AudienceSelection } from "@/helpers/audience"
+import type { Recipient } from "@/helpers/recipients"
 import type { ClassSummary } from "@/types/api"
 import { useActiveClasses } from "./useActiveClasses"
 import { useEntities } from "./useEntities"
 import { useFriendGroup } from "./useFriendGroup"
-import { useRecipients, type Recipient } from "./useRecipients"
+import { useRecipients } from "./useRecipients"
 
-function isClassInvited(
-	audience: AudienceSelection,
-	{ id, schoolId, grade }: ClassSummary,
-): boolean {
-	if (schoolId !== audience.schoolId) return false
-	return (
-		audience.scope === "school" ||
-		audience.classIds.includes(id) ||
-		(grade !== null && audience.grades.includes(grade))
-	)
+function isClassInvited(audience: AudienceSelection, schoolClass: ClassSummary): boolean {
+	return audience.scope === "school"
+		? schoolClass.schoolId === audience.schoolId
+		: includesClass(audience, schoolClass)
 }
 
 /** Returns the invited guardians on the user's class lists, and those of `selectedIds`. */

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next"
 import type { SheetAction } from "@/components/ui/ActionSheet"
 import { useServices } from "@/contexts/ServicesContext"
 import { toCalendarEntry } from "@/helpers/calendarEntry"
-import { isScheduled } from "@/helpers/events"
+import { canAttend, isScheduled } from "@/helpers/events"
 import { showToast } from "@/lib/toast"
 import type { EventEntity } from "@/types/api"
 import { useConfirmedMutation } from "./useConfirmedMutation"
@@ -32,7 +32,7 @@ export function useEventActions(event: EventEntity): SheetAction[] {
 	}
 
 	return compact<SheetAction | false>([
-		isScheduled(event) && {
+		canAttend(event) && {
 			label: t("events.detail.addToCalendar"),
 			icon: "calendar-outline",
 			onPress: addToCalendar,

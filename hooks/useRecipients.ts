@@ -1,14 +1,10 @@
 import { useMemo } from "react"
 import { useSession } from "@/contexts/SessionContext"
-import type { GuardianDescription } from "@/helpers/guardianDescription"
 import { getFullName, sortByName } from "@/helpers/names"
-import { buildRecipientFilters, type RecipientFilter } from "@/helpers/recipients"
-import type { Person } from "@/types/api"
+import { buildRecipientFilters, type Recipient, type RecipientFilter } from "@/helpers/recipients"
 import { useActiveClasses } from "./useActiveClasses"
 import { useDescribeGuardian } from "./useDescribeGuardian"
 import { useEntities } from "./useEntities"
-
-export type Recipient = Person & GuardianDescription
 
 interface Recipients {
 	/** Sorted by name, or undefined while reading. */

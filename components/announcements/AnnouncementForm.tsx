@@ -21,10 +21,10 @@ import { PollFields } from "./PollFields"
 
 interface AnnouncementFormProps extends AnnouncementFormOptions {
 	title: string
-	onDiscard: () => void
+	onDiscardDraft: () => void
 }
 
-export function AnnouncementForm({ title, onDiscard, ...options }: AnnouncementFormProps) {
+export function AnnouncementForm({ title, onDiscardDraft, ...options }: AnnouncementFormProps) {
 	const { t } = useTranslation()
 	const { announcement, draft } = options
 	const isOnline = useIsOnline()
@@ -55,7 +55,7 @@ export function AnnouncementForm({ title, onDiscard, ...options }: AnnouncementF
 				/>
 			}
 		>
-			{isDraftRestored && <RestoredDraftNotice onDiscard={onDiscard} />}
+			{isDraftRestored && <RestoredDraftNotice onDiscard={onDiscardDraft} />}
 			<Card className="gap-3">
 				<FormTextField
 					control={control}

@@ -56,7 +56,7 @@ export function PollOptionRow({
 					size={22}
 					color={checked ? "primary" : uncheckedColor}
 				/>
-				<AppText variant="bodyStrong" className="flex-1">
+				<AppText variant="bodyStrong" className="min-w-0 flex-1">
 					{option.text}
 				</AppText>
 				<AppText variant="captionStrong" color="muted">

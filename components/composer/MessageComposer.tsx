@@ -15,6 +15,9 @@ import { usePhotoUploads } from "@/hooks/usePhotoUploads"
 import { useDraft, useTextDraft } from "@/hooks/useStoredValue"
 import type { PhotoReference } from "@/types/api"
 
+// With larger text, the placeholder alone would cover a quarter of a small screen.
+const MAX_FONT_SCALE = 1.5
+
 export interface ComposerContent {
 	text: string
 	photo?: PhotoReference
@@ -78,11 +81,12 @@ export function MessageComposer({ draftId, placeholder, onSend }: MessageCompose
 					placeholder={placeholder}
 					placeholderTextColor={colors.muted}
 					cursorColor={colors.primary}
+					maxFontSizeMultiplier={MAX_FONT_SCALE}
 					textAlignVertical="center"
 					value={draft}
 					onChangeText={setDraft}
 					className={clsx(
-						"max-h-36 min-h-11 min-w-0 flex-1 rounded-[22px] bg-background px-4 py-[11px] text-foreground web:outline-none web:[field-sizing:content]",
+						"max-h-36 min-h-11 min-w-0 flex-1 rounded-[22px] bg-background px-4 py-[11px] text-foreground",
 						getInputFontClass(language),
 					)}
 				/>

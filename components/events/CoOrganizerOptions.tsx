@@ -1,13 +1,10 @@
 import { useState } from "react"
 import { useTranslation } from "react-i18next"
+import { RecipientRow } from "@/components/conversations/picker/RecipientRow"
 import { AppText } from "@/components/ui/AppText"
-import { Avatar } from "@/components/ui/Avatar"
-import { ChoiceRow } from "@/components/ui/ChoiceRow"
 import { DividedList } from "@/components/ui/DividedList"
 import { SearchField } from "@/components/ui/SearchField"
-import { getFullName } from "@/helpers/names"
-import { matchesSearch } from "@/helpers/search"
-import type { Recipient } from "@/hooks/useRecipients"
+import { matchesRecipient, type Recipient } from "@/helpers/recipients"
 
 interface CoOrganizerOptionsProps {
 	candidates: Recipient[]
@@ -18,9 +15,7 @@ interface CoOrganizerOptionsProps {
 export function CoOrganizerOptions({ candidates, selectedIds, onToggle }: CoOrganizerOptionsProps) {
 	const { t } = useTranslation()
 	const [query, setQuery] = useState("")
-	const matches = candidates.filter((person) =>
-		matchesSearch(`${getFullName(person)} ${person.childNames}`, query),
-	)
+	const matches = candidates.filter((person) => matchesRecipient(person, query))
 
 	return (
 		<>
@@ -32,12 +27,9 @@ export function CoOrganizerOptions({ candidates, selectedIds, onToggle }: CoOrga
 			)}
 			<DividedList>
 				{matches.map((person) => (
-					<ChoiceRow
+					<RecipientRow
 						key={person.id}
-						role="checkbox"
-						title={getFullName(person)}
-						subtitle={person.summary}
-						leading={<Avatar name={getFullName(person)} id={person.id} />}
+						recipient={person}
 						checked={selectedIds.includes(person.id)}
 						onPress={() => onToggle(person.id)}
 					/>

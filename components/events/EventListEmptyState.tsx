@@ -17,7 +17,7 @@ export function EventListEmptyState({
 	onShowUpcoming,
 }: EventListEmptyStateProps) {
 	const { t } = useTranslation()
-	if (!hasClass) return <NoClassState />
+	if (!hasClass) return <NoClassState illustration="calendar" />
 
 	return (
 		<EmptyState

@@ -30,7 +30,7 @@ export function EventListItem({ event, onPress }: EventListItemProps) {
 				<EventDateTile event={event} />
 				<View className="flex-1">
 					<AppText variant="bodyStrong">{event.title}</AppText>
-					<AppText variant="caption" color="muted" numberOfLines={2}>
+					<AppText variant="caption" color="muted" numberOfLines={3}>
 						{compact([formatEventWeekday(event), placeOrAudience]).join(" · ")}
 					</AppText>
 				</View>

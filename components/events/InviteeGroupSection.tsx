@@ -1,3 +1,4 @@
+import { clsx } from "clsx"
 import { compact } from "es-toolkit"
 import { useState } from "react"
 import { useTranslation } from "react-i18next"
@@ -9,6 +10,7 @@ import { getFirstName } from "@/helpers/names"
 import { useProfile } from "@/hooks/useProfile"
 import type { Invitee } from "@/types/api"
 import { InviteeList } from "./InviteeList"
+import { RSVP_STATUS_CLASSES } from "./RsvpBar"
 
 const PREVIEW_NAME_COUNT = 10
 
@@ -38,8 +40,12 @@ export function InviteeGroupSection({ group }: InviteeGroupSectionProps) {
 				aria-expanded={isExpanded}
 				disabled={!hasNames}
 				onPress={() => setIsExpanded(!isExpanded)}
-				className="min-h-11 flex-row items-center gap-2 active:opacity-60"
+				className={clsx(
+					"flex-row items-center gap-2 active:opacity-60",
+					hasNames ? "min-h-11" : "min-h-9",
+				)}
 			>
+				<View className={clsx("h-2 w-2 rounded-full", RSVP_STATUS_CLASSES[group.status])} />
 				<View className="min-w-[102px] shrink">
 					<AppText variant="captionStrong">{countLabel}</AppText>
 					{group.siblingCount > 0 && (

@@ -18,7 +18,7 @@ export function RsvpButtons({ childName, value, onChange }: RsvpButtonsProps) {
 	const { t } = useTranslation()
 
 	return (
-		<View role="radiogroup" className="flex-row gap-2">
+		<View role="radiogroup" className="grow flex-row gap-2">
 			{OPTIONS.map(({ answer, icon }) => (
 				<Button
 					key={answer}
@@ -30,6 +30,7 @@ export function RsvpButtons({ childName, value, onChange }: RsvpButtonsProps) {
 					icon={icon}
 					label={t(`events.rsvp.${answer}`)}
 					onPress={() => onChange(answer)}
+					className="grow"
 				/>
 			))}
 		</View>

@@ -30,8 +30,9 @@ export function RsvpRow({ event, rsvp, child }: RsvpRowProps) {
 
 	return (
 		<View className="gap-1">
-			<View className="flex-row flex-wrap items-center justify-end gap-2">
-				<View className="max-w-full grow flex-row items-center gap-2">
+			{/* The name takes nearly all spare width, so the buttons grow only on a line of their own. */}
+			<View className="flex-row flex-wrap items-center gap-2">
+				<View className="max-w-full grow-[999] flex-row items-center gap-2">
 					<Avatar name={child.firstName} tone={child.tone} size={36} />
 					{pendingWrite && !isDelayed && (
 						<View className="absolute bottom-0 start-6 rounded-full bg-surface">

@@ -44,22 +44,23 @@ export function TaskFieldRow({ form, index, savedTask, onRemove }: TaskFieldRowP
 
 	return (
 		<View className="gap-2 py-4">
-			<FormTextField
-				control={control}
-				name={`tasks.${index}.title`}
-				label={t("events.editor.taskTitle", { number })}
-				placeholder={t("events.editor.taskPlaceholder")}
-				hideLabel
-				trailing={
-					<IconButton
-						icon="trash-outline"
-						label={t("events.editor.removeTask", { number })}
-						onPress={handleRemove}
-					/>
-				}
-			/>
+			<View className="flex-row items-start gap-2">
+				<FormTextField
+					control={control}
+					name={`tasks.${index}.title`}
+					label={t("events.editor.taskTitle", { number })}
+					placeholder={t("events.editor.taskPlaceholder")}
+					hideLabel
+					className="flex-1"
+				/>
+				<IconButton
+					icon="trash-outline"
+					label={t("events.editor.removeTask", { number })}
+					onPress={handleRemove}
+				/>
+			</View>
 			<View className="flex-row flex-wrap items-center justify-between gap-2">
-				<AppText variant="captionStrong">{t("events.editor.slots")}</AppText>
+				<AppText variant="bodyStrong">{t("events.editor.slots")}</AppText>
 				<Stepper
 					label={t("events.editor.slotsLabel", { number })}
 					value={slots}

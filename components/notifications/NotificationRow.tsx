@@ -1,3 +1,4 @@
+import { compact } from "es-toolkit"
 import { useTranslation } from "react-i18next"
 import { Pressable, View } from "react-native"
 import { AppText } from "@/components/ui/AppText"
@@ -20,9 +21,7 @@ export function NotificationRow({ notification, onPress }: NotificationRowProps)
 	return (
 		<Pressable
 			role="button"
-			aria-label={[!isRead && t("notifications.unread"), title, body, time]
-				.filter(Boolean)
-				.join(", ")}
+			aria-label={compact([!isRead && t("notifications.unread"), title, body, time]).join(", ")}
 			onPress={() => onPress()}
 			className="flex-row gap-3 py-3 active:opacity-60"
 		>

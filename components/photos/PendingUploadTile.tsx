@@ -16,7 +16,7 @@ export function PendingUploadTile({ upload, onRetry }: PendingUploadTileProps) {
 	const percent = Math.round(upload.progress * 100)
 
 	return (
-		<View className="h-24 w-24 justify-end overflow-hidden rounded-field bg-border">
+		<View className="h-20 w-20 justify-end overflow-hidden rounded-field bg-border">
 			<Image
 				accessibilityLabel=""
 				source={upload.uri}
@@ -29,7 +29,7 @@ export function PendingUploadTile({ upload, onRetry }: PendingUploadTileProps) {
 					onPress={() => onRetry()}
 					className="flex-1 justify-end overflow-hidden rounded-field border-2 border-danger active:opacity-70"
 				>
-					<AppText variant="smallStrong" color="danger" className="bg-danger-tint p-2 text-center">
+					<AppText variant="smallStrong" color="danger" className="bg-danger-tint p-1 text-center">
 						{t("common.retry")}
 					</AppText>
 				</Pressable>

@@ -4,8 +4,8 @@ import { View } from "react-native"
 import { EventInfoRow } from "@/components/events/EventInfoRow"
 import { PermissionNotice } from "@/components/notifications/PermissionNotice"
 import { BottomSheet } from "@/components/ui/BottomSheet"
-import { formatShortDate, formatTime } from "@/helpers/dates"
-import { isScheduled } from "@/helpers/events"
+import { formatShortDateTime } from "@/helpers/dates"
+import { canAttend } from "@/helpers/events"
 import type { ReminderTime } from "@/helpers/reminders"
 import { useNotificationPermission } from "@/hooks/useNotificationPermission"
 import { useReminder } from "@/hooks/useReminder"
@@ -23,15 +23,12 @@ export function ReminderRow({ event }: ReminderRowProps) {
 	const { permission, requestPermission } = useNotificationPermission()
 	const [isSheetOpen, setIsSheetOpen] = useState(false)
 
-	if (!isScheduled(event)) return null
+	if (!canAttend(event)) return null
 	if (reminder === undefined)
 		return <EventInfoRow icon="alarm-outline" text={t("reminders.title")} />
 
 	function formatReminder({ offset, at }: ReminderTime): string {
-		const time =
-			offset === "custom"
-				? t("dates.dayAtTime", { day: formatShortDate(at), time: formatTime(at) })
-				: t(`reminders.offsets.${offset}`)
+		const time = offset === "custom" ? formatShortDateTime(at) : t(`reminders.offsets.${offset}`)
 		return t("reminders.summary", { time })
 	}
 

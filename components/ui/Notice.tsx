@@ -7,6 +7,9 @@ import { AppText } from "./AppText"
 import type { ButtonAction } from "./Button"
 import { Icon, type IconName } from "./Icon"
 
+// A strip does not scroll, so large text in it would leave little room for the content.
+const MAX_STRIP_FONT_SCALE = 1.3
+
 interface NoticeProps {
 	/** "card" is rounded, for use among content. "strip" spans the screen, for its banner slot. */
 	variant?: "card" | "strip"
@@ -42,7 +45,11 @@ export function Notice({
 				<Icon name={icon} size={18} color={tone} />
 			</View>
 			<View className="flex-1">
-				<AppText variant="caption" color={tone}>
+				<AppText
+					variant="caption"
+					color={tone}
+					maxFontSizeMultiplier={variant === "strip" ? MAX_STRIP_FONT_SCALE : undefined}
+				>
 					{!!title && <AppText variant="captionStrong" color={tone}>{`${title} `}</AppText>}
 					{message}
 				</AppText>

@@ -23,12 +23,7 @@ export function Overlay({ onClose, children }: OverlayProps) {
 			<ThemeRoot>
 				<View collapsable={false} className="flex-1" onAccessibilityEscape={onClose}>
 					<Animated.View entering={FadeIn.duration(150)} style={StyleSheet.absoluteFill}>
-						<Pressable
-							aria-hidden
-							tabIndex={-1}
-							onPress={onClose}
-							className="flex-1 bg-black/45 web:outline-none"
-						/>
+						<Pressable aria-hidden tabIndex={-1} onPress={onClose} className="flex-1 bg-black/45" />
 					</Animated.View>
 					{children}
 					<OverlayToast />

@@ -68,7 +68,7 @@ export function TextField({
 					// A right-to-left field would reverse the order of the digit groups.
 					style={inputProps.inputMode === "tel" && { direction: "ltr" }}
 					className={clsx(
-						"min-w-0 flex-1 px-3 py-2.5 web:outline-none",
+						"min-w-0 flex-1 px-3 py-2.5",
 						getInputFontClass(language),
 						inputProps.multiline ? "max-h-60 min-h-28" : "min-h-11",
 						inputProps.editable === false ? "text-muted" : "text-foreground",

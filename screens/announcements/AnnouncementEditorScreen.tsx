@@ -6,7 +6,7 @@ import { NoClassState } from "@/components/posts/NoClassState"
 import { FirstLoadFallback } from "@/components/sync/FirstLoadFallback"
 import { FormScreen } from "@/components/ui/FormScreen"
 import { ScreenHeader } from "@/components/ui/ScreenHeader"
-import { buildEmptyFormValues, toFormValues } from "@/helpers/announcementForm"
+import { buildNewAnnouncementValues, toAnnouncementFormValues } from "@/helpers/announcementForm"
 import type { AnnouncementDraft } from "@/hooks/useAnnouncementForm"
 import { useDefaultAudience } from "@/hooks/useDefaultAudience"
 import { useEntity } from "@/hooks/useEntities"
@@ -27,11 +27,11 @@ export function AnnouncementEditorScreen({
 
 	const title = announcementId ? t("announcements.editTitle") : t("announcements.newTitle")
 	const initialValues = announcementId
-		? announcement && toFormValues(announcement)
-		: defaultAudience && buildEmptyFormValues(defaultAudience)
+		? announcement && toAnnouncementFormValues(announcement)
+		: defaultAudience && buildNewAnnouncementValues(defaultAudience)
 	const isReading = initialValues === undefined || draft === undefined
 
-	function handleDiscard() {
+	function handleDiscardDraft() {
 		setDraft(null)
 		setFormKey(formKey + 1)
 	}
@@ -59,7 +59,7 @@ export function AnnouncementEditorScreen({
 			initialValues={initialValues}
 			draft={draft}
 			onDraftChange={setDraft}
-			onDiscard={handleDiscard}
+			onDiscardDraft={handleDiscardDraft}
 			onSaved={handleSaved}
 		/>
 	)

@@ -6,9 +6,9 @@ import { AnnouncementListItem } from "@/components/announcements/AnnouncementLis
 import { NoClassState } from "@/components/posts/NoClassState"
 import { FirstLoadFallback } from "@/components/sync/FirstLoadFallback"
 import { SyncBanner } from "@/components/sync/SyncBanner"
-import { Button } from "@/components/ui/Button"
 import { EmptyState } from "@/components/ui/EmptyState"
 import { FilterChips } from "@/components/ui/FilterChips"
+import { HeaderButton } from "@/components/ui/HeaderButton"
 import { Screen } from "@/components/ui/Screen"
 import { ScreenHeader } from "@/components/ui/ScreenHeader"
 import { ScrollContent } from "@/components/ui/ScrollContent"
@@ -75,8 +75,7 @@ export function AnnouncementListScreen({ navigation }: TabScreenProps<"Announcem
 			title={t("tabs.announcements")}
 			actions={
 				canPost && (
-					<Button
-						small
+					<HeaderButton
 						icon="add"
 						label={t("announcements.new")}
 						aria-label={t("announcements.newTitle")}
@@ -130,7 +129,7 @@ export function AnnouncementListScreen({ navigation }: TabScreenProps<"Announcem
 								}}
 							/>
 						) : (
-							<NoClassState />
+							<NoClassState illustration="announcements" />
 						)}
 					</FirstLoadFallback>
 				</ScrollContent>

@@ -52,6 +52,15 @@ test("finds a conversation by the name of a member's child", async () => {
 	expect(listTitles()).toEqual(["Marte Haugen"])
 })
 
+test("a query without matches can be repeated in the whole app", async () => {
+	await renderList()
+
+	fireEvent.changeText(screen.getByRole("searchbox"), "Melding")
+	fireEvent.press(await screen.findByRole("button", { name: "Søk i Ransel" }))
+
+	expect(await screen.findByRole("button", { name: /Melding 1/ })).toBeOnTheScreen()
+})
+
 test("shows unsent text as the conversation's draft", async () => {
 	await renderList()
 	fireEvent.press(screen.getByText("Marte Haugen"))

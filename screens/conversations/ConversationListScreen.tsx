@@ -2,10 +2,11 @@ import { FlashList } from "@shopify/flash-list"
 import { useState } from "react"
 import { useTranslation } from "react-i18next"
 import { ConversationRow } from "@/components/conversations/list/ConversationRow"
+import { NoClassState } from "@/components/posts/NoClassState"
 import { FirstLoadFallback } from "@/components/sync/FirstLoadFallback"
 import { SyncBanner } from "@/components/sync/SyncBanner"
-import { Button } from "@/components/ui/Button"
 import { EmptyState } from "@/components/ui/EmptyState"
+import { HeaderButton } from "@/components/ui/HeaderButton"
 import { Screen } from "@/components/ui/Screen"
 import { ScreenHeader } from "@/components/ui/ScreenHeader"
 import { ScrollContent } from "@/components/ui/ScrollContent"
@@ -39,8 +40,7 @@ export function ConversationListScreen({ navigation }: TabScreenProps<"Conversat
 			title={t("tabs.conversations")}
 			actions={
 				activeClasses.length > 0 && (
-					<Button
-						small
+					<HeaderButton
 						icon="create-outline"
 						label={t("conversations.list.new")}
 						aria-label={t("conversations.picker.newTitle")}
@@ -58,17 +58,14 @@ export function ConversationListScreen({ navigation }: TabScreenProps<"Conversat
 			illustration="search"
 			title={t("conversations.list.noResultsTitle")}
 			message={t("conversations.list.noResultsMessage", { query: query.trim() })}
-		/>
-	) : (
-		<EmptyState
-			illustration="messages"
-			title={t("conversations.list.emptyTitle")}
-			message={t("conversations.list.emptyMessage")}
 			action={{
-				label: t("conversations.list.emptyAction"),
-				onPress: () => navigation.navigate("Children"),
+				label: t("search.everythingPlaceholder"),
+				icon: "search",
+				onPress: () => navigation.navigate("Search", { query }),
 			}}
 		/>
+	) : (
+		<NoClassState illustration="messages" />
 	)
 
 	return (

@@ -7,7 +7,7 @@ import { EventListEmptyState } from "@/components/events/EventListEmptyState"
 import { EventListRow } from "@/components/events/EventListRow"
 import { FirstLoadFallback } from "@/components/sync/FirstLoadFallback"
 import { SyncBanner } from "@/components/sync/SyncBanner"
-import { Button } from "@/components/ui/Button"
+import { HeaderButton } from "@/components/ui/HeaderButton"
 import { IconButton } from "@/components/ui/IconButton"
 import { Screen } from "@/components/ui/Screen"
 import { ScreenHeader } from "@/components/ui/ScreenHeader"
@@ -47,7 +47,7 @@ export function EventListScreen({ navigation }: TabScreenProps<"EventList">) {
 						onPress={() => navigation.navigate("CalendarFeed")}
 					/>
 					{defaultAudience && (
-						<Button small icon="add" label={t("events.list.new")} onPress={handleCreate} />
+						<HeaderButton icon="add" label={t("events.list.new")} onPress={handleCreate} />
 					)}
 				</>
 			}

@@ -132,8 +132,11 @@ describe("with a reminder 1 hour before", () => {
 		expect([shownRequests.size, scheduledRequests.size]).toEqual([0, 1])
 	})
 
-	test("is cancelled when its event is cancelled", async () => {
-		publishChanges([{ ...event, isCancelled: true }])
+	test.each([
+		["its event is cancelled", { isCancelled: true }],
+		["the family leaves the event's class", { isReadOnly: true }],
+	])("is cancelled when %s", async (_, changes) => {
+		publishChanges([{ ...event, ...changes }])
 
 		await syncAndReconcile()
 

@@ -1,6 +1,6 @@
 import { partition, sortBy } from "es-toolkit"
 import { formatEventStart } from "@/helpers/eventDates"
-import { isScheduled } from "@/helpers/events"
+import { canAttend } from "@/helpers/events"
 import { resolveReminderTime } from "@/helpers/reminders"
 import type { Database, Transaction } from "@/services/database/database"
 import { getEntity } from "@/services/database/entities"
@@ -44,7 +44,7 @@ async function updateReminders(transaction: Transaction): Promise<ReminderEntry[
 	const entries: ReminderEntry[] = []
 	for (let reminder of await listReminders(transaction)) {
 		const event = await getEntity(transaction, "event", reminder.eventId)
-		if (!event || !isScheduled(event)) {
+		if (!event || !canAttend(event)) {
 			await deleteReminder(transaction, reminder.eventId)
 			continue
 		}

@@ -64,7 +64,7 @@ test("people picker and group settings", async ({ openApp }) => {
 test("empty list and missing conversation", async ({ openApp }) => {
 	const page = await openApp(await createUser("Siri Lund"))
 	await openScreen(page, "ConversationList")
-	await expect(page.getByText("Ingen samtaler ennå")).toBeVisible()
+	await expect(page.getByText("Bli med i en klasse først")).toBeVisible()
 	await captureState(page, "conversations/list-empty")
 
 	await openScreen(page, "Conversation", { conversationId: randomUUID() })

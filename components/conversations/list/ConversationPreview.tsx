@@ -21,7 +21,8 @@ export function ConversationPreview({ conversation }: ConversationPreviewProps) 
 	const pendingWrite = lastMessage?.pendingWrite
 
 	function formatLastMessage(): string {
-		if (!lastMessage) return t("conversations.list.noMessages")
+		if (!lastMessage)
+			return t(isReadOnly ? "conversations.thread.empty.readOnly" : "conversations.list.noMessages")
 		const { sender, isOwn, isDeleted } = lastMessage
 		if (isDeleted) return t("conversations.deletedMessage")
 		if (blockedUserIds.has(sender.id)) return t("safety.collapsed.message")

@@ -7,8 +7,8 @@ import { Screen } from "@/components/ui/Screen"
 import { ScreenHeader } from "@/components/ui/ScreenHeader"
 import { ScrollContent } from "@/components/ui/ScrollContent"
 import { SearchField } from "@/components/ui/SearchField"
-import { getFullName } from "@/helpers/names"
-import { matchesSearch } from "@/helpers/search"
+import { matchesRecipient } from "@/helpers/recipients"
+import { useIsTextLarge } from "@/hooks/useIsTextLarge"
 import { useRecipients } from "@/hooks/useRecipients"
 import type { Person } from "@/types/api"
 import { RecipientList } from "./RecipientList"
@@ -36,6 +36,7 @@ export function PeoplePicker({
 }: PeoplePickerProps) {
 	const { t } = useTranslation()
 	const { recipients, filters } = useRecipients()
+	const isTextLarge = useIsTextLarge()
 	const [query, setQuery] = useState("")
 	const [filterId, setFilterId] = useState<string | null>(null)
 
@@ -45,7 +46,7 @@ export function PeoplePicker({
 	const filter = filters.find(({ id }) => id === filterId)
 	const matches = candidates
 		.filter(({ id }) => !filter || filter.guardianIds.has(id))
-		.filter((person) => matchesSearch(`${getFullName(person)} ${person.childNames}`, query))
+		.filter((person) => matchesRecipient(person, query))
 
 	function handleChange(nextSelection: Person[]) {
 		onChange(nextSelection)
@@ -74,7 +75,7 @@ export function PeoplePicker({
 	// With the keyboard open, a small screen has room for either the matches or the footer.
 	const footer = hasCandidates && query.trim() === "" && (
 		<>
-			<SelectedPeople selection={selection} onChange={onChange} />
+			{!isTextLarge && <SelectedPeople selection={selection} onChange={onChange} />}
 			{children}
 		</>
 	)

@@ -1,13 +1,11 @@
 import { FlashList } from "@shopify/flash-list"
 import { differenceBy, unionBy } from "es-toolkit"
 import { useTranslation } from "react-i18next"
-import { Avatar } from "@/components/ui/Avatar"
-import { ChoiceRow } from "@/components/ui/ChoiceRow"
 import { ListCardRow } from "@/components/ui/ListCardRow"
 import { SectionTitle } from "@/components/ui/SectionTitle"
-import { getFullName } from "@/helpers/names"
-import type { Recipient } from "@/hooks/useRecipients"
+import type { Recipient } from "@/helpers/recipients"
 import type { Person } from "@/types/api"
+import { RecipientRow } from "./RecipientRow"
 
 const getId = ({ id }: Person): string => id
 
@@ -52,11 +50,8 @@ export function RecipientList({ recipients, selection, onChange }: RecipientList
 			}
 			renderItem={({ item, index }) => (
 				<ListCardRow first={index === 0} last={index === recipients.length - 1}>
-					<ChoiceRow
-						role="checkbox"
-						title={getFullName(item)}
-						subtitle={item.summary}
-						leading={<Avatar name={getFullName(item)} id={item.id} size={40} />}
+					<RecipientRow
+						recipient={item}
 						checked={selectedIds.has(item.id)}
 						onPress={() => togglePeople([item])}
 					/>

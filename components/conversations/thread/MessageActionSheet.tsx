@@ -1,6 +1,7 @@
+import { upperFirst } from "es-toolkit"
 import { useTranslation } from "react-i18next"
 import { ActionSheet, type SheetAction } from "@/components/ui/ActionSheet"
-import { formatDateTime } from "@/helpers/dates"
+import { formatShortDateTime } from "@/helpers/dates"
 import type { ThreadMessage } from "@/helpers/thread"
 import { useBlockAction } from "@/hooks/useBlockAction"
 import { useConfirmedMutation } from "@/hooks/useConfirmedMutation"
@@ -49,7 +50,7 @@ export function MessageActionSheet({ message, isReadOnly, onClose }: MessageActi
 	return (
 		<ActionSheet
 			visible
-			title={formatDateTime(message.sentAt)}
+			title={upperFirst(formatShortDateTime(message.sentAt))}
 			actions={actions}
 			onClose={onClose}
 		/>

@@ -4,9 +4,7 @@ import { useCallback, useMemo, useState, type RefObject } from "react"
 import { useTranslation } from "react-i18next"
 import { View, type NativeScrollEvent } from "react-native"
 import { useReducedMotion } from "react-native-reanimated"
-import { EmptyState } from "@/components/ui/EmptyState"
 import { IconButton } from "@/components/ui/IconButton"
-import { ScrollContent } from "@/components/ui/ScrollContent"
 import { formatDay } from "@/helpers/dates"
 import { getFirstName, getFullName } from "@/helpers/names"
 import {
@@ -23,6 +21,7 @@ import { useProfile } from "@/hooks/useProfile"
 import { useReadTracking } from "@/hooks/useReadTracking"
 import type { ReadState } from "@/services/database/conversations"
 import type { ConversationEntity } from "@/types/api"
+import { EmptyThread } from "./EmptyThread"
 import { HistoryHeader } from "./HistoryHeader"
 import { MessageActionSheet } from "./MessageActionSheet"
 import { MessageRow } from "./MessageRow"
@@ -86,21 +85,7 @@ export function MessageList({
 	}, [])
 
 	if (!rows) return null
-	if (rows.length === 0) {
-		return (
-			<ScrollContent>
-				<EmptyState
-					illustration="messages"
-					title={t("conversations.list.noMessages")}
-					message={
-						conversation.isReadOnly
-							? undefined
-							: t(`conversations.thread.empty.${conversation.kind}`)
-					}
-				/>
-			</ScrollContent>
-		)
-	}
+	if (rows.length === 0) return <EmptyThread conversation={conversation} />
 
 	const targetRow = targetSequenceNumber
 		? rows.find(({ message }) => message.sequenceNumber === targetSequenceNumber)
