@@ -19,8 +19,7 @@ export function useAppliedPreferences(): void {
 		return () => setTheme("system")
 	}, [theme, setTheme])
 
-	// `locale` only triggers the effect. Its first value lacks a queued change, so applying it would
-	// undo that change's reload.
+	// `locale` only triggers the effect, because it can be a change that is not committed yet.
 	useEffect(() => {
 		async function applyLanguage() {
 			await loadProfileLanguage(database, userId)

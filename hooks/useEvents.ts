@@ -4,7 +4,6 @@ import { listEntities } from "@/services/database/entities"
 import { listCurrentEvents } from "@/services/database/posts"
 import type { EventEntity } from "@/types/api"
 import { useDatabaseQuery } from "./useDatabaseQuery"
-import { useEntity } from "./useEntities"
 import { useOwnChildren } from "./useOwnChildren"
 import { usePendingWrites } from "./usePendingWrites"
 import { useProfile } from "./useProfile"
@@ -32,9 +31,7 @@ export function useEvents(range: "current" | "all"): EventEntity[] | undefined {
 	return useMemo(() => events?.map(applyOverlay), [events, applyOverlay])
 }
 
-/** Like `useEntity`, with queued RSVPs applied. */
-export function useEvent(eventId: string): EventEntity | null | undefined {
-	const event = useEntity("event", eventId)
+export function useEventWithPendingRsvps(event: EventEntity): EventEntity {
 	const applyOverlay = useRsvpOverlay()
-	return useMemo(() => event && applyOverlay(event), [event, applyOverlay])
+	return useMemo(() => applyOverlay(event), [event, applyOverlay])
 }

@@ -5,6 +5,7 @@ import { useSession } from "@/contexts/SessionContext"
 import { listEntities } from "@/services/database/entities"
 import { getValue, setValue } from "@/services/database/values"
 import type { ClassEntity } from "@/types/api"
+import { useEntities } from "./useEntities"
 
 const STATE_KEY = "nameDisclosureKeys"
 const OTHER_AUDIENCE_KEY = "other"
@@ -50,15 +51,18 @@ export function useNameDisclosure(): (audience: NameAudience) => Promise<boolean
 	const { t } = useTranslation()
 	const { database } = useSession()
 	const confirm = useConfirm()
+	// With these, a family that is not hidden never waits for the database.
+	const cachedClasses = useEntities("class")
 
 	return async (audience) => {
-		const [classes, acknowledgedKeys] = await database.read((reader) =>
-			Promise.all([
-				listEntities(reader, "class"),
-				getValue<string[]>(reader, "device_state", STATE_KEY).then((keys) => keys ?? []),
-			]),
-		)
-		const newKeys = difference(listDisclosureKeys(classes, audience), acknowledgedKeys)
+		const classes =
+			cachedClasses ?? (await database.read((reader) => listEntities(reader, "class")))
+		const keys = listDisclosureKeys(classes, audience)
+		if (keys.length === 0) return true
+
+		const acknowledgedKeys =
+			(await database.read((reader) => getValue<string[]>(reader, "device_state", STATE_KEY))) ?? []
+		const newKeys = difference(keys, acknowledgedKeys)
 		if (newKeys.length === 0) return true
 
 		const isConfirmed = await confirm({

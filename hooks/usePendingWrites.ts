@@ -1,20 +1,15 @@
-import {
-	listFailedWrites,
-	listPendingWrites,
-	listWritesOfKind,
-} from "@/services/database/pendingWrites"
+import { useSession } from "@/contexts/SessionContext"
+import { listFailedWrites, listPendingWrites } from "@/services/database/pendingWrites"
 import type { PendingWrite, WriteKind } from "@/types/writes"
 import { useDatabaseQuery } from "./useDatabaseQuery"
+import { useScreenStore } from "./useScreenStore"
 
 const READ_MARKER_KINDS: WriteKind[] = ["read", "notificationRead", "announcementRead"]
 const NO_WRITES: never[] = []
 
 /** Returns the queued writes of `kind`, oldest first. Failed ones are included. */
 export function usePendingWrites<Kind extends WriteKind>(kind: Kind): PendingWrite<Kind>[] {
-	const { data } = useDatabaseQuery([`write_queue:${kind}`], ["writes"], (reader) =>
-		listWritesOfKind(reader, kind),
-	)
-	return data ?? NO_WRITES
+	return useScreenStore(useSession().writeCache.getStore(kind)) as PendingWrite<Kind>[]
 }
 
 export function useFailedWrites(): PendingWrite[] {

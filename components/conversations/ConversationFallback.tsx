@@ -8,6 +8,7 @@ import { ErrorState } from "@/components/ui/ErrorState"
 import { Screen } from "@/components/ui/Screen"
 import { ScreenHeader } from "@/components/ui/ScreenHeader"
 import { ScrollContent } from "@/components/ui/ScrollContent"
+import { SkeletonList } from "@/components/ui/SkeletonList"
 import { useSyncStatus } from "@/hooks/useSyncStatus"
 
 interface ConversationFallbackProps {
@@ -25,18 +26,22 @@ export function ConversationFallback({ conversationId, isReading }: Conversation
 	return (
 		<Screen header={<ScreenHeader />} banner={<SyncBanner />}>
 			<ScrollContent>
-				<FirstLoadFallback isReading={isReading || isSyncing}>
-					<UnsentTextNotice draftId={conversationId} />
-					{errorMessage ? (
-						<ErrorState message={errorMessage} onRetry={refresh} />
-					) : (
-						<EmptyState
-							illustration="locked"
-							title={t("conversations.missingTitle")}
-							message={t("conversations.missingMessage")}
-						/>
-					)}
-				</FirstLoadFallback>
+				{isSyncing ? (
+					<SkeletonList />
+				) : (
+					<FirstLoadFallback isReading={isReading}>
+						<UnsentTextNotice draftId={conversationId} />
+						{errorMessage ? (
+							<ErrorState message={errorMessage} onRetry={refresh} />
+						) : (
+							<EmptyState
+								illustration="locked"
+								title={t("conversations.missingTitle")}
+								message={t("conversations.missingMessage")}
+							/>
+						)}
+					</FirstLoadFallback>
+				)}
 			</ScrollContent>
 		</Screen>
 	)

@@ -1,5 +1,6 @@
 import { Card } from "@/components/ui/Card"
 import { isScheduled } from "@/helpers/events"
+import { useEventWithPendingRsvps } from "@/hooks/useEvents"
 import { useOwnChildren } from "@/hooks/useOwnChildren"
 import type { EventEntity } from "@/types/api"
 import { InviteeSummary } from "./InviteeSummary"
@@ -11,7 +12,9 @@ interface RsvpCardProps {
 	event: EventEntity
 }
 
-export function RsvpCard({ event }: RsvpCardProps) {
+export function RsvpCard({ event: storedEvent }: RsvpCardProps) {
+	// Applied here, so that an answer renders only this card.
+	const event = useEventWithPendingRsvps(storedEvent)
 	const children = useOwnChildren()
 
 	return (

@@ -1,4 +1,6 @@
 import { clsx } from "clsx"
+import { isEqual } from "es-toolkit"
+import { memo } from "react"
 import { View } from "react-native"
 import { PhotoStrip } from "@/components/photos/PhotoStrip"
 import { PendingMark } from "@/components/sync/PendingMark"
@@ -9,6 +11,7 @@ import type { PostComment } from "@/helpers/comments"
 import { getFullName } from "@/helpers/names"
 import { formatPostTime } from "@/helpers/posts"
 import { getToneById } from "@/helpers/theme"
+import { useMinuteRefresh } from "@/hooks/useMinuteRefresh"
 import { CommentMenuButton } from "./CommentMenuButton"
 import { WithheldPhotosNotice } from "./WithheldPhotosNotice"
 
@@ -16,8 +19,9 @@ interface CommentRowProps {
 	comment: PostComment
 }
 
-export function CommentRow({ comment }: CommentRowProps) {
+export const CommentRow = memo(function CommentRow({ comment }: CommentRowProps) {
 	const { author, text, photo, write } = comment
+	useMinuteRefresh()
 
 	return (
 		<View className="flex-row items-start gap-2">
@@ -47,4 +51,4 @@ export function CommentRow({ comment }: CommentRowProps) {
 			</View>
 		</View>
 	)
-}
+}, isEqual)

@@ -1,4 +1,5 @@
 import { clsx } from "clsx"
+import { memo } from "react"
 import { Text, type TextProps } from "react-native"
 import { useLanguage } from "@/contexts/LanguageContext"
 import type { ColorName } from "@/helpers/theme"
@@ -31,7 +32,7 @@ export interface AppTextProps extends TextProps {
 	color?: ColorName
 }
 
-export function AppText({
+export const AppText = memo(function AppText({
 	variant = "body",
 	color = "foreground",
 	className,
@@ -53,4 +54,4 @@ export function AppText({
 			{...textProps}
 		/>
 	)
-}
+})

@@ -1,4 +1,5 @@
 import { clsx } from "clsx"
+import { memo } from "react"
 import { Text, View } from "react-native"
 import { getInitials } from "@/helpers/names"
 import { getToneById, type Tone } from "@/helpers/theme"
@@ -22,7 +23,7 @@ function abbreviateClassName(name: string): string {
 	return characters.slice(0, characters.length > 3 ? 2 : 3).join("")
 }
 
-export function Avatar({
+export const Avatar = memo(function Avatar({
 	name,
 	id = name,
 	tone = getToneById(id),
@@ -48,4 +49,4 @@ export function Avatar({
 			</Text>
 		</View>
 	)
-}
+})

@@ -1,5 +1,6 @@
+import { memo } from "react"
 import { View } from "react-native"
 
-export function Divider() {
+export const Divider = memo(function Divider() {
 	return <View className="h-px bg-border" />
-}
+})

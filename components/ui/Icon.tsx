@@ -1,4 +1,5 @@
 import Ionicons from "@expo/vector-icons/Ionicons"
+import { memo } from "react"
 import { useLanguage } from "@/contexts/LanguageContext"
 import { useColors } from "@/contexts/ThemeContext"
 import type { ColorName } from "@/helpers/theme"
@@ -16,7 +17,7 @@ interface IconProps {
 	color?: ColorName
 }
 
-export function Icon({ name, size = 20, color = "foreground" }: IconProps) {
+export const Icon = memo(function Icon({ name, size = 20, color = "foreground" }: IconProps) {
 	const colors = useColors()
 	const isMirrored = getDirection(useLanguage()) === "rtl" && DIRECTIONAL_NAME_PATTERN.test(name)
 
@@ -29,4 +30,4 @@ export function Icon({ name, size = 20, color = "foreground" }: IconProps) {
 			style={isMirrored && MIRRORED_STYLE}
 		/>
 	)
-}
+})

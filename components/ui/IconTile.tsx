@@ -1,4 +1,5 @@
 import { clsx } from "clsx"
+import { memo } from "react"
 import { View } from "react-native"
 import type { Tone } from "@/helpers/theme"
 import { Icon, type IconName } from "./Icon"
@@ -10,7 +11,12 @@ interface IconTileProps {
 	round?: boolean
 }
 
-export function IconTile({ icon, tone = "primary", size = 44, round = false }: IconTileProps) {
+export const IconTile = memo(function IconTile({
+	icon,
+	tone = "primary",
+	size = 44,
+	round = false,
+}: IconTileProps) {
 	return (
 		<View
 			className={clsx(
@@ -23,4 +29,4 @@ export function IconTile({ icon, tone = "primary", size = 44, round = false }: I
 			<Icon name={icon} size={size / 2} color={tone} />
 		</View>
 	)
-}
+})

@@ -1,5 +1,5 @@
 import { tokenize } from "linkifyjs"
-import { useMemo } from "react"
+import { memo, useMemo } from "react"
 import { Text } from "react-native"
 import { isAllowedUrl } from "@/helpers/links"
 import { openLink } from "@/services/device/links"
@@ -9,7 +9,7 @@ interface LinkedTextProps extends Omit<AppTextProps, "children"> {
 	text: string
 }
 
-export function LinkedText({ text, ...textProps }: LinkedTextProps) {
+export const LinkedText = memo(function LinkedText({ text, ...textProps }: LinkedTextProps) {
 	const tokens = useMemo(() => tokenize(text), [text])
 	const linkColor = textProps.color === "on-primary" ? "on-primary" : "primary"
 
@@ -31,4 +31,4 @@ export function LinkedText({ text, ...textProps }: LinkedTextProps) {
 			})}
 		</AppText>
 	)
-}
+})

@@ -1,4 +1,5 @@
 import { clsx } from "clsx"
+import { memo } from "react"
 import { View } from "react-native"
 import type { Tone } from "@/helpers/theme"
 import { AppText } from "./AppText"
@@ -12,7 +13,7 @@ interface TagProps {
 	className?: string
 }
 
-export function Tag({ label, tone, icon, className }: TagProps) {
+export const Tag = memo(function Tag({ label, tone, icon, className }: TagProps) {
 	const color = tone ?? "muted"
 
 	return (
@@ -29,4 +30,4 @@ export function Tag({ label, tone, icon, className }: TagProps) {
 			</AppText>
 		</View>
 	)
-}
+})

@@ -13,7 +13,7 @@ import { Screen } from "@/components/ui/Screen"
 import { ScreenHeader } from "@/components/ui/ScreenHeader"
 import { ScrollContent } from "@/components/ui/ScrollContent"
 import { useConfirmedMutation } from "@/hooks/useConfirmedMutation"
-import { useEvent } from "@/hooks/useEvents"
+import { useEntity } from "@/hooks/useEntities"
 import { useSyncStatus } from "@/hooks/useSyncStatus"
 import { showToast } from "@/lib/toast"
 import type { RootScreenProps } from "@/types/navigation"
@@ -24,7 +24,7 @@ const TITLE_OFFSET = 40
 export function EventDetailScreen({ navigation, route }: RootScreenProps<"EventDetail">) {
 	const { t } = useTranslation()
 	const { eventId } = route.params
-	const event = useEvent(eventId)
+	const event = useEntity("event", eventId)
 	const { refresh } = useSyncStatus()
 	const isMotionReduced = useReducedMotion()
 	const scrollViewRef = useRef<ScrollView>(null)

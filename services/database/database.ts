@@ -24,18 +24,32 @@ export interface Transaction extends Reader {
 	markChanged: (topic: Topic) => void
 }
 
-/** Runs reads and transactions one at a time, in order, so that no read sees uncommitted rows. */
+interface ReadBatch {
+	callbacks: ((reader: Reader) => Promise<unknown>)[]
+	results: Promise<PromiseSettledResult<unknown>[]>
+}
+
+/** Runs reads and transactions in order and never together, so that no read sees uncommitted rows. */
 export class Database {
 	readonly changes = new Emitter<Topic[]>()
 	private readonly mutex = new Mutex()
 	private readonly reader: Reader = {
 		query: (sql, parameters = []) => this.connection.getAllAsync(sql, parameters),
 	}
+	/** The last operation in the mutex's queue, if it is a batch that has not started. */
+	private waitingBatch: ReadBatch | null = null
 
 	constructor(private readonly connection: SqlConnection) {}
 
-	read<Result>(callback: (reader: Reader) => Promise<Result>): Promise<Result> {
-		return this.runExclusively(() => callback(this.reader))
+	/** Consecutive reads resolve together, so that a screen renders once for all its queries. */
+	async read<Result>(callback: (reader: Reader) => Promise<Result>): Promise<Result> {
+		this.waitingBatch ??= this.queueReadBatch()
+		const { callbacks, results } = this.waitingBatch
+		const index = callbacks.push(callback) - 1
+
+		const result = (await results)[index] as PromiseSettledResult<Result>
+		if (result.status === "rejected") throw result.reason
+		return result.value
 	}
 
 	/** `callback` must use its `transaction`: a nested `read` or `write` would deadlock. */
@@ -64,7 +78,17 @@ export class Database {
 		return this.runExclusively(() => this.connection.closeAsync())
 	}
 
+	private queueReadBatch(): ReadBatch {
+		const callbacks: ReadBatch["callbacks"] = []
+		const results = this.runExclusively(() => {
+			this.waitingBatch = null
+			return Promise.allSettled(callbacks.map(async (callback) => callback(this.reader)))
+		})
+		return { callbacks, results }
+	}
+
 	private async runExclusively<Result>(callback: () => Promise<Result>): Promise<Result> {
+		this.waitingBatch = null
 		await this.mutex.acquire()
 		try {
 			return await callback()

@@ -1,3 +1,4 @@
+import { omit } from "es-toolkit"
 import { randomUUID } from "expo-crypto"
 import type { PendingWrite, Write, WriteKind } from "@/types/writes"
 import type { Reader, Transaction } from "./database"
@@ -5,7 +6,7 @@ import type { Reader, Transaction } from "./database"
 const MAX_SERVER_ERROR_COUNT = 5
 
 /** Writes with the same key set the same value, so only the last one needs to be sent. */
-function getReplacementKey(write: Write): string | null {
+export function getReplacementKey(write: Write): string | null {
 	switch (write.kind) {
 		case "message":
 		case "comment":
@@ -32,27 +33,16 @@ function markQueueChanged(transaction: Transaction, kind: WriteKind): void {
 	transaction.markChanged("write_queue")
 }
 
-async function queryWrites<Kind extends WriteKind>(
-	reader: Reader,
-	clauses: string,
-	parameters: string[] = [],
-): Promise<PendingWrite<Kind>[]> {
+async function queryWrites(reader: Reader, clauses: string): Promise<PendingWrite[]> {
 	const rows = await reader.query<{ json: string; is_failed: number }>(
 		`SELECT json, server_error_count >= ? AS is_failed FROM write_queue ${clauses}`,
-		[MAX_SERVER_ERROR_COUNT, ...parameters],
+		[MAX_SERVER_ERROR_COUNT],
 	)
 	return rows.map((row) => ({ ...JSON.parse(row.json), isFailed: !!row.is_failed }))
 }
 
 export function listPendingWrites(reader: Reader): Promise<PendingWrite[]> {
 	return queryWrites(reader, "ORDER BY position")
-}
-
-export function listWritesOfKind<Kind extends WriteKind>(
-	reader: Reader,
-	kind: Kind,
-): Promise<PendingWrite<Kind>[]> {
-	return queryWrites<Kind>(reader, "WHERE json ->> 'kind' = ? ORDER BY position", [kind])
 }
 
 export function listFailedWrites(reader: Reader): Promise<PendingWrite[]> {
@@ -64,14 +54,23 @@ export async function getNextWrite(reader: Reader): Promise<PendingWrite | undef
 	return write
 }
 
-export async function insertWrite(transaction: Transaction, write: Write): Promise<void> {
-	const clientId = randomUUID()
-	const json = JSON.stringify({ ...write, clientId, createdAt: new Date().toISOString() })
+export function createPendingWrite(write: Write): PendingWrite {
+	return { ...write, clientId: randomUUID(), createdAt: new Date().toISOString(), isFailed: false }
+}
+
+export async function insertPendingWrite(
+	transaction: Transaction,
+	write: PendingWrite,
+): Promise<void> {
 	await transaction.execute(
 		"INSERT OR REPLACE INTO write_queue (client_id, replacement_key, json) VALUES (?, ?, ?)",
-		[clientId, getReplacementKey(write), json],
+		[write.clientId, getReplacementKey(write), JSON.stringify(omit(write, ["isFailed"]))],
 	)
 	markQueueChanged(transaction, write.kind)
+}
+
+export function insertWrite(transaction: Transaction, write: Write): Promise<void> {
+	return insertPendingWrite(transaction, createPendingWrite(write))
 }
 
 async function changeWrite(

@@ -4,13 +4,14 @@ import { ApiError } from "@/services/api/errors"
 import type { Database } from "@/services/database/database"
 import {
 	countServerError,
+	createPendingWrite,
 	deleteWrite,
 	getNextWrite,
-	insertWrite,
 	resetServerErrors,
 } from "@/services/database/pendingWrites"
 import type { SyncEngine } from "@/services/sync/syncEngine"
 import type { PendingWrite, Write } from "@/types/writes"
+import type { PendingWriteCache } from "./pendingWriteCache"
 import { restoreTextDraft } from "./textDrafts"
 
 export interface WriteRejection {
@@ -29,13 +30,14 @@ export class WriteQueue {
 
 	constructor(
 		private readonly database: Database,
+		private readonly cache: PendingWriteCache,
 		private readonly sync: SyncEngine,
 		private readonly sendWrite: (write: PendingWrite) => Promise<unknown>,
 	) {}
 
 	/** Resolves when the write is stored on the device. */
 	async enqueueWrite(write: Write): Promise<void> {
-		await this.database.write((transaction) => insertWrite(transaction, write))
+		await this.cache.addWrite(createPendingWrite(write))
 		void this.flush()
 	}
 

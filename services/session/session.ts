@@ -4,11 +4,13 @@ import { createApiClient, type ApiClient } from "@/services/api/client"
 import { watchConnectivity } from "@/services/api/connectivity"
 import { unwrap } from "@/services/api/unwrap"
 import type { Database } from "@/services/database/database"
+import { PendingWriteCache } from "@/services/queue/pendingWriteCache"
 import { sendWrite } from "@/services/queue/sendWrite"
 import { WriteQueue } from "@/services/queue/writeQueue"
 import { SocketClient } from "@/services/socket/socketClient"
 import { SyncEngine } from "@/services/sync/syncEngine"
 import type { ProfileEntity, ServerFrame } from "@/types/api"
+import type { PendingWrite } from "@/types/writes"
 
 interface SessionOptions {
 	apiUrl: string
@@ -16,6 +18,7 @@ interface SessionOptions {
 	profile: ProfileEntity
 	database: Database
 	hasSnapshot: boolean
+	pendingWrites: PendingWrite[]
 	onUnauthorized: () => void
 }
 
@@ -29,6 +32,7 @@ export class Session {
 	readonly api: ApiClient
 	readonly sync: SyncEngine
 	readonly socket: SocketClient
+	readonly writeCache: PendingWriteCache
 	readonly queue: WriteQueue
 	/** The latest result of either NetInfo's probe or a request. */
 	readonly isOnline = new Store(true)
@@ -36,7 +40,15 @@ export class Session {
 	private readonly apiUrl: string
 	private cleanups: (() => void)[] = []
 
-	constructor({ apiUrl, token, profile, database, hasSnapshot, onUnauthorized }: SessionOptions) {
+	constructor({
+		apiUrl,
+		token,
+		profile,
+		database,
+		hasSnapshot,
+		pendingWrites,
+		onUnauthorized,
+	}: SessionOptions) {
 		this.apiUrl = apiUrl
 		this.userId = profile.id
 		this.token = token
@@ -49,7 +61,8 @@ export class Session {
 		})
 		this.sync = new SyncEngine(this.api, database, hasSnapshot)
 		this.socket = new SocketClient(() => this.fetchSocketUrl())
-		this.queue = new WriteQueue(database, this.sync, (write) =>
+		this.writeCache = new PendingWriteCache(database, pendingWrites)
+		this.queue = new WriteQueue(database, this.writeCache, this.sync, (write) =>
 			sendWrite(this.api, this.socket, write),
 		)
 	}

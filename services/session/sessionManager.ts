@@ -2,6 +2,7 @@ import { memoize, noop, once } from "es-toolkit"
 import { Store } from "@/helpers/observable"
 import type { Database } from "@/services/database/database"
 import { getEntity, storeEntities } from "@/services/database/entities"
+import { listPendingWrites } from "@/services/database/pendingWrites"
 import { clearServerData, getSyncState } from "@/services/database/syncState"
 import { deleteUserDatabase, openUserDatabase } from "@/services/database/userDatabase"
 import type { SignInResult } from "@/types/api"
@@ -98,12 +99,16 @@ export class SessionManager {
 	}
 
 	private async createSession(credentials: SignInResult, database: Database): Promise<Session> {
-		const { hasSnapshot } = await database.read(getSyncState)
+		const [{ hasSnapshot }, pendingWrites] = await Promise.all([
+			database.read(getSyncState),
+			database.read(listPendingWrites),
+		])
 		const session: Session = new Session({
 			...credentials,
 			apiUrl: this.services.apiUrl,
 			database,
 			hasSnapshot,
+			pendingWrites,
 			onUnauthorized: () => void this.expireSession(session),
 		})
 		return session
