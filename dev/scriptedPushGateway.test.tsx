@@ -7,7 +7,7 @@ import { createScriptedPushGateway } from "./scriptedPushGateway"
 test("fires a local notification from the script", async () => {
 	await renderSignedIn(<></>, {
 		entities: [buildConversation({ kind: "direct" })],
-		services: { createPushGateway: createScriptedPushGateway },
+		services: { createPushGateway: (session) => createScriptedPushGateway(session, 0) },
 	})
 
 	await waitFor(() =>

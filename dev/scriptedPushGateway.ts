@@ -9,7 +9,6 @@ interface ScriptStep extends Pick<NotificationEntity, "kind" | "subject"> {
 	targetType: EntityType
 }
 
-const STEP_INTERVAL_MS = 5000
 const SCRIPT: ScriptStep[] = [
 	{ kind: "message", targetType: "conversation", subject: "Har noen sett en blå lue?" },
 	{ kind: "eventInvitation", targetType: "event", subject: "Vinterfest" },
@@ -35,7 +34,7 @@ async function buildNotification(
 }
 
 /** Plays `SCRIPT` instead of receiving from the server. */
-export function createScriptedPushGateway(session: Session): PushGateway {
+export function createScriptedPushGateway(session: Session, stepIntervalMs = 5000): PushGateway {
 	return {
 		register: async (deviceId) => `scripted-${deviceId}`,
 		onReceive(callback) {
@@ -45,7 +44,7 @@ export function createScriptedPushGateway(session: Session): PushGateway {
 			}
 
 			const timers = SCRIPT.map((step, index) =>
-				setTimeout(() => void runStep(step), (index + 1) * STEP_INTERVAL_MS),
+				setTimeout(() => void runStep(step), (index + 1) * stepIntervalMs),
 			)
 			return () => timers.forEach((timer) => clearTimeout(timer))
 		},

@@ -1,10 +1,14 @@
 import "react-native-gesture-handler/jestSetup"
-import "@/lib/i18n"
+import "./support/timers"
+import { cleanupAsync } from "@testing-library/react-native/pure"
+
+// React captures a stack for every element, and Jest raises this limit to 100.
+Error.stackTraceLimit = 20
+
+// The library's own cleanup first yields to the event loop, where a list can render outside `act`.
+afterEach(cleanupAsync)
 
 jest.mock("@/global.css", () => ({}))
-jest.mock("@/lib/translationAssets", () => ({
-	readTranslationAsset: jest.fn(async (code) => require(`@/locales/${code}.json`)),
-}))
 jest.mock("react-native-worklets", () => require("react-native-worklets/src/mock"))
 jest.mock("react-native-reanimated", () => ({
 	...require("react-native-reanimated/mock"),
@@ -39,13 +43,13 @@ jest.mock("@react-native-community/datetimepicker", () => ({
 }))
 
 jest.mock("expo-font", () => ({ useFonts: () => [true, null], isLoaded: () => true }))
-jest.mock("expo-localization", () => ({ getLocales: jest.fn(() => [{ languageCode: "nb" }]) }))
 
 jest.mock("expo-crypto", () => ({
 	...jest.requireActual("expo-crypto"),
 	randomUUID: () => require("node:crypto").randomUUID(),
 }))
 
+jest.mock("expo-linking", () => require("./support/expoLinking").expoLinking)
 jest.mock("expo-notifications", () => require("./support/expoNotifications").expoNotifications)
 jest.mock("expo-intent-launcher", () => ({ ActivityAction: {}, startActivityAsync: jest.fn() }))
 jest.mock("expo-task-manager", () => ({ defineTask: jest.fn() }))

@@ -2,6 +2,7 @@ import { fireEvent, screen, waitFor } from "@testing-library/react-native"
 import { getValue } from "@/services/database/values"
 import { buildClassSummary, buildFamily } from "@/test/factories/classes"
 import { buildAnnouncement } from "@/test/factories/posts"
+import { pressByRole } from "@/test/support/interactions"
 import { mockRoute } from "@/test/support/mockApi"
 import { renderScreen } from "@/test/support/renderScreen"
 
@@ -19,14 +20,10 @@ async function renderEditor() {
 	return { requests, readDraft }
 }
 
-async function pressButton(name: string | RegExp) {
-	fireEvent.press(await screen.findByRole("button", { name }))
-}
-
 test("poll options are stored in the draft as they are typed", async () => {
 	const { readDraft } = await renderEditor()
 
-	await pressButton("Legg til avstemning")
+	await pressByRole("button", "Legg til avstemning")
 	fireEvent.changeText(screen.getByLabelText("Alternativ 1"), "Ute")
 	fireEvent.changeText(screen.getByLabelText("Alternativ 2"), "Inne")
 
@@ -40,9 +37,9 @@ test("poll options are stored in the draft as they are typed", async () => {
 test("a class of another grade can be added to the default audience", async () => {
 	const { requests } = await renderEditor()
 
-	await pressButton("Flere")
-	await pressButton("5B")
-	await pressButton("Publiser til 24 familier")
+	await pressByRole("button", "Flere")
+	await pressByRole("button", "5B")
+	await pressByRole("button", "Publiser til 24 familier")
 
 	expect(await screen.findByText("Oppslaget er publisert")).toBeOnTheScreen()
 	expect(requests).toMatchObject([
@@ -52,11 +49,11 @@ test("a class of another grade can be added to the default audience", async () =
 
 test("removing a poll with typed options asks first", async () => {
 	await renderEditor()
-	await pressButton("Legg til avstemning")
+	await pressByRole("button", "Legg til avstemning")
 	fireEvent.changeText(screen.getByLabelText("Alternativ 1"), "Ute")
 
-	await pressButton("Fjern")
-	await pressButton("Avbryt")
+	await pressByRole("button", "Fjern")
+	await pressByRole("button", "Avbryt")
 
 	expect(await screen.findByDisplayValue("Ute")).toBeOnTheScreen()
 })

@@ -4,6 +4,7 @@ import { AppState, type AppStateStatus } from "react-native"
 import { listPendingWrites } from "@/services/database/pendingWrites"
 import { buildConversation, buildMessages } from "@/test/factories/conversations"
 import { buildPerson, USER_ID } from "@/test/factories/people"
+import { pressByRole } from "@/test/support/interactions"
 import {
 	buildErrorResponse,
 	mockRoute,
@@ -31,16 +32,14 @@ function setAppState(state: AppStateStatus) {
 	}
 }
 
-const pressButton = (name: string) => fireEvent.press(screen.getByRole("button", { name }))
-
 beforeEach(() => jest.mocked(AppState.addEventListener).mockClear())
 
 test.each([
 	["the app is in the background", () => setAppState("background"), () => setAppState("active")],
 	[
 		"another screen covers the thread",
-		() => pressButton("Om samtalen"),
-		() => pressButton("Tilbake"),
+		() => pressByRole("button", "Om samtalen"),
+		() => pressByRole("button", "Tilbake"),
 	],
 ])("a message stays unread while %s", async (_, hideThread, showThread) => {
 	const requests = mockRoute("post", "/conversations/{conversation_id}/read", () => ({
@@ -49,14 +48,14 @@ test.each([
 	}))
 	const { session } = await renderThread(buildMessages(conversation, [1]))
 	await screen.findByText("Melding 1")
-	hideThread()
+	await hideThread()
 
 	publishChanges(buildMessages(conversation, [2]))
 	await screen.findByText("Melding 2", { includeHiddenElements: true })
 	expect(await act(() => session.database.read(listPendingWrites))).toEqual([])
 	expect(requests).toEqual([])
 
-	showThread()
+	await showThread()
 	await waitFor(() => expect(requests.map(({ body }) => body)).toEqual([{ sequenceNumber: 2 }]))
 })
 
@@ -74,7 +73,7 @@ describe("older messages", () => {
 			hasMore: false,
 		}))
 
-		pressButton("Prøv igjen")
+		await pressByRole("button", "Prøv igjen")
 
 		expect(await screen.findByText("Melding 1")).toBeOnTheScreen()
 		expect(requests.map(({ query }) => query)).toEqual([{ before: "3" }])
@@ -106,7 +105,7 @@ describe("the menu of a message", () => {
 		await renderThread(buildMessages(conversation, [1]))
 
 		fireEvent(await screen.findByText("Melding 1"), "longPress")
-		pressButton("Kopier tekst")
+		await pressByRole("button", "Kopier tekst")
 
 		expect(await screen.findByText("Teksten er kopiert")).toBeOnTheScreen()
 		expect(Clipboard.setStringAsync).toHaveBeenCalledWith("Melding 1")

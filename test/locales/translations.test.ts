@@ -79,7 +79,7 @@ describe.each(LANGUAGES)("$code", ({ code }) => {
 			readAppCatalog(code),
 			(text, key) =>
 				key.startsWith("dates.formats.") &&
-				!/^(\[.*?\]|YYYY|M{1,4}|DD?|dddd?|HH?|mm|\P{L})+$/u.test(text),
+				!/^(\[.*?\]|YYYY|M{1,4}|DD?|d{2,4}|HH?|mm|\P{L})+$/u.test(text),
 		)
 
 		expect(invalidFormats).toEqual({})

@@ -1,0 +1,6 @@
+import "@/lib/i18n"
+
+jest.mock("@/lib/translationAssets", () => ({
+	readTranslationAsset: jest.fn(async (code) => require(`@/locales/${code}.json`)),
+}))
+jest.mock("expo-localization", () => ({ getLocales: jest.fn(() => [{ languageCode: "nb" }]) }))
