@@ -1,5 +1,6 @@
 import { useEffect } from "react"
 import { SessionProvider } from "@/components/session/SessionProvider"
+import { useServices } from "@/contexts/ServicesContext"
 import { useSessionManager } from "@/contexts/SessionContext"
 import { useStore } from "@/hooks/useStore"
 import { subscribeToInviteLinks } from "./inviteLinks"
@@ -9,7 +10,8 @@ import { SignedInNavigator } from "./SignedInNavigator"
 
 export function RootNavigator() {
 	const session = useStore(useSessionManager().session)
-	useEffect(() => subscribeToInviteLinks(), [])
+	const { secureStorage } = useServices()
+	useEffect(() => subscribeToInviteLinks(secureStorage), [secureStorage])
 
 	if (session === undefined) return null
 	if (session === null) return <RootStack>{signedOutRoutes}</RootStack>

@@ -1,4 +1,5 @@
 import { useEffect, useState } from "react"
+import { useServices } from "@/contexts/ServicesContext"
 import { useProfile } from "@/hooks/useProfile"
 import { announcementRoutes } from "./announcementRoutes"
 import { childRoutes } from "./childRoutes"
@@ -17,8 +18,7 @@ import { RootStack } from "./RootStack"
 import { settingsRoutes } from "./settingsRoutes"
 import { navigationRef, Stack } from "./stack"
 
-function openFirstScreen(isNewUser: boolean): void {
-	const code = consumeInviteCode()
+function openFirstScreen(code: string | null, isNewUser: boolean): void {
 	if (!code && !isNewUser) return
 	const route = code
 		? { name: "JoinClass", params: { code } }
@@ -26,22 +26,22 @@ function openFirstScreen(isNewUser: boolean): void {
 	navigationRef.reset({ index: 1, routes: [{ name: "Tabs" }, route] })
 }
 
-function openPendingInvite(): void {
-	const code = consumeInviteCode()
+function openInvite(code: string | null): void {
 	if (code) navigationRef.navigate("JoinClass", { code })
 }
 
 export function SignedInNavigator() {
 	const { isProfileComplete } = useProfile()
+	const { secureStorage } = useServices()
 	const [isNewUser] = useState(!isProfileComplete)
 	const [isReady, setIsReady] = useState(false)
 	const stackProps = { linking, onReady: () => setIsReady(true) }
 
 	useEffect(() => {
 		if (!isReady || !isProfileComplete) return
-		openFirstScreen(isNewUser)
-		return pendingInviteCode.subscribe(openPendingInvite)
-	}, [isNewUser, isProfileComplete, isReady])
+		openFirstScreen(consumeInviteCode(secureStorage), isNewUser)
+		return pendingInviteCode.subscribe(() => openInvite(consumeInviteCode(secureStorage)))
+	}, [isNewUser, isProfileComplete, isReady, secureStorage])
 
 	if (!isProfileComplete) return <RootStack {...stackProps}>{profileSetupRoutes}</RootStack>
 

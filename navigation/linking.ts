@@ -1,11 +1,11 @@
 import type { LinkingOptions } from "@react-navigation/native"
-import { Linking } from "react-native"
+import { getLinkingURL } from "expo-linking"
 import type { RootStackParamList } from "@/types/navigation"
 
 export const linking: LinkingOptions<RootStackParamList> = {
 	prefixes: ["ransel://"],
-	// The default gives up after 150 ms, which drops the link on a slow cold start.
-	getInitialURL: () => Linking.getInitialURL(),
+	// The default drops the link on a slow start, and when Android recreates the app's process.
+	getInitialURL: () => getLinkingURL(),
 	config: {
 		// A linked screen opens on top of the tabs, so that Back leads into the app.
 		initialRouteName: "Tabs",

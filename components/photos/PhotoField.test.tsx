@@ -17,8 +17,6 @@ import { renderSignedIn } from "@/test/support/render"
 import type { PhotoReference } from "@/types/api"
 import { PhotoField } from "./PhotoField"
 
-jest.mock("expo-linking", () => ({ openSettings: jest.fn() }))
-
 const ADD_LABEL = "Legg til bilde"
 
 function PhotoForm() {

@@ -14,8 +14,6 @@ import { renderSignedIn } from "@/test/support/render"
 import type { AppServices } from "@/types/services"
 import { ReminderRow } from "./ReminderRow"
 
-jest.mock("expo-linking", () => ({ openSettings: jest.fn(async () => {}) }))
-
 const start = dayjs().add(2, "hour").startOf("minute")
 const event = buildEvent({ start: start.toISOString() })
 

@@ -6,7 +6,7 @@ import { useServices } from "@/contexts/ServicesContext"
 import { useIsOnline } from "@/hooks/useIsOnline"
 import { useMutation } from "@/hooks/useMutation"
 import { showToast } from "@/lib/toast"
-import { requestAuthorization } from "@/services/session/authorization"
+import { authorizeProvider } from "@/services/session/authorization"
 import type { CodeExchange, ProviderLink } from "@/types/api"
 import { SettingsRow } from "./SettingsRow"
 
@@ -38,7 +38,7 @@ export function ProviderRow({ link, onLinked }: ProviderRowProps) {
 	const { trigger, isMutating } = useSWRMutation(
 		["linkProvider", link.provider],
 		async () => {
-			const grant = await requestAuthorization(apiUrl, link.provider)
+			const grant = await authorizeProvider(apiUrl, link.provider)
 			if (grant) await linkIdentity(grant)
 		},
 		{ throwOnError: false, onError: () => showToast(t("account.linkFailed", { name }), "error") },

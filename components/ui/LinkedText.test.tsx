@@ -3,7 +3,6 @@ import { openURL } from "expo-linking"
 import { LinkedText } from "./LinkedText"
 import { UiProvider } from "./UiProvider"
 
-jest.mock("expo-linking", () => ({ openURL: jest.fn(async () => true) }))
 jest.useFakeTimers()
 
 test("opens an address that has no scheme over HTTPS", () => {

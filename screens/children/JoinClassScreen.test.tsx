@@ -1,12 +1,15 @@
-import { act, fireEvent, screen } from "@testing-library/react-native"
-import { Linking } from "react-native"
+import { act, fireEvent, render, screen } from "@testing-library/react-native"
+import { App } from "@/App"
+import { pendingInviteCode } from "@/navigation/inviteLinks"
 import { buildClassSummary, buildPlacement } from "@/test/factories/classes"
 import { buildInvite } from "@/test/factories/invites"
 import { buildOwnChild, buildProfile } from "@/test/factories/people"
 import { buildSchoolRecord } from "@/test/factories/schools"
+import { receiveLink } from "@/test/support/expoLinking"
 import { pressByRole } from "@/test/support/interactions"
 import { buildErrorResponse, mockRoute } from "@/test/support/mockApi"
 import { renderScreen } from "@/test/support/renderScreen"
+import { TestDevice } from "@/test/support/session"
 
 const CODE = "BCDFGHJK"
 const school = buildSchoolRecord()
@@ -19,15 +22,10 @@ async function submitCode(text: string) {
 }
 
 async function openInviteLink() {
-	await act(async () => {
-		for (const [, listener] of jest.mocked(Linking.addEventListener).mock.calls) {
-			listener({ url: `ransel://join?code=${CODE}` })
-		}
-	})
+	await act(async () => receiveLink(`ransel://join?code=${CODE}`))
 }
 
 beforeEach(() => {
-	jest.mocked(Linking.addEventListener).mockClear()
 	mockRoute("get", "/class-invite", () => schoolClass)
 })
 
@@ -48,6 +46,21 @@ test("a link that is opened during Profile setup opens after it", async () => {
 	await pressByRole("button", "Lagre og fortsett")
 
 	expect(await screen.findByText("Hvem er barnet?")).toBeOnTheScreen()
+})
+
+test("a link that is opened before sign-in survives a restart, and is then forgotten", async () => {
+	const device = new TestDevice()
+	render(<App services={device.services} />)
+	await openInviteLink()
+	screen.unmount()
+	pendingInviteCode.setValue(null)
+	await device.restartApp()
+	await device.signIn()
+
+	render(<App services={device.services} />)
+
+	expect(await screen.findByText("Hvem er barnet?")).toBeOnTheScreen()
+	expect([...device.secureItems.values()]).not.toContain(CODE)
 })
 
 test("a rejected code stays in the field with the reason", async () => {

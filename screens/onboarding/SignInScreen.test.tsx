@@ -1,6 +1,7 @@
-import { render, screen, userEvent } from "@testing-library/react-native"
+import { render, screen } from "@testing-library/react-native"
 import { openAuthSessionAsync, WebBrowserResultType } from "expo-web-browser"
 import { App } from "@/App"
+import { pressByRole } from "@/test/support/interactions"
 import { buildErrorResponse, mockRoute, setApiReachable } from "@/test/support/mockApi"
 import { TestDevice } from "@/test/support/session"
 
@@ -8,13 +9,8 @@ jest.mock("expo-web-browser", () => ({
 	...jest.requireActual("expo-web-browser"),
 	openAuthSessionAsync: jest.fn(),
 }))
-jest.mock("expo-linking", () => ({ createURL: (path: string) => `ransel://${path}` }))
 
 const SIGN_IN_LABEL = "Logg inn med BankID eller Vipps"
-
-async function pressButton(name: string) {
-	await userEvent.press(await screen.findByRole("button", { name }))
-}
 
 beforeEach(async () => {
 	jest.mocked(openAuthSessionAsync).mockImplementation(async (url) => ({
@@ -31,7 +27,7 @@ test.each([
 ])("explains status %i %s and offers a retry", async (status, code, expectedMessage) => {
 	mockRoute("post", "/auth/session", () => buildErrorResponse(status, code))
 
-	await pressButton(SIGN_IN_LABEL)
+	await pressByRole("button", SIGN_IN_LABEL)
 
 	expect(await screen.findByText(expectedMessage)).toBeOnTheScreen()
 	expect(screen.getByRole("button", { name: "Prøv igjen" })).toBeEnabled()
@@ -40,7 +36,7 @@ test.each([
 test("shows no error when the user closes the browser", async () => {
 	jest.mocked(openAuthSessionAsync).mockResolvedValue({ type: WebBrowserResultType.CANCEL })
 
-	await pressButton(SIGN_IN_LABEL)
+	await pressByRole("button", SIGN_IN_LABEL)
 
 	expect(await screen.findByRole("button", { name: SIGN_IN_LABEL, busy: false })).toBeEnabled()
 })
@@ -49,11 +45,11 @@ test("shows the terms without a connection, and the operator after a retry", asy
 	mockRoute("get", "/operator", () => ({ name: "Ransel AS", email: "post@example.no" }))
 	setApiReachable(false)
 
-	await pressButton("Vilkår")
+	await pressByRole("button", "Vilkår")
 	expect(await screen.findByText(/Fikk ikke kontakt/)).toBeOnTheScreen()
 	expect(screen.getByText("Hvem Ransel er for")).toBeOnTheScreen()
 
 	setApiReachable(true)
-	await pressButton("Prøv igjen")
+	await pressByRole("button", "Prøv igjen")
 	expect(await screen.findByText("Ransel AS")).toBeOnTheScreen()
 })

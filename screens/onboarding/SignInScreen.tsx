@@ -16,12 +16,7 @@ export function SignInScreen() {
 	const { t } = useTranslation()
 	const { height } = useWindowDimensions()
 	const { signIn, isSigningIn, errorMessage } = useSignIn()
-	const { isRestored, selectLanguage, saveSelection } = useSignInLanguage()
-
-	async function handleSignIn() {
-		await signIn()
-		await saveSelection()
-	}
+	const { isRestored, selectLanguage } = useSignInLanguage()
 
 	return (
 		<Screen background="surface">
@@ -37,7 +32,7 @@ export function SignInScreen() {
 							label={errorMessage ? t("common.retry") : t("session.signIn")}
 							icon={errorMessage ? "refresh" : "lock-closed"}
 							loading={isSigningIn}
-							onPress={handleSignIn}
+							onPress={signIn}
 						/>
 						<AppText variant="caption" color="muted" className="text-center">
 							{t("session.privacyHint")}

@@ -6,6 +6,7 @@ import { buildProfile } from "@/test/factories/people"
 import type { ProfileEntity } from "@/types/api"
 import type { Entity } from "@/types/entities"
 import type { AppServices } from "@/types/services"
+import { expoLinking } from "./expoLinking"
 import { resetNotifications } from "./expoNotifications"
 import { API_URL, mockRoute, setSnapshot } from "./mockApi"
 import { createSqlJsDriver } from "./sqlJsDriver"
@@ -78,6 +79,7 @@ export class TestDevice {
 beforeEach(() => {
 	mockRoute("put", "/push/device", () => ({ token: "push-token" }))
 	resetNotifications()
+	expoLinking.clearInitialURL()
 })
 
 afterEach(() => {
