@@ -1,82 +1,62 @@
 import socket
 from contextlib import suppress
-from queue import Full, Queue
-from threading import Thread
+from typing import cast
 from uuid import UUID
 
+import gevent.socket
 import wsproto
-from simple_websocket import ConnectionClosed, Server
-from wsproto.events import TextMessage
-from wsproto.utilities import LocalProtocolError
+from simple_websocket import Server
+from wsproto.events import CloseConnection, Event, TextMessage
+from wsproto.frame_protocol import CloseReason
 
 from ransel.core.errors import ApiError, UnauthorizedError
-from ransel.realtime.schemas import ErrorFrame
+from ransel.realtime.schemas import AnyServerFrame, ErrorFrame
 
-MAX_QUEUED_FRAMES = 256
-FLUSH_TIMEOUT_SECONDS = 2
+SEND_BUFFER_BYTES = 256 * 1024
+
+
+def _encode_event(event: Event) -> bytes:
+    return wsproto.connection.Connection(wsproto.ConnectionType.SERVER).send(event)
 
 
 def encode_frame(frame: str) -> bytes:
     """A server's frames are neither masked nor compressed, so the same bytes serve every socket."""
-    return wsproto.connection.Connection(wsproto.ConnectionType.SERVER).send(TextMessage(frame))
+    return _encode_event(TextMessage(frame))
 
 
 class Connection:
-    """An open socket with its own queue and writer, so that a client that stops reading blocks no other."""
+    """An open socket. No method blocks, so a client that stops reading delays no other."""
 
     def __init__(self, websocket: Server, user_id: UUID, auth_session_id: UUID) -> None:
         self.user_id = user_id
         self.auth_session_id = auth_session_id
         self.is_open = True
         self._websocket = websocket
-        # None ends the queue.
-        self._frames: Queue[bytes | None] = Queue(MAX_QUEUED_FRAMES)
-        self._writer = Thread(target=self._write_frames, daemon=True)
-        self._writer.start()
+        self._socket = cast(gevent.socket.socket, websocket.sock)
+        self._socket.setsockopt(socket.SOL_SOCKET, socket.SO_SNDBUF, SEND_BUFFER_BYTES)
 
-    def send_frame(self, frame: str) -> None:
-        self.send_encoded_frame(encode_frame(frame))
+    def send_frame(self, frame: AnyServerFrame) -> None:
+        self.send_bytes(encode_frame(frame.model_dump_json()))
 
-    def send_encoded_frame(self, frame: bytes) -> None:
-        """Queue `frame` without blocking. An overflow disconnects the client, which then reconnects and syncs."""
-        if self.is_open:
-            self._enqueue_frame(frame)
+    def send_bytes(self, encoded_frames: bytes) -> None:
+        """Write to the kernel's send buffer. An overflow disconnects the client, which then reconnects and syncs."""
+        with suppress(OSError):
+            if self._websocket.connected and self._socket.send(encoded_frames, timeout=0) == len(encoded_frames):
+                return
+        self._shut_down_socket()
 
     def send_error(self, error: ApiError, client_id: str | None = None) -> None:
-        """Queue an error frame, and close the socket if `error` means that the device is signed out."""
-        frame = ErrorFrame(type="error", client_id=client_id, status=error.status, body=error.body)
-        self.send_frame(frame.model_dump_json())
+        """Send an error frame, and close the socket if `error` means that the device is signed out."""
+        self.send_frame(ErrorFrame(type="error", client_id=client_id, status=error.status, body=error.body))
         if isinstance(error, UnauthorizedError):
             self.close()
 
     def close(self) -> None:
-        """Close the socket after the frames that are already queued, without blocking."""
-        self.is_open = False
-        self._enqueue_frame(None)
-
-    def wait_until_closed(self) -> None:
-        self._writer.join(FLUSH_TIMEOUT_SECONDS)
-        self._shut_down_socket()
-        self._writer.join()
-
-    def _enqueue_frame(self, frame: bytes | None) -> None:
-        try:
-            self._frames.put_nowait(frame)
-        except Full:
-            self._shut_down_socket()
-
-    def _write_frames(self) -> None:
-        with suppress(ConnectionClosed, LocalProtocolError, OSError):
-            frames: list[bytes | None] = []
-            while None not in frames:
-                frames = [self._frames.get()]
-                frames += [self._frames.get() for _ in range(self._frames.qsize())]
-                self._websocket.sock.sendall(b"".join(frame for frame in frames if frame))
-            self._websocket.close()
+        self.send_bytes(_encode_event(CloseConnection(CloseReason.NORMAL_CLOSURE)))
         self._shut_down_socket()
 
     def _shut_down_socket(self) -> None:
-        """Unblock the reader and the writer. A close frame would wait behind the data that the client has not read."""
+        """Make the reader see the end of the stream, and later writes fail. The kernel still sends what it holds."""
         self.is_open = False
         with suppress(OSError):
-            self._websocket.sock.shutdown(socket.SHUT_RDWR)
+            self._socket.shutdown(socket.SHUT_RDWR)

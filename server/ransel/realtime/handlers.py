@@ -42,7 +42,7 @@ def handle_frame(connection: Connection, data: str | bytes) -> None:
         connection.send_error(convert_exception(error), _get_client_id(payload))
     else:
         if reply:
-            connection.send_frame(reply.model_dump_json())
+            connection.send_frame(reply)
 
 
 def verify_connection(connection: Connection) -> None:

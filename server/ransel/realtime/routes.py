@@ -7,12 +7,13 @@ from ransel.auth.guard import get_current_auth_session
 from ransel.auth.tokens import TokenPurpose, create_token
 from ransel.core.limits import MAX_JSON_BODY_BYTES
 from ransel.core.request import get_session
-from ransel.realtime.connection import MAX_QUEUED_FRAMES, Connection
+from ransel.realtime.connection import Connection
 from ransel.realtime.handlers import handle_frame, verify_connection
 from ransel.realtime.schemas import SocketToken
 from ransel.realtime.subscriber import get_subscriber
 
 IDLE_VERIFICATION_INTERVAL_SECONDS = 60
+MAX_UNHANDLED_FRAMES = 256
 
 SOCKET_OPTIONS = {
     "ping_interval": 45,
@@ -50,7 +51,7 @@ def serve_socket(websocket: Server) -> None:
     try:
         verify_connection(connection)
         # simple-websocket buffers received frames without a limit.
-        while connection.is_open and len(websocket.input_buffer) <= MAX_QUEUED_FRAMES:
+        while connection.is_open and len(websocket.input_buffer) <= MAX_UNHANDLED_FRAMES:
             data = websocket.receive(IDLE_VERIFICATION_INTERVAL_SECONDS)
             if data is None:
                 verify_connection(connection)
@@ -59,7 +60,6 @@ def serve_socket(websocket: Server) -> None:
     finally:
         get_subscriber().remove_connection(connection)
         connection.close()
-        connection.wait_until_closed()
 
 
 sock.route("/ws", bp=blueprint)(blueprint.doc(hide=True)(serve_socket))

@@ -2,16 +2,18 @@
 
 import logging
 import time
+from collections import defaultdict
+from collections.abc import Iterable
 from functools import cache
-from threading import Event, Lock, Thread
-from uuid import UUID
+from threading import Event, Thread
 
+from pydantic_core import from_json
 from redis import TimeoutError as RedisTimeoutError
 
 from ransel.core.errors import UnauthorizedError
 from ransel.core.redis import get_redis
 from ransel.realtime.connection import Connection, encode_frame
-from ransel.realtime.publisher import CHANNEL, ENVELOPE_LIST, Envelope
+from ransel.realtime.publisher import CHANNEL, Envelope
 from ransel.realtime.schemas import SyncChangedFrame
 
 SUBSCRIBE_TIMEOUT_SECONDS = 5
@@ -22,31 +24,29 @@ logger = logging.getLogger(__name__)
 
 
 class Subscriber:
+    """Needs no lock, because threads are greenlets under gevent, and delivery never yields."""
+
     def __init__(self) -> None:
-        self._connections_by_user_id: dict[UUID, set[Connection]] = {}
-        self._lock = Lock()
+        self._connections_by_user_id: dict[str, set[Connection]] = {}
         self._subscribed = Event()
         self._thread: Thread | None = None
 
     def wait_until_subscribed(self) -> None:
         """Subscribe at the first call, so that CLI commands and Celery workers never do."""
-        with self._lock:
-            if self._thread is None:
-                self._thread = Thread(target=self._maintain_subscription, daemon=True)
-                self._thread.start()
+        if self._thread is None:
+            self._thread = Thread(target=self._maintain_subscription, daemon=True)
+            self._thread.start()
         if not self._subscribed.wait(SUBSCRIBE_TIMEOUT_SECONDS):
             raise RedisTimeoutError(f"No subscription to {CHANNEL} after {SUBSCRIBE_TIMEOUT_SECONDS} seconds.")
 
     def add_connection(self, connection: Connection) -> None:
-        with self._lock:
-            self._connections_by_user_id.setdefault(connection.user_id, set()).add(connection)
+        self._connections_by_user_id.setdefault(str(connection.user_id), set()).add(connection)
 
     def remove_connection(self, connection: Connection) -> None:
-        with self._lock:
-            connections = self._connections_by_user_id[connection.user_id]
-            connections.remove(connection)
-            if not connections:
-                del self._connections_by_user_id[connection.user_id]
+        user_id = str(connection.user_id)
+        self._connections_by_user_id[user_id].remove(connection)
+        if not self._connections_by_user_id[user_id]:
+            del self._connections_by_user_id[user_id]
 
     def _maintain_subscription(self) -> None:
         while True:
@@ -63,8 +63,7 @@ class Subscriber:
             while True:
                 match subscription.get_message(timeout=REDIS_PING_INTERVAL_SECONDS):
                     case {"type": "message", "data": data}:
-                        for envelope in ENVELOPE_LIST.validate_json(data):
-                            self._deliver_envelope(envelope)
+                        self._deliver_envelopes(from_json(data))
                     case {"type": "subscribe"}:
                         self._request_sync()
                         self._subscribed.set()
@@ -74,22 +73,26 @@ class Subscriber:
 
     def _request_sync(self) -> None:
         """Make every client fetch what was published while this process had no subscription."""
-        frame = SyncChangedFrame(type="sync.changed").model_dump_json()
-        self._deliver_envelope(Envelope(user_ids=list(self._connections_by_user_id), frame=frame))
+        for connection in self._list_connections(self._connections_by_user_id):
+            connection.send_frame(SyncChangedFrame(type="sync.changed"))
 
-    def _deliver_envelope(self, envelope: Envelope) -> None:
-        with self._lock:
-            connections = [
-                connection
-                for user_id in envelope.user_ids
-                for connection in self._connections_by_user_id.get(user_id, ())
-            ]
-        encoded_frame = envelope.frame and encode_frame(envelope.frame)
-        for connection in connections:
-            if encoded_frame:
-                connection.send_encoded_frame(encoded_frame)
-            elif connection.auth_session_id == envelope.revoked_auth_session_id:
-                connection.send_error(UnauthorizedError())
+    def _deliver_envelopes(self, envelopes: list[Envelope[str]]) -> None:
+        bytes_by_connection: defaultdict[Connection, bytes] = defaultdict(bytes)
+        for envelope in envelopes:
+            connections = self._list_connections(envelope["user_ids"])
+            if envelope["frame"]:
+                encoded_frame = encode_frame(envelope["frame"])
+                for connection in connections:
+                    bytes_by_connection[connection] += encoded_frame
+            else:
+                for connection in connections:
+                    if str(connection.auth_session_id) == envelope["revoked_auth_session_id"]:
+                        connection.send_error(UnauthorizedError())
+        for connection, encoded_frames in bytes_by_connection.items():
+            connection.send_bytes(encoded_frames)
+
+    def _list_connections(self, user_ids: Iterable[str]) -> list[Connection]:
+        return [connection for user_id in user_ids for connection in self._connections_by_user_id.get(user_id, ())]
 
 
 @cache

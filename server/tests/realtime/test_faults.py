@@ -1,7 +1,7 @@
 import socket
 
 from ransel.core.limits import MAX_MESSAGE_LENGTH
-from ransel.realtime.connection import MAX_QUEUED_FRAMES
+from ransel.realtime.connection import SEND_BUFFER_BYTES
 from ransel.realtime.publisher import publish_frame
 from ransel.realtime.schemas import MessageNewFrame
 from tests.support.conversations import list_message_texts, send_message
@@ -16,8 +16,8 @@ def test_client_that_stops_reading_is_disconnected_and_blocks_no_other(
     frame = MessageNewFrame(type="message.new", message=send_message(guardian, conversation, "🎒" * MAX_MESSAGE_LENGTH))
     stalled_client = connect(guardian, sockopt=[(socket.SOL_SOCKET, socket.SO_RCVBUF, 65_536)])
     reading_client = connect(classmate)
-    # 16 MB, which exceeds the kernel's buffers plus the socket's queue.
-    frame_count = 4 * MAX_QUEUED_FRAMES
+    # Linux doubles the requested size of the send buffer, and the receive buffer holds frames too.
+    frame_count = 4 * SEND_BUFFER_BYTES // len(frame.model_dump_json().encode())
 
     for _ in range(frame_count):
         with session.begin():
