@@ -45,6 +45,8 @@ def guard_request() -> None:
         return
     user = get_current_user()
     if request.method not in ("GET", "HEAD"):
+        # The body can arrive slowly, so authentication's database connection returns to the pool first.
+        get_session().commit()
         consume_write_limit(user.id)
 
 

@@ -10,12 +10,13 @@ from limits.strategies import FixedWindowRateLimiter
 
 from ransel.core.errors import ApiError
 from ransel.core.limits import SENSITIVE_ACTION_RATE_LIMIT, WRITE_RATE_LIMIT
+from ransel.core.redis import get_redis
 from ransel.core.settings import get_settings
 
 
 @cache
 def _get_limiter() -> FixedWindowRateLimiter:
-    return FixedWindowRateLimiter(RedisStorage(get_settings().redis_url))
+    return FixedWindowRateLimiter(RedisStorage(get_settings().redis_url, get_redis().connection_pool))
 
 
 def _consume_limit(limit: str, action: str, user_id: UUID) -> None:

@@ -13,4 +13,5 @@ def get_session() -> Session:
 
 
 def close_session(_error: BaseException | None = None) -> None:
-    get_session().close()
+    if session := g.pop("database_session", None):
+        session.close()

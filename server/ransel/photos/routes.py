@@ -25,11 +25,8 @@ JPEG_RESPONSES: ResponsesObjectType = {200: {"description": "The JPEG file", "co
 @blueprint.output(PhotoReference, status_code=201)
 def upload_photo(query_data: PhotoUploadQuery) -> PhotoReference:
     """Upload the image file that is the request body."""
-    session = get_session()
-    # Ending authentication's transaction returns its connection to the pool during a slow upload.
-    session.commit()
     request.max_content_length = MAX_PHOTO_BYTES
-    photo = service.upload_photo(session, get_current_user(), query_data.client_id, request.get_data())
+    photo = service.upload_photo(get_session(), get_current_user(), query_data.client_id, request.get_data())
     return PhotoReference.from_photo(photo)
 
 

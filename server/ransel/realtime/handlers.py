@@ -14,6 +14,7 @@ from ransel.core.error_handlers import convert_exception
 from ransel.core.errors import ApiError, InvalidInputError
 from ransel.core.limits import MAX_FRAME_BYTES
 from ransel.core.rate_limits import consume_write_limit
+from ransel.core.schemas import Schema
 from ransel.realtime.connection import Connection
 from ransel.realtime.schemas import (
     AnyServerFrame,
@@ -27,19 +28,18 @@ from ransel.realtime.schemas import (
 from ransel.users.models import User
 
 
+class _FrameReference(Schema):
+    client_id: str
+
+
 def handle_frame(connection: Connection, data: str | bytes) -> None:
-    payload = None
     try:
-        try:
-            payload = _decode_frame(data)
-        finally:
-            # Counted after decoding, so that the error names the clientId, and also if decoding fails.
-            consume_write_limit(connection.user_id)
+        consume_write_limit(connection.user_id)
         with create_session() as session, session.begin():
             user = get_valid_auth_session(session, connection.auth_session_id).user
-            reply = _dispatch_frame(session, user, _validate_frame(payload))
+            reply = _dispatch_frame(session, user, _validate_frame(_decode_frame(data)))
     except Exception as error:
-        connection.send_error(convert_exception(error), _get_client_id(payload))
+        connection.send_error(convert_exception(error), _find_client_id(data))
     else:
         if reply:
             connection.send_frame(reply)
@@ -87,6 +87,8 @@ def _dispatch_frame(session: Session, user: User, client_frame: ClientFrame) -> 
             return PongFrame(type="pong")
 
 
-def _get_client_id(payload: object) -> str | None:
-    client_id = payload.get("clientId") if isinstance(payload, dict) else None
-    return client_id if isinstance(client_id, str) else None
+def _find_client_id(data: str | bytes) -> str | None:
+    try:
+        return _FrameReference.model_validate_json(data).client_id
+    except ValidationError:
+        return None

@@ -6,7 +6,7 @@ from simple_websocket import Server
 from ransel.auth.guard import get_current_auth_session
 from ransel.auth.tokens import TokenPurpose, create_token
 from ransel.core.limits import MAX_JSON_BODY_BYTES
-from ransel.core.request import get_session
+from ransel.core.request import close_session, get_session
 from ransel.realtime.connection import Connection
 from ransel.realtime.handlers import handle_frame, verify_connection
 from ransel.realtime.schemas import SocketToken
@@ -37,8 +37,9 @@ def create_socket_token() -> SocketToken:
 @blueprint.before_request
 def prepare_upgrade() -> None:
     if request.url_rule and request.url_rule.websocket:
-        # The request lasts as long as the socket, so authentication's database connection is released now.
+        # The request lasts as long as the socket, so authentication's database session ends now.
         get_session().commit()
+        close_session()
         # permessage-deflate would compress each frame once per recipient, and keep a compressor for each socket.
         request.environ.pop("HTTP_SEC_WEBSOCKET_EXTENSIONS", None)
         get_subscriber().wait_until_subscribed()

@@ -51,10 +51,24 @@ def test_sign_out_keeps_socket_of_other_device(connect, guardian, other_device, 
     assert send_message(classmate, conversation) == client.receive_message()
 
 
-def test_frame_after_session_expiry_is_refused(connect, session, guardian, classmate, conversation):
-    client = connect(guardian)
+def expire_sessions(session, guardian):
     session.execute(update(AuthSession).filter_by(user_id=UUID(guardian.id)).values(expires_at=get_now()))
     session.commit()
+
+
+def test_malformed_frame_does_not_keep_socket_of_expired_session_open(connect, session, guardian):
+    client = connect(guardian)
+    expire_sessions(session, guardian)
+
+    client.connection.send("{")
+
+    assert client.receive_frame("error")["status"] == 401
+    assert list(client.iterate_frames()) == []
+
+
+def test_frame_after_session_expiry_is_refused(connect, session, guardian, classmate, conversation):
+    client = connect(guardian)
+    expire_sessions(session, guardian)
 
     assert client.send_message(conversation)["status"] == 401
     assert list_message_texts(classmate, conversation) == []
