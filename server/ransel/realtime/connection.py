@@ -1,9 +1,7 @@
 import socket
 from contextlib import suppress
-from typing import cast
 from uuid import UUID
 
-import gevent.socket
 import wsproto
 from simple_websocket import Server
 from wsproto.events import CloseConnection, Event, TextMessage
@@ -32,7 +30,7 @@ class Connection:
         self.auth_session_id = auth_session_id
         self.is_open = True
         self._websocket = websocket
-        self._socket = cast(gevent.socket.socket, websocket.sock)
+        self._socket = websocket.sock
         self._socket.setsockopt(socket.SOL_SOCKET, socket.SO_SNDBUF, SEND_BUFFER_BYTES)
 
     def send_frame(self, frame: AnyServerFrame) -> None:
@@ -40,10 +38,13 @@ class Connection:
 
     def send_bytes(self, encoded_frames: bytes) -> None:
         """Write to the kernel's send buffer. An overflow disconnects the client, which then reconnects and syncs."""
-        with suppress(OSError):
-            if self._websocket.connected and self._socket.send(encoded_frames, timeout=0) == len(encoded_frames):
-                return
-        self._shut_down_socket()
+        sent_count = 0
+        if self._websocket.connected:
+            with suppress(OSError):
+                # gevent's sockets take a timeout.
+                sent_count = self._socket.send(encoded_frames, timeout=0)  # type: ignore[call-arg]
+        if sent_count < len(encoded_frames):
+            self._shut_down_socket()
 
     def send_error(self, error: ApiError, client_id: str | None = None) -> None:
         """Send an error frame, and close the socket if `error` means that the device is signed out."""
