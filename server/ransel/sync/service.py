@@ -6,7 +6,14 @@ from sqlalchemy.orm import Session
 
 from ransel.access.scopes import ReadableScope, list_readable_scopes
 from ransel.access.viewer import Viewer, load_viewer
-from ransel.sync.change_log import HISTORY_TYPES, EntityKey, list_history_page, list_home_post_keys, list_recorded_keys
+from ransel.sync.change_log import (
+    HISTORY_TYPES,
+    EntityKey,
+    list_changed_keys,
+    list_history_page,
+    list_home_post_keys,
+    list_recorded_keys,
+)
 from ransel.sync.cursor import Cursor, decode_cursor, encode_cursor
 from ransel.sync.models import EntityType
 from ransel.sync.registry import SOURCES
@@ -40,7 +47,7 @@ def build_sync_page(session: Session, user: User, since: str) -> SyncPage:
     snapshot_scopes = [scope for scope in new_scopes if scope.is_primary] or new_scopes[:SCOPES_PER_PAGE]
     has_more_scopes = len(snapshot_scopes) < len(new_scopes)
 
-    changed_keys = list_recorded_keys(session, changed_scopes, versions, list(EntityType))
+    changed_keys = list_changed_keys(session, changed_scopes, versions)
     snapshot_keys = _list_snapshot_keys(session, viewer, snapshot_scopes, _get_snapshot_types(cursor))
     if not versions:
         snapshot_keys += list_home_post_keys(session, snapshot_scopes)
@@ -93,7 +100,7 @@ def _list_snapshot_keys(
         return []
     sources = [source for source in SOURCES if source.entity_type in entity_types]
     complete_types = [source.entity_type for source in sources if source.list_snapshot_ids is None]
-    keys = list_recorded_keys(session, scopes, {}, complete_types)
+    keys = list_recorded_keys(session, scopes, complete_types)
     for source in sources:
         if source.list_snapshot_ids:
             entity_ids = source.list_snapshot_ids(session, viewer, [scope.id for scope in scopes])
