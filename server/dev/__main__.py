@@ -14,19 +14,19 @@ from ransel.schools.cli import register_commands
 
 
 @click.group()
-def cli() -> None:
+def run_cli() -> None:
     apply_local_defaults()
     select_job_queue()
 
 
-@cli.command("openapi")
+@run_cli.command("openapi")
 def write_openapi_file() -> None:
     """Generate openapi.json from the routes."""
     text = json.dumps(build_openapi_document(create_app()), indent=2, sort_keys=True, ensure_ascii=False)
     (SERVER_DIRECTORY / "openapi.json").write_text(text + "\n", encoding="utf-8")
 
 
-@cli.command("token")
+@run_cli.command("token")
 @click.argument("name", nargs=-1, required=True)
 def print_token(name: tuple[str, ...]) -> None:
     """Print a session token for the test login NAME, creating the user if new."""
@@ -36,12 +36,12 @@ def print_token(name: tuple[str, ...]) -> None:
     click.echo(result.token)
 
 
-@cli.group("register", commands=register_commands.commands)
+@run_cli.group("register", commands=register_commands.commands)
 def manage_register() -> None:
     """Run a `flask register` command on the dev database."""
     prepare_data()
 
 
-cli.add_command(run_rollover)
-cli.add_command(serve_api)
-cli()
+run_cli.add_command(run_rollover)
+run_cli.add_command(serve_api)
+run_cli()

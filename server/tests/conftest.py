@@ -8,7 +8,7 @@ from dev.environment import apply_local_defaults
 from ransel.app import create_app
 from ransel.core.database import create_session, get_engine
 from ransel.core.jobs import celery_app
-from tests.support.database import reset_database
+from tests.support.database import disable_synchronous_commit, reset_database
 from tests.support.factories import create_guardian, join_class
 from tests.support.guardian import Guardian
 
@@ -16,8 +16,11 @@ from tests.support.guardian import Guardian
 @pytest.fixture(scope="session")
 def app(worker_id):
     apply_local_defaults()
+    # As in gunicorn.conf.py.
+    os.environ["PLAN_CACHE_MODE"] = "force_generic_plan"
     select_database(f"test_{worker_id}")
     prepare_database(recreate=True)
+    disable_synchronous_commit()
     celery_app.conf.update(task_always_eager=True, task_eager_propagates=True)
     Guardian.app = create_app()
     return Guardian.app

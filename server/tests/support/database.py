@@ -1,12 +1,19 @@
 from sqlalchemy import text
 
-from ransel.core.database import create_session
+from ransel.core.database import create_session, get_engine
 from ransel.core.models import Base
 from ransel.schools.models import School, SchoolKind
 
 SCHOOL_ID = "900000001"
 OTHER_SCHOOL_ID = "900000002"
 KINDERGARTEN_ID = "900000003"
+
+
+def disable_synchronous_commit():
+    """Waiting for the disk matters only if PostgreSQL itself crashes, which no test causes."""
+    with get_engine().begin() as connection:
+        connection.execute(text(f'ALTER DATABASE "{connection.engine.url.database}" SET synchronous_commit = off'))
+    get_engine().dispose()
 
 
 def reset_database():
