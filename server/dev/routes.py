@@ -2,7 +2,7 @@
 
 import random
 
-from apiflask import APIBlueprint
+from apiflask import APIBlueprint, EmptySchema
 
 from dev.logins import sign_in_by_name
 from dev.rollover import simulate_rollover
@@ -53,7 +53,6 @@ def create_school(json_data: DevSchoolInput) -> SchoolRecord:
 @blueprint.post("/rollover")
 @allow_anonymous
 @blueprint.input(DevRolloverInput)
-@blueprint.output({}, status_code=204)
-def run_rollover(json_data: DevRolloverInput) -> str:
+@blueprint.output(EmptySchema, status_code=204)
+def run_rollover(json_data: DevRolloverInput) -> None:
     simulate_rollover(json_data.school_id)
-    return ""

@@ -10,7 +10,9 @@ from ransel.schools.udir import UdirClient
 def refresh_register() -> RegisterChanges:
     """Make the register equal to Udir's. The download takes minutes, so it ends before the transaction starts."""
     with create_session() as session:
-        stored_versions = {row.id: row.udir_version for row in session.execute(select(School.id, School.udir_version))}
+        rows = session.execute(select(School.id, School.udir_version, School.departments)).all()
+    stored_versions = {row.id: row.udir_version for row in rows}
+    stored_departments = {row.id: row.departments for row in rows}
 
     settings = UdirSettings()
     # A number that is in both registers is stored as a school, because that register is read first.
@@ -26,7 +28,7 @@ def refresh_register() -> RegisterChanges:
                 continue
             versions[school_id] = version
             if version != stored_versions.get(school_id):
-                changed_records.append(client.fetch_record(school_id))
+                changed_records.append(client.fetch_record(school_id, stored_departments.get(school_id, [])))
 
     with create_session() as session, session.begin():
         changes = store_schools(session, changed_records, versions)

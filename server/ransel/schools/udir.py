@@ -61,7 +61,8 @@ class UdirClient:
             raise RegisterError(f"{self._base_url} lists no open {self._kind}.")
         return versions
 
-    def fetch_record(self, school_id: str) -> SchoolRecord:
+    def fetch_record(self, school_id: str, departments: list[str]) -> SchoolRecord:
+        """Udir lists no departments, so the record gets `departments`."""
         unit = self._fetch_model(f"/v4/enhet/{school_id}", _UnitDetails)
         has_valid_grades = 1 <= (unit.min_grade or 0) <= (unit.max_grade or 0) <= 10
         return SchoolRecord(
@@ -69,7 +70,7 @@ class UdirClient:
             name=unit.name,
             kind=self._kind,
             municipality=unit.municipality,
-            departments=[],
+            departments=departments,
             min_grade=unit.min_grade if has_valid_grades else None,
             max_grade=unit.max_grade if has_valid_grades else None,
         )

@@ -120,6 +120,18 @@ def test_invalid_grade_range_is_stored_as_unknown(schools, get_schools):
     assert get_schools()[NEW_SCHOOL_ID]["maxGrade"] is None
 
 
+def test_refresh_keeps_imported_departments(run_command, get_schools, tmp_path):
+    record = {"id": NEW_KINDERGARTEN_ID, "name": "Tusse", "kind": "kindergarten", "municipality": "Oslo"}
+    register_path = tmp_path / "register.json"
+    register_path.write_text(json.dumps([record | {"departments": ["Blåbær"]}]))
+    run_command("import", register_path)
+
+    refresh_register.delay()
+
+    kindergarten = get_schools()[NEW_KINDERGARTEN_ID]
+    assert (kindergarten["name"], kindergarten["departments"]) == ("Øyvika", ["Blåbær"])
+
+
 def test_second_refresh_downloads_only_changed_units(schools, kindergartens, get_schools):
     refresh_register.delay()
     schools.set_unit(NEW_SCHOOL_ID, Navn="Nyvika", DatoEndret="2026-02-02T01:00:00+00:00")
