@@ -75,3 +75,10 @@ def test_blocked_user_cannot_write(guardian, classmate, direct_conversation):
     expect_success(classmate.put(f"/blocks/{guardian.id}"))
 
     assert get_error(post_message(guardian, direct_conversation)) == (422, "recipient_unavailable")
+
+
+def test_repeated_client_id_returns_same_message_after_block(guardian, classmate, direct_conversation):
+    message = send_message(guardian, direct_conversation, clientId="same")
+    expect_success(classmate.put(f"/blocks/{guardian.id}"))
+
+    assert send_message(guardian, direct_conversation, clientId="same") == message

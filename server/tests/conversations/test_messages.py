@@ -3,7 +3,7 @@ from functools import partial
 import pytest
 
 from tests.support.conversations import list_message_texts, post_message, send_message
-from tests.support.factories import create_family, run_concurrently
+from tests.support.factories import create_family, leave_class, run_concurrently
 from tests.support.guardian import expect_success, get_error
 from tests.support.photos import upload_photo
 
@@ -13,6 +13,13 @@ def test_repeated_client_id_returns_same_message(guardian, class_conversation):
 
     assert send_message(guardian, class_conversation, clientId="same") == message
     assert guardian.list_entities("message") == [message]
+
+
+def test_repeated_client_id_returns_same_message_after_leaving_class(classmate, class_conversation):
+    message = send_message(classmate, class_conversation, clientId="same")
+    leave_class(classmate)
+
+    assert send_message(classmate, class_conversation, clientId="same") == message
 
 
 def test_concurrent_messages_get_consecutive_sequence_numbers(guardian, classmate, class_conversation):

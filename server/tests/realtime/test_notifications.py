@@ -1,10 +1,10 @@
 import pytest
 
 from tests.support.announcements import create_announcement
-from tests.support.conversations import send_message
+from tests.support.conversations import send_message, start_conversation
 from tests.support.factories import create_family
 from tests.support.guardian import expect_success
-from tests.support.notifications import fetch_notifications, register_device
+from tests.support.notifications import fetch_notifications, register_device, set_preferences
 
 
 def receive_notification(socket):
@@ -42,3 +42,14 @@ def test_silenced_message_sends_no_notification(guardian, classmate, conversatio
 
     socket.receive_message()
     assert receive_notification(socket)["kind"] == "announcement"
+
+
+@pytest.mark.parametrize(("is_enabled", "expected_kind"), [(True, "message"), (False, "announcement")])
+def test_first_direct_message_follows_the_recipients_toggle(guardian, classmate, connect, is_enabled, expected_kind):
+    set_preferences(guardian, messages=is_enabled)
+    socket = connect(guardian)
+
+    send_message(classmate, start_conversation(classmate, [guardian]))
+    create_announcement(classmate)
+
+    assert receive_notification(socket)["kind"] == expected_kind
