@@ -62,6 +62,7 @@ export function buildEvent(overrides: Partial<EventEntity> = {}): EventEntity {
 		engagement: buildEngagement(),
 		canEdit: false,
 		canDelete: false,
+		revision: 0,
 		canTakeTasks: true,
 		isReadOnly: false,
 		isSiblingOnly: false,

@@ -11,7 +11,7 @@ UNREAD_COUNT = 3
 
 def seed_notifications(session: Session, demo: Demo) -> None:
     """The other seeders have sent the notifications. Leave each user's latest few unread."""
-    query = select(Notification.id).join(NotificationRecipient).order_by(Notification.created_at.desc())
+    query = select(Notification.id).join(Notification.recipients).order_by(Notification.created_at.desc())
     for user in demo.users.values():
         older_ids = session.scalars(query.where(NotificationRecipient.user_id == user.id).offset(UNREAD_COUNT))
         mark_notifications_read(session, user, NotificationReadInput(ids=list(older_ids)))

@@ -2,11 +2,11 @@
 
 from uuid import UUID
 
-from sqlalchemy import Select, select
+from sqlalchemy import Select, bindparam, select
 from sqlalchemy.orm import Session
 
 from ransel.access.council import select_listed_roles
-from ransel.access.posts import PostAccess, get_readable_post
+from ransel.access.posts import PostAccess, PostLock, get_readable_post
 from ransel.announcements.models import Announcement, AnnouncementRead
 from ransel.children.models import Child, Guardianship
 from ransel.classes.models import MEMBER_STATUSES, Placement
@@ -16,10 +16,13 @@ from ransel.posts.models import Post
 from ransel.posts.recipients import IS_CLASS_IN_AUDIENCE
 from ransel.users.models import User
 
+_CONTACT_CLASS_QUERY = (
+    select_listed_roles().with_only_columns(CouncilRole.class_id).where(CouncilRole.user_id == bindparam("user_id"))
+)
+
 
 def load_contact_class_ids(session: Session, user: User) -> set[UUID]:
-    roles = session.scalars(select_listed_roles().where(CouncilRole.user_id == user.id))
-    return {role.class_id for role in roles if role.class_id}
+    return {class_id for class_id in session.scalars(_CONTACT_CLASS_QUERY, {"user_id": user.id}) if class_id}
 
 
 def can_pin_announcement(announcement: Announcement, access: PostAccess, contact_class_ids: set[UUID]) -> bool:
@@ -30,7 +33,7 @@ def can_pin_announcement(announcement: Announcement, access: PostAccess, contact
 
 
 def get_pinnable_announcement(session: Session, user: User, announcement_id: UUID) -> Announcement:
-    announcement, access = get_readable_post(session, user, Announcement, announcement_id, lock=True)
+    announcement, access = get_readable_post(session, user, Announcement, announcement_id, PostLock.SHARED)
     if not can_pin_announcement(announcement, access, load_contact_class_ids(session, user)):
         raise ForbiddenError
     return announcement

@@ -1,156 +1,145 @@
-"""Which of an event's invited children a viewer may count, and which of them by name."""
+"""Which of an event's invited children a viewer may count, and which of them by name.
 
-from collections import defaultdict
-from collections.abc import Collection, Sequence
-from datetime import datetime
+Both functions cover the invited children and the siblings that have an answer, and skip sibling-only events.
+A hidden child is included only for its own guardians.
+"""
+
+from collections import Counter, defaultdict
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import func, select
-from sqlalchemy.orm import Session
+from sqlalchemy import case, false, func, null, select, true, union_all
+from sqlalchemy.orm import Bundle, Session, aliased
 
+from ransel.access.content import (
+    PERSON_COLUMNS,
+    POST_ACCESS,
+    AccessByPostId,
+    build_access_parameters,
+    build_content_condition,
+)
 from ransel.access.people import load_roster
-from ransel.access.posts import PostAccess
 from ransel.access.viewer import Viewer
 from ransel.children.models import Child, Guardianship
 from ransel.classes.models import MEMBER_STATUSES, Placement, SchoolClass
-from ransel.events.models import Event, Rsvp, RsvpAnswer
-from ransel.friend_groups.models import FriendGroupMember
+from ransel.core.statements import match_any
+from ransel.events.models import Rsvp, RsvpAnswer
+from ransel.events.schemas import InvitedChild, Invitee
 from ransel.posts.models import Post
-from ransel.posts.recipients import IS_CLASS_IN_AUDIENCE, build_audience_condition
+from ransel.posts.recipients import IS_PLACEMENT_IN_AUDIENCE
 from ransel.users.models import User
+from ransel.users.schemas import Person
 
 
-class RsvpRow(NamedTuple):
-    """A snapshot has thousands of RSVPs to school events, and tuples load faster than models."""
-
-    child_id: UUID
-    answer: RsvpAnswer
-    answered_at: datetime
-    responder_id: UUID
-    responder_first_name: str
-    responder_last_name: str
-
-
-class CountedInvitee(NamedTuple):
-    child_id: UUID
+class AnswerGroup(NamedTuple):
     is_sibling: bool
-    # False for a child outside the viewer's classes, whose id and name never go into a response.
-    is_named: bool
-    rsvp: RsvpRow | None
+    answer: RsvpAnswer | None
 
 
-class _ClassMember(NamedTuple):
-    child_id: UUID
-    class_id: UUID
-    activated_at: datetime
-    ended_at: datetime | None
+# A family that has left keeps the children who were invited while it was.
+_IS_PLACEMENT_CONCURRENT = case(
+    (POST_ACCESS.c.ended_at.is_(None), Placement.ended_at.is_(None)),
+    else_=(Placement.activated_at <= POST_ACCESS.c.ended_at)
+    & (Placement.ended_at.is_(None) | (Placement.ended_at >= Post.created_at)),
+)
+_INVITED_PLACEMENTS = (
+    select(Placement.child_id)
+    .join(SchoolClass)
+    .join(Child)
+    .where(IS_PLACEMENT_IN_AUDIENCE, Placement.status.in_(MEMBER_STATUSES), _IS_PLACEMENT_CONCURRENT)
+    .correlate_except(Placement, SchoolClass, Child)
+)
+_IS_RSVP_VISIBLE = build_content_condition(Rsvp.event_id, Rsvp.answered_at)
+_INVITED_CHILDREN = (
+    _INVITED_PLACEMENTS.add_columns(Rsvp.answer, Rsvp.responder_id, false().label("is_sibling"))
+    .add_columns(func.array_agg(Placement.class_id).label("class_ids"))
+    .outerjoin(Rsvp, (Rsvp.child_id == Placement.child_id) & _IS_RSVP_VISIBLE)
+    .where(~Child.is_hidden | match_any(Child.id, "own_child_ids"))
+    .group_by(Placement.child_id, Rsvp.answer, Rsvp.responder_id)
+)
+
+_Sibling = aliased(Child, name="sibling")
+_SiblingGuardianship = aliased(Guardianship, name="sibling_guardianship")
+_ANSWERED_SIBLINGS = (
+    select(_Sibling.id, Rsvp.answer, Rsvp.responder_id, true(), null())
+    .join_from(Rsvp, _Sibling)
+    .where(
+        Post.include_siblings,
+        _IS_RSVP_VISIBLE,
+        ~_Sibling.is_hidden,
+        ~_INVITED_PLACEMENTS.where(Child.id == _Sibling.id).exists(),
+        _INVITED_PLACEMENTS.join(Guardianship, Guardianship.child_id == Child.id)
+        .join(_SiblingGuardianship, _SiblingGuardianship.user_id == Guardianship.user_id)
+        .where(_SiblingGuardianship.child_id == _Sibling.id, ~Child.is_hidden)
+        .exists(),
+    )
+    .correlate(Post, POST_ACCESS)
+)
+
+_INVITEES = union_all(_INVITED_CHILDREN, _ANSWERED_SIBLINGS).lateral("invitees")
+_ANSWER_QUERY = (
+    select(Post.id, _INVITEES.c.is_sibling, _INVITEES.c.answer)
+    .join_from(POST_ACCESS, Post, Post.id == POST_ACCESS.c.post_id)
+    .join(_INVITEES, true())
+)
+_COUNT_QUERY = _ANSWER_QUERY.add_columns(func.count()).group_by(*_ANSWER_QUERY.selected_columns)
+
+_ListedChild = aliased(Child, name="listed_child")
+_LIST_QUERY = (
+    _ANSWER_QUERY.add_columns(
+        _INVITEES.c.class_ids,
+        Bundle("child", _ListedChild.id, _ListedChild.first_name, _ListedChild.last_name),
+        PERSON_COLUMNS,
+    )
+    .join(_ListedChild, _ListedChild.id == _INVITEES.c.child_id)
+    .outerjoin(User, User.id == _INVITEES.c.responder_id)
+    .order_by(_ListedChild.id)
+)
 
 
-def load_invitees(
-    session: Session, viewer: Viewer, events: Sequence[tuple[Event, PostAccess]]
-) -> dict[UUID, list[CountedInvitee]]:
-    """Return by event id the invited children, and the siblings that have an answer.
+def count_answers(
+    session: Session, viewer: Viewer, access_by_event_id: AccessByPostId
+) -> defaultdict[UUID, Counter[AnswerGroup]]:
+    counts: defaultdict[UUID, Counter[AnswerGroup]] = defaultdict(Counter)
+    for event_id, is_sibling, answer, count in session.execute(
+        _COUNT_QUERY, _build_parameters(viewer, access_by_event_id)
+    ):
+        counts[event_id][AnswerGroup(is_sibling, answer)] = count
+    return counts
 
-    A hidden child is included only for its own guardians.
-    """
-    event_ids = [event.id for event, _ in events]
-    members_by_event_id = _load_members(session, viewer, [event for event, _ in events])
-    rsvps_by_event_id = _load_rsvps(session, event_ids)
-    guardian_ids = _load_guardian_ids(session, [event for event, _ in events if event.include_siblings])
-    roster = load_roster(session, viewer)
 
-    invitees_by_event_id = {}
-    for event, access in events:
-        members = [member for member in members_by_event_id[event.id] if _is_invited(member, event, access)]
-        rsvps = {rsvp.child_id: rsvp for rsvp in rsvps_by_event_id[event.id] if access.covers_time(rsvp.answered_at)}
-        child_ids = {member.child_id for member in members}
-        sibling_ids = (
-            _filter_siblings(rsvps.keys() - child_ids, child_ids, guardian_ids) if event.include_siblings else set()
-        )
+def list_invitees(
+    session: Session, viewer: Viewer, access_by_event_id: AccessByPostId
+) -> defaultdict[UUID, list[Invitee]]:
+    """A child outside the viewer's classes is listed only once it has an answer, and without its id and name."""
+    invitees: defaultdict[UUID, list[Invitee]] = defaultdict(list)
+    if not access_by_event_id:
+        return invitees
+    class_ids_by_child_id, current_class_ids_by_child_id = defaultdict(set), defaultdict(set)
+    for entry in load_roster(session, viewer):
+        class_ids_by_child_id[entry.child_id].add(entry.class_id)
+        if entry.is_current:
+            current_class_ids_by_child_id[entry.child_id].add(entry.class_id)
 
+    rows = session.execute(_LIST_QUERY, _build_parameters(viewer, access_by_event_id)).all()
+    for event_id, is_sibling, answer, invited_class_ids, child, responder in rows:
+        is_read_only = access_by_event_id[event_id].is_read_only
+        known_class_ids = (class_ids_by_child_id if is_read_only else current_class_ids_by_child_id)[child.id]
         # A child known from another class stays unnamed, because the name would reveal where the child is placed.
-        listings = {(entry.class_id, entry.child_id) for entry in roster if entry.is_current or access.is_read_only}
-        named_ids = {member.child_id for member in members if (member.class_id, member.child_id) in listings}
-        named_ids |= viewer.child_ids | {child_id for _, child_id in listings if child_id in sibling_ids}
-
-        invitees_by_event_id[event.id] = [
-            CountedInvitee(child_id, child_id in sibling_ids, child_id in named_ids, rsvps.get(child_id))
-            for child_id in child_ids | sibling_ids
-        ]
-    return invitees_by_event_id
-
-
-def _is_invited(member: _ClassMember, event: Event, access: PostAccess) -> bool:
-    """A family that has left keeps the children who were invited while it was."""
-    if not access.is_read_only:
-        return member.ended_at is None
-    return access.covers_time(member.activated_at) and (member.ended_at is None or member.ended_at >= event.created_at)
+        is_known = bool(known_class_ids if is_sibling else known_class_ids.intersection(invited_class_ids))
+        is_named = is_known or child.id in viewer.child_ids
+        if is_named or answer:
+            invitee = Invitee(
+                child=InvitedChild(id=child.id, first_name=child.first_name, last_name=child.last_name)
+                if is_named
+                else None,
+                is_sibling=is_sibling,
+                answer=answer,
+                responder=Person.from_user(responder) if answer else None,
+            )
+            invitees[event_id].append(invitee)
+    return invitees
 
 
-def _filter_siblings(
-    candidate_ids: set[UUID], invited_ids: set[UUID], guardian_ids: dict[UUID, list[UUID]]
-) -> set[UUID]:
-    invited_guardian_ids = {user_id for child_id in invited_ids for user_id in guardian_ids.get(child_id, [])}
-    return {child_id for child_id in candidate_ids if invited_guardian_ids.intersection(guardian_ids.get(child_id, []))}
-
-
-def _load_members(session: Session, viewer: Viewer, events: Collection[Event]) -> defaultdict[UUID, list[_ClassMember]]:
-    event_ids = [event.id for event in events]
-    class_query = select(Post.id, SchoolClass.id).join(SchoolClass, IS_CLASS_IN_AUDIENCE).where(Post.id.in_(event_ids))
-    event_ids_by_class_id = defaultdict(list)
-    for event_id, class_id in session.execute(class_query):
-        event_ids_by_class_id[class_id].append(event_id)
-
-    member_query = (
-        select(Placement.child_id, Placement.class_id, Placement.activated_at, Placement.ended_at)
-        .join(Child)
-        .where(
-            Placement.status.in_(MEMBER_STATUSES),
-            ~Child.is_hidden | Child.id.in_(viewer.child_ids),
-        )
-    )
-    members_by_event_id = defaultdict(list)
-    for row in session.execute(member_query.where(Placement.class_id.in_(event_ids_by_class_id))):
-        member = _ClassMember._make(row)
-        for event_id in event_ids_by_class_id[member.class_id]:
-            members_by_event_id[event_id].append(member)
-
-    if group_event_ids := [event.id for event in events if event.friend_group_id]:
-        group_query = (
-            member_query.join(FriendGroupMember, FriendGroupMember.placement_id == Placement.id)
-            .join(Post, Post.friend_group_id == FriendGroupMember.group_id)
-            .add_columns(Post.id)
-            .where(Post.id.in_(group_event_ids))
-        )
-        for *columns, event_id in session.execute(group_query):
-            members_by_event_id[event_id].append(_ClassMember._make(columns))
-    return members_by_event_id
-
-
-def _load_rsvps(session: Session, event_ids: Collection[UUID]) -> defaultdict[UUID, list[RsvpRow]]:
-    query = (
-        select(Rsvp.event_id, Rsvp.child_id, Rsvp.answer, Rsvp.answered_at, User.id, User.first_name, User.last_name)
-        .join_from(Rsvp, User)
-        .where(Rsvp.event_id.in_(event_ids))
-    )
-    rsvps_by_event_id = defaultdict(list)
-    for row in session.execute(query).all():
-        rsvps_by_event_id[row[0]].append(RsvpRow(*row[1:]))
-    return rsvps_by_event_id
-
-
-def _load_guardian_ids(session: Session, events: Collection[Event]) -> dict[UUID, list[UUID]]:
-    """Return the guardians of each visible child that is in the audience of one of `events`, or has an RSVP."""
-    if not events:
-        return {}
-    event_ids = [event.id for event in events]
-    placed_ids = select(Placement.child_id).join(SchoolClass).join(Post, build_audience_condition(events))
-    answered_ids = select(Rsvp.child_id).where(Rsvp.event_id.in_(event_ids))
-    query = (
-        select(Child.id, func.array_agg(Guardianship.user_id))
-        .join(Guardianship)
-        .where(Child.id.in_(placed_ids.union(answered_ids)), ~Child.is_hidden)
-        .group_by(Child.id)
-    )
-    return {child_id: list(user_ids) for child_id, user_ids in session.execute(query)}
+def _build_parameters(viewer: Viewer, access_by_event_id: AccessByPostId) -> dict[str, object]:
+    return build_access_parameters(access_by_event_id) | {"own_child_ids": viewer.child_ids}

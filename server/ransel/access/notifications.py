@@ -16,7 +16,7 @@ from ransel.classes.models import Placement, PlacementStatus
 from ransel.council.models import CouncilMatter, CouncilRole
 from ransel.friend_groups.models import FriendGroupRound
 from ransel.invites.models import Invite
-from ransel.notifications.kinds import NotificationKind
+from ransel.notifications.kinds import POST_KINDS, NotificationKind
 from ransel.notifications.models import Notification
 from ransel.posts.models import Post
 
@@ -46,7 +46,19 @@ class NotificationAccess:
         return any(membership.school_id == notification.event_school_id for membership in self.viewer.memberships)
 
 
-def load_notification_access(session: Session, viewer: Viewer, target_ids: Collection[UUID]) -> NotificationAccess:
+def load_notification_access(
+    session: Session, viewer: Viewer, notifications: Collection[Notification]
+) -> NotificationAccess:
+    post_ids = {notification.target_id for notification in notifications if notification.kind in POST_KINDS}
+    other_ids = {notification.target_id for notification in notifications} - post_ids
+    return NotificationAccess(
+        viewer,
+        access_by_post_id={post.id: access for post, access in list_readable_posts(session, viewer, Post, post_ids)},
+        other_target_ids=_filter_readable_targets(session, viewer, other_ids) if other_ids else set(),
+    )
+
+
+def _filter_readable_targets(session: Session, viewer: Viewer, target_ids: set[UUID]) -> set[UUID]:
     is_open_request = (Placement.status == PlacementStatus.PENDING) & Placement.class_id.in_(viewer.active_class_ids)
     conditions = [
         (Placement.id, Placement.child_id.in_(viewer.child_ids) | is_open_request),
@@ -56,8 +68,4 @@ def load_notification_access(session: Session, viewer: Viewer, target_ids: Colle
         (CouncilRole.id, CouncilRole.id.in_(select_visible_roles(viewer).with_only_columns(CouncilRole.id))),
     ]
     query = union_all(*(select(column).where(column.in_(target_ids), condition) for column, condition in conditions))
-    return NotificationAccess(
-        viewer,
-        access_by_post_id={post.id: access for post, access in list_readable_posts(session, viewer, Post, target_ids)},
-        other_target_ids={*session.scalars(query), *viewer.child_ids, *viewer.class_ids},
-    )
+    return {*session.scalars(query), *(target_ids & (viewer.child_ids | viewer.class_ids))}

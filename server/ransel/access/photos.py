@@ -1,10 +1,10 @@
 from uuid import UUID
 
-from sqlalchemy import select, union_all
+from sqlalchemy import bindparam, select, union_all
 from sqlalchemy.orm import Session
 
 from ransel.access.conversations import can_read_message
-from ransel.access.posts import PostAccess, get_readable_post
+from ransel.access.posts import PostAccess, PostLock, get_readable_post
 from ransel.access.viewer import load_viewer
 from ransel.comments.models import Comment
 from ransel.conversations.models import Message
@@ -13,6 +13,11 @@ from ransel.events.models import Event
 from ransel.photos.models import Photo, PostPhoto
 from ransel.posts.models import Post
 from ransel.users.models import User
+
+_POST_ID_QUERY = union_all(
+    select(PostPhoto.post_id).where(PostPhoto.photo_id == bindparam("photo_id")),
+    select(Comment.post_id).where(Comment.photo_id == bindparam("photo_id")),
+)
 
 
 def is_photo_visible(access: PostAccess, photo: Photo) -> bool:
@@ -32,7 +37,7 @@ def get_readable_photo(session: Session, user: User, photo_id: UUID) -> Photo:
 
 
 def get_removable_event_photo(session: Session, user: User, event_id: UUID, photo_id: UUID) -> tuple[Event, PostPhoto]:
-    event, access = get_readable_post(session, user, Event, event_id, lock=True)
+    event, access = get_readable_post(session, user, Event, event_id, PostLock.SHARED)
     post_photo = session.get(PostPhoto, photo_id)
     if post_photo is None or post_photo.post_id != event_id or not can_remove_photo(user, access, post_photo.photo):
         raise ForbiddenError
@@ -42,11 +47,7 @@ def get_removable_event_photo(session: Session, user: User, event_id: UUID, phot
 def _can_read_photo(session: Session, user: User, photo: Photo) -> bool:
     if photo.attached_at is None:
         return photo.uploader_id == user.id
-    post_query = union_all(
-        select(PostPhoto.post_id).where(PostPhoto.photo_id == photo.id),
-        select(Comment.post_id).where(Comment.photo_id == photo.id),
-    )
-    if post_id := session.scalar(post_query):
+    if post_id := session.scalar(_POST_ID_QUERY, {"photo_id": photo.id}):
         _, access = get_readable_post(session, user, Post, post_id)
         return is_photo_visible(access, photo)
     message = session.scalar(select(Message).where(Message.photo_id == photo.id))

@@ -3,17 +3,20 @@
 from collections.abc import Collection, Sequence
 from dataclasses import dataclass
 from datetime import datetime
-from typing import TypeVar
+from enum import Enum, auto
+from functools import cache
+from typing import Any, TypeVar
 from uuid import UUID
 
-from sqlalchemy import Select, select
-from sqlalchemy.orm import Session
+from sqlalchemy import Select, bindparam, select
+from sqlalchemy.orm import Session, joinedload
 
 from ransel.access.people import load_roster
 from ransel.access.siblings import Sibling, select_sibling_ids
 from ransel.access.viewer import Membership, Viewer, get_access_end, load_viewer
 from ransel.classes.models import SchoolClass
 from ransel.core.errors import BusinessRuleError, ForbiddenError
+from ransel.core.statements import match_any
 from ransel.friend_groups.models import FRIEND_GROUP_SCOPE_IDS
 from ransel.posts.models import Post
 from ransel.posts.schemas import AudienceInput
@@ -21,6 +24,15 @@ from ransel.schools.models import School
 from ransel.users.models import User
 
 PostT = TypeVar("PostT", bound=Post)
+
+
+class PostLock(Enum):
+    """A row lock that lasts until the commit."""
+
+    # Keeps others from editing or deleting the post.
+    SHARED = auto()
+    # For editing or deleting the post.
+    EXCLUSIVE = auto()
 
 
 @dataclass(frozen=True)
@@ -75,6 +87,23 @@ class _SiblingLink:
     friend_group_scope_ids: list[int]
 
 
+_SIBLING_LINK_QUERY = (
+    select_sibling_ids()
+    .add_columns(SchoolClass.id, SchoolClass.school_id, SchoolClass.school_year, SchoolClass.grade)
+    .add_columns(FRIEND_GROUP_SCOPE_IDS)
+    .where(match_any(Sibling.id, "child_ids"))
+)
+_CLASS_QUERY = select(SchoolClass).where(match_any(SchoolClass.id, "class_ids"))
+
+# A lock has its own statement, because a statement that waited for a lock reads joined tables as they were before.
+_POST_ID_QUERY = select(Post.id).where(Post.id == bindparam("post_id"))
+_LOCK_QUERIES = {
+    PostLock.SHARED: _POST_ID_QUERY.with_for_update(read=True, key_share=True),
+    PostLock.EXCLUSIVE: _POST_ID_QUERY.with_for_update(),
+}
+_OWN_POST_LOCK_QUERY = _LOCK_QUERIES[PostLock.EXCLUSIVE].where(Post.author_id == bindparam("user_id"))
+
+
 def load_post_access(session: Session, viewer: Viewer, posts: Collection[Post]) -> dict[UUID, PostAccess]:
     """Return the access by post id, for those of `posts` that the viewer may read."""
     sibling_links = _load_sibling_links(session, viewer) if any(post.include_siblings for post in posts) else []
@@ -87,26 +116,25 @@ def load_post_access(session: Session, viewer: Viewer, posts: Collection[Post]) 
 def list_readable_posts(
     session: Session, viewer: Viewer, model: type[PostT], post_ids: Collection[UUID]
 ) -> list[tuple[PostT, PostAccess]]:
-    posts = session.scalars(select(model).where(Post.id.in_(post_ids)).order_by(Post.created_at, Post.id)).all()
+    posts = _load_posts(session, model, post_ids)
     access_by_post_id = load_post_access(session, viewer, posts)
     return [(post, access_by_post_id[post.id]) for post in posts if post.id in access_by_post_id]
 
 
 def get_readable_post(
-    session: Session, user: User, model: type[PostT], post_id: UUID, *, lock: bool = False
+    session: Session, user: User, model: type[PostT], post_id: UUID, lock: PostLock | None = None
 ) -> tuple[PostT, PostAccess]:
-    """Pass `lock=True` to keep the author from editing or deleting the post until the commit."""
-    query = _select_post(model, post_id)
-    post = session.scalar(query.with_for_update(of=Post, read=True, key_share=True) if lock else query)
-    access = load_post_access(session, load_viewer(session, user), [post]).get(post_id) if post else None
-    if post is None or access is None:
+    if lock:
+        session.execute(_LOCK_QUERIES[lock], {"post_id": post_id})
+    posts = list_readable_posts(session, load_viewer(session, user), model, [post_id])
+    if not posts:
         raise ForbiddenError
-    return post, access
+    return posts[0]
 
 
 def get_writable_post(session: Session, user: User, model: type[PostT], post_id: UUID) -> PostT:
     """Return a post on which `user` may comment, react, vote and add photos."""
-    post, access = get_readable_post(session, user, model, post_id, lock=True)
+    post, access = get_readable_post(session, user, model, post_id, PostLock.SHARED)
     if not access.can_write:
         raise ForbiddenError
     return post
@@ -114,24 +142,29 @@ def get_writable_post(session: Session, user: User, model: type[PostT], post_id:
 
 def get_own_post(session: Session, user: User, model: type[PostT], post_id: UUID) -> PostT:
     """Lock and return a post for deletion, which an author may do also after leaving."""
-    post = session.scalar(_select_post(model, post_id).where(Post.author_id == user.id).with_for_update(of=Post))
-    if post is None:
+    own_ids = session.scalars(_OWN_POST_LOCK_QUERY, {"post_id": post_id, "user_id": user.id}).all()
+    posts = _load_posts(session, model, own_ids)
+    if not posts:
         raise ForbiddenError
-    return post
+    return posts[0]
 
 
 def get_editable_post(session: Session, user: User, model: type[PostT], post_id: UUID) -> PostT:
     post = get_own_post(session, user, model, post_id)
-    if not load_post_access(session, load_viewer(session, user), [post])[post_id].can_edit:
+    if not load_author_access(session, post).can_edit:
         raise ForbiddenError
     return post
+
+
+def load_author_access(session: Session, post: Post) -> PostAccess:
+    return load_post_access(session, load_viewer(session, post.author), [post])[post.id]
 
 
 def get_targetable_audience(
     session: Session, viewer: Viewer, audience: AudienceInput, post: Post | None = None
 ) -> tuple[School, Sequence[SchoolClass]]:
     """Return the school and classes of `audience`. A stored `post` cannot move to another school."""
-    classes = session.scalars(select(SchoolClass).where(SchoolClass.id.in_(audience.class_ids))).all()
+    classes = session.scalars(_CLASS_QUERY, {"class_ids": audience.class_ids}).all()
     school_ids = {school_class.school_id for school_class in classes}
     if audience.school_id:
         school_ids.add(audience.school_id)
@@ -147,8 +180,18 @@ def get_targetable_audience(
     return session.get_one(School, school_ids.pop()), classes
 
 
-def _select_post(model: type[PostT], post_id: UUID) -> Select[PostT]:
-    return select(model).where(Post.id == post_id)
+def _load_posts(session: Session, model: type[PostT], post_ids: Collection[UUID]) -> Sequence[PostT]:
+    return session.scalars(_select_posts(model), {"post_ids": post_ids}).unique().all() if post_ids else []
+
+
+@cache
+def _select_posts(model: type[Post]) -> Select[Any]:
+    return (
+        select(model)
+        .options(joinedload(model.audience_classes), joinedload(model.audience_grades))
+        .where(match_any(Post.id, "post_ids"))
+        .order_by(Post.created_at, Post.id)
+    )
 
 
 def _evaluate_access(
@@ -186,13 +229,7 @@ def _get_post_access_end(viewer: Viewer, post: Post, audience_memberships: list[
 
 
 def _load_sibling_links(session: Session, viewer: Viewer) -> list[_SiblingLink]:
-    query = (
-        select_sibling_ids()
-        .add_columns(SchoolClass.id, SchoolClass.school_id, SchoolClass.school_year, SchoolClass.grade)
-        .add_columns(FRIEND_GROUP_SCOPE_IDS)
-        .where(Sibling.id.in_(viewer.child_ids))
-    )
-    return [_SiblingLink(*row) for row in session.execute(query)]
+    return [_SiblingLink(*row) for row in session.execute(_SIBLING_LINK_QUERY, {"child_ids": viewer.child_ids})]
 
 
 def _load_class_guardian_ids(session: Session, viewer: Viewer) -> frozenset[UUID]:

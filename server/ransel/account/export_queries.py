@@ -111,7 +111,7 @@ EXPORT_QUERIES: dict[str, Executable] = {
         CouncilRole.user_id == _USER_ID
     ),
     "notifications": select(Notification.kind, Notification.created_at, NotificationRecipient.is_read)
-    .join_from(Notification, NotificationRecipient)
+    .join_from(Notification, Notification.recipients)
     .where(NotificationRecipient.user_id == _USER_ID),
     "blocks": select(Block.blocked_id, Block.created_at).where(Block.blocker_id == _USER_ID),
     "reports": select(Report.target_type, Report.target_id, Report.reason, Report.created_at).where(

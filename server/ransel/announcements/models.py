@@ -97,5 +97,5 @@ class Announcement(Post):
     is_edited: Mapped[bool] = mapped_column(default=False)
     is_pinned: Mapped[bool] = mapped_column(default=False)
 
-    poll: Mapped[Poll | None] = relationship(cascade="all, delete-orphan", lazy="selectin")
+    poll: Mapped[Poll | None] = relationship(cascade="all, delete-orphan", passive_deletes=True)
     collection: Mapped[MoneyCollection | None] = relationship(cascade="all, delete-orphan", lazy="joined")

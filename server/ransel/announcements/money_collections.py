@@ -2,23 +2,45 @@ from collections import defaultdict
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import delete, exists, select
+from sqlalchemy import bindparam, delete, exists, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
 from ransel.access.announcements import can_see_vipps_number
-from ransel.access.comments import build_content_filter
+from ransel.access.content import (
+    PERSON_COLUMNS,
+    POST_ACCESS,
+    AccessByPostId,
+    build_access_parameters,
+    build_content_condition,
+)
 from ransel.access.posts import PostAccess, get_writable_post
 from ransel.access.viewer import Viewer
 from ransel.announcements.models import Announcement, MoneyCollection, Payment
 from ransel.announcements.schemas import CollectionDetails, CollectionInput, CollectionPayment
 from ransel.core.clock import get_now
 from ransel.core.errors import BusinessRuleError
+from ransel.core.statements import match_any
 from ransel.posts.models import Post
 from ransel.sync.changes import record_change
 from ransel.sync.models import EntityType
 from ransel.users.models import User
 from ransel.users.schemas import Person
+
+_IS_COLLECTOR = Post.author_id == bindparam("user_id")
+_PAYMENT_QUERY = (
+    select(Payment.announcement_id, Payment.vipps_number, PERSON_COLUMNS)
+    .join_from(Payment, User)
+    .join(Post, Post.id == Payment.announcement_id)
+    .join(POST_ACCESS, POST_ACCESS.c.post_id == Post.id)
+    .where(
+        (Payment.user_id == bindparam("user_id")) | _IS_COLLECTOR,
+        build_content_condition(Payment.announcement_id, Payment.created_at)
+        # Families that have yet to move up can still pay a collector who has.
+        | (_IS_COLLECTOR & match_any(Post.school_id, "active_school_ids")),
+    )
+    .order_by(Payment.created_at, Payment.user_id)
+)
 
 
 def set_collection(session: Session, announcement: Announcement, data: CollectionInput | None) -> None:
@@ -74,22 +96,12 @@ def load_collections(
 
 
 def _load_payments(
-    session: Session, viewer: Viewer, access_by_post_id: dict[UUID, PostAccess]
+    session: Session, viewer: Viewer, access_by_post_id: AccessByPostId
 ) -> defaultdict[UUID, list[CollectionPayment]]:
-    is_collector = Post.author_id == viewer.user.id
-    # Families that have yet to move up can still pay a collector who has.
-    is_active_collector = is_collector & Post.school_id.in_(viewer.active_school_ids)
-    query = (
-        select(Payment.announcement_id, Payment.vipps_number, User)
-        .join_from(Payment, User)
-        .join(Post, Post.id == Payment.announcement_id)
-        .where(
-            build_content_filter(access_by_post_id, Payment.announcement_id, Payment.created_at) | is_active_collector,
-            (Payment.user_id == viewer.user.id) | is_collector,
-        )
-        .order_by(Payment.created_at, Payment.user_id)
-    )
+    parameters = {"user_id": viewer.user.id, "active_school_ids": viewer.active_school_ids}
     payments = defaultdict(list)
-    for announcement_id, vipps_number, payer in session.execute(query):
+    for announcement_id, vipps_number, payer in session.execute(
+        _PAYMENT_QUERY, build_access_parameters(access_by_post_id) | parameters
+    ):
         payments[announcement_id].append(CollectionPayment(payer=Person.from_user(payer), vipps_number=vipps_number))
     return payments

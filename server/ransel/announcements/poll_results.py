@@ -1,21 +1,47 @@
 from collections import defaultdict
-from collections.abc import Mapping, Sequence
+from collections.abc import Sequence
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import bindparam, func, select
 from sqlalchemy.orm import Session
 
-from ransel.access.comments import build_content_filter
+from ransel.access.content import (
+    PERSON_COLUMNS,
+    POST_ACCESS,
+    AccessByPostId,
+    build_access_parameters,
+    build_content_condition,
+)
 from ransel.access.posts import PostAccess, get_readable_post
 from ransel.access.viewer import Viewer
 from ransel.announcements.models import Announcement, Poll, Vote
 from ransel.announcements.schemas import PollOptionResult, PollResult, PollVoters
+from ransel.core.statements import match_any
 from ransel.users.models import User
 from ransel.users.schemas import Person
 
 # Keyed by announcement id and option index.
 VotersByOption = defaultdict[tuple[UUID, int], list[Person]]
+
+_POLL_QUERY = select(Poll).where(match_any(Poll.announcement_id, "announcement_ids"))
+_IS_VOTE_VISIBLE = build_content_condition(Vote.announcement_id, Vote.created_at)
+_SUMMARY_QUERY = (
+    select(
+        Vote.announcement_id,
+        func.count(Vote.user_id.distinct()),
+        func.array_agg(Vote.option_index),
+        func.array_agg(Vote.option_index).filter(Vote.user_id == bindparam("user_id")),
+    )
+    .join(POST_ACCESS, _IS_VOTE_VISIBLE)
+    .group_by(Vote.announcement_id)
+)
+_VOTER_QUERY = (
+    select(Vote.announcement_id, Vote.option_index, PERSON_COLUMNS)
+    .join_from(Vote, User)
+    .join(POST_ACCESS, _IS_VOTE_VISIBLE)
+    .order_by(Vote.created_at, Vote.user_id)
+)
 
 
 @dataclass(frozen=True)
@@ -30,16 +56,20 @@ def load_poll_results(
     session: Session, viewer: Viewer, announcements: Sequence[tuple[Announcement, PostAccess]]
 ) -> dict[UUID, PollResult]:
     """Return the result by announcement id, for those of `announcements` that have a poll."""
-    if not any(post.poll for post, _ in announcements):
+    parameters = {"announcement_ids": [post.id for post, _ in announcements]}
+    polls = {poll.announcement_id: poll for poll in session.scalars(_POLL_QUERY, parameters).unique()}
+    if not polls:
         return {}
-    summaries = _summarize_votes(session, viewer, {post.id: access for post, access in announcements if post.poll})
-    voters = _load_voters(
-        session, {post.id: access for post, access in announcements if post.poll and not post.is_for_grade_or_school}
+    summaries = _summarize_votes(
+        session, viewer, {post.id: access for post, access in announcements if post.id in polls}
     )
+    listed_polls = {
+        post.id: access for post, access in announcements if post.id in polls and not post.is_for_grade_or_school
+    }
+    voters = _load_voters(session, listed_polls) if listed_polls else None
     return {
-        post.id: _serialize_poll(post.poll, summaries[post.id], None if post.is_for_grade_or_school else voters)
-        for post, _ in announcements
-        if post.poll
+        post_id: _serialize_poll(poll, summaries[post_id], voters if post_id in listed_polls else None)
+        for post_id, poll in polls.items()
     }
 
 
@@ -67,32 +97,19 @@ def _serialize_poll(poll: Poll, summary: _VoteSummary, voters: VotersByOption | 
 
 
 def _summarize_votes(
-    session: Session, viewer: Viewer, access_by_post_id: Mapping[UUID, PostAccess]
+    session: Session, viewer: Viewer, access_by_post_id: AccessByPostId
 ) -> defaultdict[UUID, _VoteSummary]:
-    query = (
-        select(
-            Vote.announcement_id,
-            func.count(Vote.user_id.distinct()),
-            func.array_agg(Vote.option_index),
-            func.array_agg(Vote.option_index).filter(Vote.user_id == viewer.user.id),
-        )
-        .where(build_content_filter(access_by_post_id, Vote.announcement_id, Vote.created_at))
-        .group_by(Vote.announcement_id)
-    )
     summaries: defaultdict[UUID, _VoteSummary] = defaultdict(_VoteSummary)
-    for announcement_id, voter_count, option_indexes, own_option_indexes in session.execute(query):
+    rows = session.execute(_SUMMARY_QUERY, build_access_parameters(access_by_post_id) | {"user_id": viewer.user.id})
+    for announcement_id, voter_count, option_indexes, own_option_indexes in rows:
         summaries[announcement_id] = _VoteSummary(voter_count, option_indexes, own_option_indexes)
     return summaries
 
 
-def _load_voters(session: Session, access_by_post_id: Mapping[UUID, PostAccess]) -> VotersByOption:
-    query = (
-        select(Vote.announcement_id, Vote.option_index, User)
-        .join_from(Vote, User)
-        .where(build_content_filter(access_by_post_id, Vote.announcement_id, Vote.created_at))
-        .order_by(Vote.created_at, Vote.user_id)
-    )
+def _load_voters(session: Session, access_by_post_id: AccessByPostId) -> VotersByOption:
     voters: VotersByOption = defaultdict(list)
-    for announcement_id, option_index, user in session.execute(query):
+    for announcement_id, option_index, user in session.execute(
+        _VOTER_QUERY, build_access_parameters(access_by_post_id)
+    ):
         voters[announcement_id, option_index].append(Person.from_user(user))
     return voters

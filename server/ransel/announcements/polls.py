@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import exists, select
+from sqlalchemy import bindparam, exists, select
 from sqlalchemy.orm import Session
 
 from ransel.access.posts import get_writable_post
@@ -11,11 +11,14 @@ from ransel.core.errors import BusinessRuleError
 from ransel.posts.changes import record_post
 from ransel.users.models import User
 
+_HAS_VOTES_QUERY = select(exists().where(Vote.announcement_id == bindparam("announcement_id")))
+_OWN_VOTE_QUERY = select(Vote).filter_by(announcement_id=bindparam("announcement_id"), user_id=bindparam("user_id"))
+
 
 def set_poll(session: Session, announcement: Announcement, data: PollInput | None) -> None:
     if data == _build_poll_input(announcement.poll):
         return
-    if session.scalar(select(exists().where(Vote.announcement_id == announcement.id))):
+    if announcement.poll and session.scalar(_HAS_VOTES_QUERY, {"announcement_id": announcement.id}):
         raise BusinessRuleError("poll_locked", "A poll cannot change after the first vote.", field="poll")
     if data and len({text.casefold() for text in data.options}) < len(data.options):
         raise BusinessRuleError("poll_options_repeated", "The poll has two equal options.", field="poll")
@@ -34,7 +37,7 @@ def set_vote(session: Session, user: User, announcement_id: UUID, option_indexes
 
     # Concurrent votes from two of the user's phones would otherwise both be stored.
     acquire_lock(session, "votes", announcement_id, user.id)
-    votes = session.scalars(select(Vote).filter_by(announcement_id=announcement_id, user_id=user.id)).all()
+    votes = session.scalars(_OWN_VOTE_QUERY, {"announcement_id": announcement_id, "user_id": user.id}).all()
     for vote in votes:
         if vote.option_index not in option_indexes:
             session.delete(vote)

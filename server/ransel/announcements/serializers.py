@@ -20,6 +20,8 @@ def serialize_announcements(
     session: Session, viewer: Viewer, announcement_ids: Collection[UUID]
 ) -> list[AnnouncementEntity]:
     announcements = list_readable_posts(session, viewer, Announcement, announcement_ids)
+    if not announcements:
+        return []
     engagement = load_engagement(session, viewer, {announcement.id: access for announcement, access in announcements})
     poll_results = load_poll_results(session, viewer, announcements)
     collections = load_collections(session, viewer, announcements)

@@ -1,7 +1,6 @@
 from collections.abc import Collection
 from uuid import UUID
 
-from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from ransel.access.announcements import get_pinnable_announcement
@@ -10,36 +9,40 @@ from ransel.announcements.models import Announcement
 from ransel.announcements.money_collections import set_collection
 from ransel.announcements.polls import set_poll
 from ransel.announcements.schemas import AnnouncementInput, AnnouncementUpdate
-from ransel.core.database import acquire_lock
 from ransel.core.errors import BusinessRuleError
 from ransel.notifications.kinds import NotificationKind
+from ransel.notifications.scopes import SharedScopes
 from ransel.notifications.service import delete_notifications, notify_users, update_notifications
 from ransel.photos.galleries import list_post_photos, set_post_photos
 from ransel.posts.audience import set_audience
 from ransel.posts.changes import record_post, record_posts_with_comments
-from ransel.posts.recipients import list_recipient_ids
+from ransel.posts.creation import find_created_post
+from ransel.posts.recipients import load_audience_scopes
+from ransel.posts.schemas import Audience
 from ransel.users.models import User
 
 
 def create_announcement(session: Session, user: User, data: AnnouncementInput) -> Announcement:
-    acquire_lock(session, "announcements", user.id, data.client_id)
-    if announcement := session.scalar(select(Announcement).filter_by(author_id=user.id, client_id=data.client_id)):
+    if announcement := find_created_post(session, user, Announcement, data.client_id):
         return announcement
 
-    announcement = Announcement(author=user, client_id=data.client_id, text=data.text)
+    announcement = Announcement(author=user, client_id=data.client_id, text=data.text, poll=None, collection=None)
     set_audience(session, announcement, data.audience)
-    set_post_photos(session, user, announcement, data.photo_ids)
+    if data.photo_ids:
+        set_post_photos(session, user, announcement, data.photo_ids)
     set_poll(session, announcement, data.poll)
     set_collection(session, announcement, data.collection)
     _check_content(session, announcement)
     record_post(session, announcement)
-    _notify_recipients(session, announcement, list_recipient_ids(session, announcement))
+    audience_scopes = load_audience_scopes(session, announcement)
+    _notify_recipients(session, announcement, audience_scopes.reader_ids, audience_scopes)
     return announcement
 
 
 def update_announcement(session: Session, user: User, announcement_id: UUID, update: AnnouncementUpdate) -> None:
     announcement = get_editable_post(session, user, Announcement, announcement_id)
-    previous_recipient_ids = list_recipient_ids(session, announcement)
+    previous_audience = Audience.from_post(announcement)
+    audience_scopes = load_audience_scopes(session, announcement)
     record_posts_with_comments(session, [announcement])
 
     announcement.is_edited |= announcement.text != update.text
@@ -53,9 +56,12 @@ def update_announcement(session: Session, user: User, announcement_id: UUID, upd
         set_collection(session, announcement, update.collection)
     _check_content(session, announcement)
 
-    record_posts_with_comments(session, [announcement])
-    update_notifications(session, announcement.id, announcement.text)
-    _notify_recipients(session, announcement, list_recipient_ids(session, announcement) - previous_recipient_ids)
+    if Audience.from_post(announcement) != previous_audience:
+        record_posts_with_comments(session, [announcement])
+        previous_user_ids = audience_scopes.reader_ids
+        audience_scopes = load_audience_scopes(session, announcement)
+        _notify_recipients(session, announcement, audience_scopes.reader_ids - previous_user_ids, audience_scopes)
+    update_notifications(session, announcement.id, announcement.text, audience_scopes)
 
 
 def set_pinned(session: Session, user: User, announcement_id: UUID, *, is_pinned: bool) -> None:
@@ -71,7 +77,7 @@ def delete_announcement(session: Session, user: User, announcement_id: UUID) -> 
 def remove_announcement(session: Session, announcement: Announcement) -> None:
     """Delete `announcement` without an access check."""
     record_posts_with_comments(session, [announcement])
-    delete_notifications(session, announcement.id)
+    delete_notifications(session, announcement.id, load_audience_scopes(session, announcement))
     session.delete(announcement)
 
 
@@ -87,7 +93,9 @@ def _check_content(session: Session, announcement: Announcement) -> None:
         raise BusinessRuleError("empty_announcement", "An announcement requires text or a photo.", field="text")
 
 
-def _notify_recipients(session: Session, announcement: Announcement, user_ids: Collection[UUID]) -> None:
+def _notify_recipients(
+    session: Session, announcement: Announcement, user_ids: Collection[UUID], audience_scopes: SharedScopes
+) -> None:
     notify_users(
         session,
         user_ids,
@@ -95,4 +103,5 @@ def _notify_recipients(session: Session, announcement: Announcement, user_ids: C
         target_id=announcement.id,
         actor=announcement.author,
         subject=announcement.text,
+        shared_scopes=audience_scopes,
     )

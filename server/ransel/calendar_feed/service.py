@@ -1,6 +1,6 @@
 from datetime import timedelta
 
-from sqlalchemy import delete, select
+from sqlalchemy import bindparam, delete, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
@@ -12,11 +12,17 @@ from ransel.classes.models import SchoolClass
 from ransel.core.clock import get_now
 from ransel.core.errors import UnauthorizedError
 from ransel.core.settings import get_settings
+from ransel.core.statements import match_any
 from ransel.events.models import Event
 from ransel.notifications.signatures import SignaturePurpose, create_signed_token, verify_signed_token
 from ransel.users.models import User
 
 HISTORY_PERIOD = timedelta(days=90)
+
+_SIBLING_SCHOOL_QUERY = (
+    select_sibling_ids().where(match_any(Sibling.id, "child_ids")).with_only_columns(SchoolClass.school_id)
+)
+_EVENT_ID_QUERY = select(Event.id).where(match_any(Event.school_id, "school_ids"), Event.ends_at > bindparam("since"))
 
 
 def get_feed_url(session: Session, user: User) -> str | None:
@@ -48,12 +54,7 @@ def list_feed_events(session: Session, user: User) -> list[Event]:
     """Return the recent and upcoming events, except those that end after the family left their audience."""
     viewer = load_viewer(session, user)
     school_ids = {membership.school_id for membership in viewer.memberships}
-    sibling_school_ids = (
-        select_sibling_ids().where(Sibling.id.in_(viewer.child_ids)).with_only_columns(SchoolClass.school_id)
-    )
-    query = select(Event.id).where(
-        Event.school_id.in_(school_ids | set(session.scalars(sibling_school_ids))),
-        Event.ends_at > get_now() - HISTORY_PERIOD,
-    )
-    events = list_readable_posts(session, viewer, Event, session.scalars(query).all())
+    school_ids.update(session.scalars(_SIBLING_SCHOOL_QUERY, {"child_ids": viewer.child_ids}))
+    event_ids = session.scalars(_EVENT_ID_QUERY, {"school_ids": school_ids, "since": get_now() - HISTORY_PERIOD}).all()
+    events = list_readable_posts(session, viewer, Event, event_ids)
     return [event for event, access in events if access.covers_time(event.ends_at)]

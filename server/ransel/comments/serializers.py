@@ -1,7 +1,7 @@
 from collections.abc import Collection
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Uuid, any_, literal, select
+from sqlalchemy import select
 from sqlalchemy.orm import Session, joinedload
 
 from ransel.access.photos import is_photo_visible
@@ -9,19 +9,21 @@ from ransel.access.posts import PostAccess, list_readable_posts
 from ransel.access.viewer import Viewer
 from ransel.comments.models import Comment
 from ransel.comments.schemas import CommentEntity
+from ransel.core.statements import match_any
 from ransel.photos.schemas import PhotoReference
 from ransel.posts.models import Post, PostKind
 from ransel.users.schemas import Person
 
+_COMMENT_QUERY = (
+    select(Comment)
+    .where(match_any(Comment.id, "comment_ids"))
+    .options(joinedload(Comment.author, innerjoin=True), joinedload(Comment.photo))
+    .order_by(Comment.created_at, Comment.id)
+)
+
 
 def serialize_comments(session: Session, viewer: Viewer, comment_ids: Collection[UUID]) -> list[CommentEntity]:
-    comments = session.scalars(
-        select(Comment)
-        # One array parameter, because a large school's snapshot can exceed PostgreSQL's parameter limit.
-        .where(Comment.id == any_(literal(list(comment_ids), ARRAY(Uuid))))
-        .options(joinedload(Comment.author, innerjoin=True), joinedload(Comment.photo))
-        .order_by(Comment.created_at, Comment.id)
-    ).all()
+    comments = session.scalars(_COMMENT_QUERY, {"comment_ids": comment_ids}).all()
     readable_posts = list_readable_posts(session, viewer, Post, {comment.post_id for comment in comments})
     access_by_post_id = {post.id: access for post, access in readable_posts}
     kind_by_post_id = {post.id: post.kind for post, _ in readable_posts}

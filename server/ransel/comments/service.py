@@ -1,12 +1,12 @@
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.orm import Session
 
 from ransel.access.comments import get_editable_comment, get_own_comment
-from ransel.access.posts import get_writable_post, load_post_access
-from ransel.access.viewer import load_viewer
+from ransel.access.posts import get_writable_post, load_author_access
 from ransel.announcements.models import Announcement
+from ransel.children.models import Guardianship
 from ransel.comments.changes import record_comment
 from ransel.comments.models import Comment
 from ransel.comments.schemas import CommentInput
@@ -18,13 +18,18 @@ from ransel.notifications.service import notify_users
 from ransel.photos.service import claim_photo
 from ransel.posts.changes import record_post
 from ransel.posts.models import Post
-from ransel.posts.recipients import list_recipient_ids
+from ransel.posts.recipients import AUDIENCE_GUARDIANS
 from ransel.users.models import User
+
+_REPEATED_COMMENT_QUERY = select(Comment).filter_by(author_id=bindparam("user_id"), client_id=bindparam("client_id"))
+_INVITED_COMMENTER_QUERY = AUDIENCE_GUARDIANS.join(
+    Comment, (Comment.post_id == Post.id) & (Comment.author_id == Guardianship.user_id)
+).where(Post.id == bindparam("post_id"))
 
 
 def add_comment(session: Session, user: User, post_id: UUID, data: CommentInput) -> Comment:
     acquire_lock(session, "comments", user.id, data.client_id)
-    if comment := session.scalar(select(Comment).filter_by(author_id=user.id, client_id=data.client_id)):
+    if comment := session.scalar(_REPEATED_COMMENT_QUERY, {"user_id": user.id, "client_id": data.client_id}):
         return comment
     post = get_writable_post(session, user, Post, post_id)
     _check_content(data.text, data.photo_id)
@@ -66,9 +71,8 @@ def _check_content(text: str, photo_id: UUID | None) -> None:
 
 def _notify_participants(session: Session, commenter: User, post: Post) -> None:
     """Notify the author and the earlier commenters who still get the post's new comments."""
-    commenter_ids = set(session.scalars(select(Comment.author_id).where(Comment.post_id == post.id)))
-    user_ids = commenter_ids & list_recipient_ids(session, post)
-    if load_post_access(session, load_viewer(session, post.author), [post])[post.id].can_write:
+    user_ids = set(session.scalars(_INVITED_COMMENTER_QUERY, {"post_id": post.id})) - {commenter.id}
+    if post.author_id != commenter.id and load_author_access(session, post).can_write:
         user_ids.add(post.author_id)
 
     # The subject names the post, so that no notification keeps the text of a deleted comment.

@@ -81,10 +81,12 @@ class Event(Post):
     rsvp_deadline: Mapped[date | None]
     reminded_at: Mapped[datetime | None]
     cancelled_at: Mapped[datetime | None]
-    # Calendar apps replace their copy of the event when this increases.
+    # Calendar apps replace their copy of the event when this increases, and an edit of an earlier one is rejected.
     revision: Mapped[int] = mapped_column(default=0, server_default="0")
 
-    tasks: Mapped[list[Task]] = relationship(cascade="all, delete-orphan", lazy="selectin", order_by=Task.sort_index)
+    tasks: Mapped[list[Task]] = relationship(
+        cascade="all, delete-orphan", passive_deletes=True, order_by=Task.sort_index
+    )
 
     @property
     def first_day(self) -> date:

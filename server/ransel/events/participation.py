@@ -17,6 +17,8 @@ from ransel.sync.changes import record_change
 from ransel.sync.models import EntityType
 from ransel.users.models import User
 
+_INSERT_AFFILIATION = insert(SchoolAffiliation).on_conflict_do_nothing()
+
 
 def set_rsvp(session: Session, user: User, event_id: UUID, child_id: UUID, answer: RsvpAnswer) -> None:
     # The lock on the child serializes the answers of its guardians.
@@ -60,6 +62,4 @@ def release_task(session: Session, user: User, task_id: UUID) -> Event:
 
 def _store_affiliation(session: Session, user: User, event: Event) -> None:
     """A sibling-only guardian has no placement at the school whose event now carries their name."""
-    session.execute(
-        insert(SchoolAffiliation).values(user_id=user.id, school_id=event.school_id).on_conflict_do_nothing()
-    )
+    session.execute(_INSERT_AFFILIATION, {"user_id": user.id, "school_id": event.school_id})

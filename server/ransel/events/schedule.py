@@ -3,10 +3,10 @@ from datetime import UTC, date, datetime, time, timedelta
 from ransel.core.clock import OSLO
 from ransel.core.errors import BusinessRuleError
 from ransel.events.models import Event
-from ransel.events.schemas import EventUpdate
+from ransel.events.schemas import EventFields
 
 
-def set_schedule(event: Event, data: EventUpdate) -> None:
+def set_schedule(event: Event, data: EventFields) -> None:
     dates = data.all_day_dates
     event.is_all_day = dates is not None
     event.starts_at = _get_day_start(dates.first) if dates else data.start

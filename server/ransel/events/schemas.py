@@ -89,6 +89,7 @@ class EventEntity(Schema):
     audience: Audience | None
     include_siblings: bool
     created_at: datetime
+    revision: int = Field(description="Increases with each edit, and with the cancellation.")
     own_rsvps: list[OwnRsvp]
     counts: RsvpCounts | None
     invitees: list[Invitee] | None = Field(
@@ -114,9 +115,7 @@ class TaskInput(Schema):
     shift: Shift | None = None
 
 
-class EventUpdate(Schema):
-    """`audience`, `includeSiblings` and `coOrganizerIds` apply only when the author sends them."""
-
+class EventFields(Schema):
     title: Name
     start: Timestamp
     end: Timestamp
@@ -130,7 +129,16 @@ class EventUpdate(Schema):
     tasks: list[TaskInput] = Field(default_factory=list, max_length=MAX_TASKS_PER_EVENT)
 
 
-class EventInput(EventUpdate):
+class EventUpdate(EventFields):
+    """`audience`, `includeSiblings` and `coOrganizerIds` apply only when the author sends them."""
+
+    base_revision: int | None = Field(
+        default=None,
+        description="The `revision` that was edited. The update fails with `event_changed` if the event has another.",
+    )
+
+
+class EventInput(EventFields):
     client_id: ClientId
 
 

@@ -10,7 +10,8 @@ from ransel.children.models import Guardianship
 from ransel.core.clock import get_now
 from ransel.events.models import Event, Task, TaskTaker
 from ransel.posts.changes import record_posts
-from ransel.posts.recipients import select_audience_guardians, select_sibling_guardians
+from ransel.posts.models import Post
+from ransel.posts.recipients import AUDIENCE_GUARDIANS, SIBLING_GUARDIANS
 from ransel.users.models import User
 
 
@@ -20,10 +21,6 @@ def release_family_tasks(session: Session, guardians: Collection[User]) -> None:
     child_ids = select(Guardianship.child_id).where(Guardianship.user_id == any_(user_ids))
     co_guardian_ids = select(Guardianship.user_id).where(Guardianship.child_id.in_(child_ids))
     _delete_uninvited_takers(session, (TaskTaker.user_id == any_(user_ids)) | TaskTaker.user_id.in_(co_guardian_ids))
-
-
-def release_event_tasks(session: Session, event: Event) -> None:
-    _delete_uninvited_takers(session, Task.event_id == event.id)
 
 
 def _delete_uninvited_takers(session: Session, condition: ColumnElement[bool]) -> None:
@@ -47,7 +44,9 @@ def _load_invitations(session: Session, events: Collection[Event]) -> set[tuple[
     """Return the user id and event id for each invited guardian."""
     invitations: set[tuple[UUID, UUID]] = set()
     if events:
-        invitations.update(session.execute(select_audience_guardians(events)))
+        invitations.update(session.execute(AUDIENCE_GUARDIANS.where(Post.id.in_([event.id for event in events]))))
     if sibling_events := [event for event in events if event.include_siblings]:
-        invitations.update(session.execute(select_sibling_guardians(sibling_events)))
+        invitations.update(
+            session.execute(SIBLING_GUARDIANS.where(Post.id.in_([event.id for event in sibling_events])))
+        )
     return invitations

@@ -32,7 +32,7 @@ def send_event_mail(session: Session) -> None:
 def _select_due_ids() -> Select[UUID]:
     return (
         select(Notification.id)
-        .join_from(Notification, NotificationRecipient)
+        .join(Notification.recipients)
         .where(NotificationRecipient.is_mail_pending, Notification.created_at <= get_now() - UNREAD_DELAY)
     )
 

@@ -33,3 +33,15 @@ class NotificationKind(StrEnum):
     COUNCIL_MATTER_STATUS = "councilMatterStatus"
     # A council role
     BOARD_SEAT_CLAIM = "boardSeatClaim"
+
+
+# The kinds whose target is an announcement or an event.
+POST_KINDS = {
+    NotificationKind.ANNOUNCEMENT,
+    NotificationKind.ANNOUNCEMENT_COMMENT,
+    NotificationKind.EVENT_INVITATION,
+    NotificationKind.EVENT_REMINDER,
+    NotificationKind.EVENT_CHANGE,
+    NotificationKind.EVENT_CANCELLATION,
+    NotificationKind.EVENT_COMMENT,
+}

@@ -28,7 +28,10 @@ def notify_message_recipients(session: Session, user_ids: Iterable[UUID], messag
 
 def list_message_notifications(session: Session, viewer: Viewer, since: datetime) -> list[NotificationEntity]:
     """Return a notification for the latest unread message after `since` in each unmuted conversation."""
-    messages = serialize_messages(session, viewer, _list_latest_received_ids(session, viewer, since))
+    message_ids = _list_latest_received_ids(session, viewer, since)
+    if not message_ids:
+        return []
+    messages = serialize_messages(session, viewer, message_ids)
     conversations = serialize_conversations(session, viewer, [message.conversation_id for message in messages])
     unmuted_conversations = {
         conversation.id: conversation for conversation in conversations if not conversation.is_muted

@@ -24,14 +24,22 @@ class Notification(Record):
     event_starts_at: Mapped[datetime | None]
 
     actor: Mapped[User | None] = relationship(lazy="joined")
+    recipients: Mapped[list["NotificationRecipient"]] = relationship(
+        primaryjoin="Notification.id == foreign(NotificationRecipient.notification_id)", viewonly=True
+    )
 
 
 class NotificationRecipient(Base):
+    """The table has no foreign keys, because checking them triples the time to insert a school's guardians.
+
+    `delete_recipients` takes the place of a cascade, and a user's row is never deleted.
+    """
+
     __tablename__ = "notification_recipients"
     __table_args__ = (Index(None, "notification_id", postgresql_where=text("is_mail_pending")),)
 
-    notification_id: Mapped[UUID] = mapped_column(ForeignKey("notifications.id", ondelete="CASCADE"), primary_key=True)
-    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), primary_key=True, index=True)
+    notification_id: Mapped[UUID] = mapped_column(primary_key=True)
+    user_id: Mapped[UUID] = mapped_column(primary_key=True, index=True)
     is_read: Mapped[bool]
     is_mail_pending: Mapped[bool]
 

@@ -20,6 +20,7 @@ class PhotoUploadQuery(Schema):
 
 
 class GalleryPhoto(PhotoReference):
+    is_own: bool
     can_remove: bool
 
 

@@ -16,8 +16,8 @@ def record_post(session: Session, post: Post) -> None:
 def record_posts(session: Session, posts: Collection[Post]) -> None:
     for post in posts:
         record_change(session, EntityType(post.kind), post.id, list_post_scope_ids(post))
-    for event_id, guardian in list_sibling_guardians(session, posts):
-        record_change(session, EntityType.EVENT, event_id, [guardian.scope_id])
+    for guardian in list_sibling_guardians(session, posts):
+        record_change(session, EntityType.EVENT, guardian.post_id, [guardian.scope_id])
 
 
 def record_posts_with_comments(session: Session, posts: Collection[Post]) -> None:

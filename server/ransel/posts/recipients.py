@@ -1,16 +1,19 @@
 """Who receives a post now. The results include hidden families, so they never go into a response."""
 
 from collections.abc import Collection
+from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, and_, except_, func, or_, select, tuple_
+from sqlalchemy import and_, bindparam, except_, func, or_, select, tuple_
 from sqlalchemy.orm import Session
 
 from ransel.access.members import select_active_guardian_ids
 from ransel.access.siblings import Sibling, select_sibling_ids
 from ransel.children.models import Child, Guardianship
 from ransel.classes.models import Placement, SchoolClass
+from ransel.core.statements import match_any
 from ransel.friend_groups.models import FriendGroupMember
+from ransel.notifications.scopes import SharedScopes
 from ransel.posts.models import AudienceClass, AudienceGrade, Post
 from ransel.users.models import User
 
@@ -26,7 +29,7 @@ _TARGETS_CLASS = or_(
         .correlate_except(AudienceGrade)
     ),
 )
-_TARGETS_FRIEND_GROUP = Post.friend_group_id.is_not(None) & Placement.id.in_(
+_IS_IN_FRIEND_GROUP = Placement.id.in_(
     select(FriendGroupMember.placement_id)
     .where(FriendGroupMember.group_id == Post.friend_group_id)
     .correlate_except(FriendGroupMember)
@@ -35,35 +38,51 @@ _TARGETS_FRIEND_GROUP = Post.friend_group_id.is_not(None) & Placement.id.in_(
 # The join condition between a Post and each SchoolClass that is wholly in its audience.
 IS_CLASS_IN_AUDIENCE = and_(Post.school_id == SchoolClass.school_id, _TARGETS_CLASS)
 # The join condition between a Post and each Placement in its audience. The query must join the placement's SchoolClass.
-IS_PLACEMENT_IN_AUDIENCE = and_(Post.school_id == SchoolClass.school_id, _TARGETS_CLASS | _TARGETS_FRIEND_GROUP)
+# The class has a term of its own, so that PostgreSQL reads only the placements of the classes that match.
+IS_PLACEMENT_IN_AUDIENCE = and_(
+    Post.school_id == SchoolClass.school_id,
+    Post.friend_group_id.is_not(None) | _TARGETS_CLASS,
+    Post.friend_group_id.is_(None) | _IS_IN_FRIEND_GROUP,
+)
+
+# The user id and post id for each guardian of a child in the audience. Filter it on Post.
+AUDIENCE_GUARDIANS = (
+    select_active_guardian_ids().join(Post, IS_PLACEMENT_IN_AUDIENCE).add_columns(Post.id.label("post_id"))
+)
+# The user id and post id for each guardian of an invited sibling. Filter it on Post.
+SIBLING_GUARDIANS = (
+    select_sibling_ids()
+    .join(Guardianship, Guardianship.child_id == Sibling.id)
+    .join(Post, IS_PLACEMENT_IN_AUDIENCE & Post.include_siblings)
+    .with_only_columns(Guardianship.user_id, Post.id.label("post_id"))
+)
+
+# The driver loads one array much faster than a row for each guardian of a school.
+_GUARDIAN_ID_QUERY = AUDIENCE_GUARDIANS.with_only_columns(func.array_agg(Guardianship.user_id.distinct())).where(
+    Post.id == bindparam("post_id")
+)
+
+_SIBLING_ONLY_GUARDIANS = except_(
+    SIBLING_GUARDIANS.where(match_any(Post.id, "post_ids")),
+    AUDIENCE_GUARDIANS.join(Child, Child.id == Placement.child_id).where(
+        match_any(Post.id, "post_ids"), ~Child.is_hidden
+    ),
+).subquery()
+_SIBLING_GUARDIAN_QUERY = select(_SIBLING_ONLY_GUARDIANS.c.post_id, User.id, User.scope_id).join_from(
+    _SIBLING_ONLY_GUARDIANS, User, User.id == _SIBLING_ONLY_GUARDIANS.c.user_id
+)
 
 
-def build_audience_condition(posts: Collection[Post]) -> ColumnElement[bool]:
-    """Return IS_PLACEMENT_IN_AUDIENCE for `posts` alone."""
-    # The join implies the schools, but the planner needs them as constants to start from their classes.
-    is_at_school = SchoolClass.school_id.in_({post.school_id for post in posts})
-    return and_(IS_PLACEMENT_IN_AUDIENCE, Post.id.in_([post.id for post in posts]), is_at_school)
+class SiblingGuardian(NamedTuple):
+    post_id: UUID
+    user_id: UUID
+    scope_id: int
 
 
-def select_audience_guardians(posts: Collection[Post]) -> Select[UUID, UUID]:
-    """Select the user id and post id for each guardian of a child in the audience."""
-    return _join_posts(select_active_guardian_ids(), posts)
-
-
-def select_sibling_guardians(posts: Collection[Post]) -> Select[UUID, UUID]:
-    """Select the user id and post id for each guardian of an invited sibling."""
-    guardians = select_sibling_ids().join(Guardianship, Guardianship.child_id == Sibling.id)
-    return _join_posts(guardians, posts).where(Post.include_siblings)
-
-
-def _join_posts(guardians: Select[UUID], posts: Collection[Post]) -> Select[UUID, UUID]:
-    query = guardians.join(Post, build_audience_condition(posts))
-    return query.with_only_columns(Guardianship.user_id, Post.id.label("post_id"))
-
-
-def list_recipient_ids(session: Session, post: Post) -> set[UUID]:
-    """Return the guardians of the children in the audience, without those added only through a sibling."""
-    return set(session.scalars(select_audience_guardians([post])))
+def load_audience_scopes(session: Session, post: Post) -> SharedScopes:
+    """Return the post's scopes, and as their readers the guardians of the children in the audience."""
+    guardian_ids = session.scalar(_GUARDIAN_ID_QUERY, {"post_id": post.id}) or []
+    return SharedScopes(list_post_scope_ids(post), set(guardian_ids))
 
 
 def list_post_scope_ids(post: Post) -> set[int]:
@@ -75,15 +94,9 @@ def list_post_scope_ids(post: Post) -> set[int]:
     return scope_ids | {post.school.scope_id} if post.is_for_grade_or_school else scope_ids
 
 
-def list_sibling_guardians(session: Session, posts: Collection[Post]) -> list[tuple[UUID, User]]:
-    """Return the post id and user for each guardian of an invited sibling who has no visible child in the audience."""
-    sibling_posts = [post for post in posts if post.include_siblings]
-    if not sibling_posts:
+def list_sibling_guardians(session: Session, posts: Collection[Post]) -> list[SiblingGuardian]:
+    """Return each guardian of an invited sibling who has no visible child in the audience."""
+    post_ids = [post.id for post in posts if post.include_siblings]
+    if not post_ids:
         return []
-    sibling_guardians = select_sibling_guardians(sibling_posts)
-    class_guardians = (
-        select_audience_guardians(sibling_posts).join(Child, Child.id == Placement.child_id).where(~Child.is_hidden)
-    )
-    pairs = except_(sibling_guardians, class_guardians).subquery()
-    query = select(pairs.c.post_id, User).join_from(pairs, User, User.id == pairs.c.user_id)
-    return [(post_id, user) for post_id, user in session.execute(query)]
+    return [SiblingGuardian(*row) for row in session.execute(_SIBLING_GUARDIAN_QUERY, {"post_ids": post_ids})]

@@ -67,6 +67,16 @@ def test_repeated_edit_keeps_the_taker_of_a_task_that_it_added(guardian, classma
     assert [task["takerCount"] for task in edited_event["tasks"]] == [1]
 
 
+def test_edit_of_an_earlier_revision_is_rejected(guardian):
+    event = create_event(guardian)
+    expect_success(update_event(guardian, event, title="Skidag", baseRevision=event["revision"]))
+
+    response = update_event(guardian, event, place="Gymsalen", baseRevision=event["revision"])
+
+    assert get_error(response) == (422, "event_changed")
+    assert guardian.get_entity("event")["title"] == "Skidag"
+
+
 def test_deletion_removes_the_event_from_other_phones(guardian, classmate):
     event = create_event(guardian)
     expect_success(send_rsvp(classmate, event))

@@ -33,6 +33,18 @@ def test_response_does_not_depend_on_hidden_recipients(guardian, hidden_guardian
     assert [key for key in event if reminded_event[key] != event[key]] == ["remindedAt"]
 
 
+@pytest.mark.parametrize("is_answered", [False, True])
+def test_sync_does_not_depend_on_hidden_recipients(guardian, hidden_guardian, is_answered):
+    event = expect_success(send_rsvp(guardian, create_event(guardian)))
+    if is_answered:
+        expect_success(send_rsvp(hidden_guardian, event))
+    guardian.sync()
+
+    expect_success(send_rsvp_reminder(guardian, event))
+
+    assert [reference["type"] for reference in guardian.sync_page()["removedEntities"]] == ["notification"]
+
+
 @pytest.mark.parametrize(("hour_count", "is_sent"), [(23, False), (25, True)])
 def test_reminders_are_24_hours_apart(guardian, classmate, hour_count, is_sent):
     event = expect_success(send_rsvp_reminder(guardian, create_event(guardian)))

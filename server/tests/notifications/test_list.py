@@ -2,8 +2,10 @@ from datetime import timedelta
 
 import pytest
 import time_machine
+from sqlalchemy import delete, select
 
 from ransel.core.clock import get_now
+from ransel.notifications.models import NotificationRecipient
 from ransel.notifications.tasks import prune_notifications
 from tests.support.announcements import WHOLE_SCHOOL, create_announcement, create_comment, update_announcement
 from tests.support.council import claim_seat, propose_matter
@@ -151,6 +153,15 @@ def test_pruning_removes_only_old_notifications(guardian, classmate):
         prune_notifications()
 
     assert list_subjects(guardian) == ["B"]
+
+
+def test_deleting_a_target_deletes_the_recipients(guardian, classmate, session):
+    session.execute(delete(NotificationRecipient))
+    session.commit()
+
+    expect_success(classmate.delete(f"/announcements/{create_announcement(classmate)['id']}"))
+
+    assert session.scalars(select(NotificationRecipient)).all() == []
 
 
 def test_sync_query_count_does_not_grow_with_notifications(guardian, classmate, count_queries):

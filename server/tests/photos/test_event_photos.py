@@ -22,7 +22,17 @@ def test_repeated_request_adds_the_photo_once(guardian, event):
     assert list_photo_ids(guardian.post(f"/events/{event['id']}/photos", {"photoIds": photo_ids}).json) == photo_ids
 
 
-def test_event_rejects_an_eleventh_photo(guardian, event):
+def test_each_user_can_add_ten_photos(guardian, classmate, event):
+    for _ in range(10):
+        add_event_photo(guardian, event)
+
+    add_event_photo(classmate, event)
+
+    photos = classmate.get_entity("event")["engagement"]["photos"]
+    assert [photo["isOwn"] for photo in photos] == [False] * 10 + [True]
+
+
+def test_event_rejects_an_eleventh_photo_of_one_user(guardian, event):
     for _ in range(10):
         add_event_photo(guardian, event)
 
