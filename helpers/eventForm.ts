@@ -2,7 +2,7 @@ import { clamp } from "es-toolkit"
 import type { TFunction } from "i18next"
 import { z } from "zod"
 import { dayjs } from "@/lib/dayjs"
-import type { EventEntity, EventTask, EventUpdate, Shift } from "@/types/api"
+import type { EventEntity, EventUpdate, Shift } from "@/types/api"
 import {
 	buildAudienceSchema,
 	toAudienceInput,
@@ -41,8 +41,8 @@ export interface EventDraft {
 	clientId: string
 	/** True once a request with `clientId` may have reached the server. */
 	wasSubmitted: boolean
-	/** The ids of the event's tasks when editing began. */
-	initialTaskIds: string[]
+	/** The values when editing began. */
+	baseValues: EventFormValues
 	values: EventFormValues
 }
 
@@ -149,23 +149,6 @@ export function buildDuplicateValues(
 		tasks: values.tasks.map((task) => ({ ...task, taskId: null })),
 	}
 	return moveStart(copy, dayjs(values.start).add(weekCount, "week").toDate())
-}
-
-/** Adds the tasks that were stored after editing began, because an update deletes those it omits. */
-export function mergeAddedTasks(values: EventFormValues, addedTasks: EventTask[]): EventFormValues {
-	const getStartTime = (shift: Shift | null) => shift && Date.parse(shift.start)
-	const tasks = values.tasks.map((task) => ({ ...task }))
-
-	for (const { id, title, slots, shift } of addedTasks) {
-		// After a lost response, the added task is one of the form's own new tasks.
-		const ownTask = tasks.find(
-			(task) =>
-				!task.taskId && task.title === title && getStartTime(task.shift) === getStartTime(shift),
-		)
-		if (ownTask) ownTask.taskId = id
-		else tasks.push({ taskId: id, title, slots, shift })
-	}
-	return { ...values, tasks }
 }
 
 export function toEventUpdate({ isAllDay, ...values }: EventFormValues): EventUpdate {

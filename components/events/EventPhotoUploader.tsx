@@ -19,7 +19,7 @@ export function EventPhotoUploader({ event }: EventPhotoUploaderProps) {
 	const isOnline = useIsOnline()
 	const [draftPhotos, setDraftPhotos] = useDraft<PhotoReference[]>(`eventPhotos:${event.id}`)
 	const photos = draftPhotos ?? []
-	const maxCount = MAX_PHOTOS_PER_POST - event.engagement.photos.length
+	const maxCount = MAX_PHOTOS_PER_POST - event.engagement.photos.filter(({ isOwn }) => isOwn).length
 	const uploads = usePhotoUploads(photos, setDraftPhotos, maxCount)
 	const { mutate, isMutating } = useMutation(
 		(api) =>

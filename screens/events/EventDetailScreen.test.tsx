@@ -8,6 +8,7 @@ import {
 	buildTask,
 } from "@/test/factories/events"
 import { buildPerson } from "@/test/factories/people"
+import { buildPhoto } from "@/test/factories/photos"
 import { mockRoute } from "@/test/support/mockApi"
 import { renderScreen } from "@/test/support/renderScreen"
 import type { EventEntity } from "@/types/api"
@@ -37,6 +38,18 @@ test("a school event fetches its names, and shows the adult alone for another cl
 	fireEvent.press(await screen.findByText("Line"))
 
 	expect(screen.getByText("Line Foss")).toBeOnTheScreen()
+})
+
+test("other families' photos leave room for the user's own", async () => {
+	const photos = Array.from({ length: 13 }, () => ({
+		...buildPhoto(),
+		isOwn: false,
+		canRemove: false,
+	}))
+
+	await renderEvent({ engagement: { ...buildEvent().engagement, photos } })
+
+	expect(screen.getByRole("button", { name: "Legg til bilde" })).toBeOnTheScreen()
 })
 
 test("a read-only event has no controls for answers, tasks or comments", async () => {

@@ -5,6 +5,7 @@ import { buildAudience } from "@/test/factories/posts"
 import { pressByRole } from "@/test/support/interactions"
 import { buildErrorResponse, mockRoute, publishChanges } from "@/test/support/mockApi"
 import { renderScreen } from "@/test/support/renderScreen"
+import type { EventEntity } from "@/types/api"
 
 async function submitWithServerError() {
 	mockRoute("get", "/classes", () => ({ classes: [] }))
@@ -43,15 +44,12 @@ test("a retry applies later edits to the event that the first request stored", a
 	])
 })
 
-test("saving keeps a task that a co-organizer added while the editor was open", async () => {
+/** Types the title "Skidag", receives `otherChanges` from another organizer, and presses Save. */
+async function saveAfterOtherEdit(otherChanges: Partial<EventEntity>) {
 	mockRoute("get", "/classes", () => ({ classes: [] }))
 	mockRoute("post", "/audience-size", () => ({ familyCount: 24 }))
 	const { schoolClass, entities } = buildFamily()
-	const event = buildEvent({
-		canEdit: true,
-		audience: buildAudience(schoolClass),
-	})
-	const addedTask = buildTask()
+	const event = buildEvent({ canEdit: true, audience: buildAudience(schoolClass) })
 	const updates = mockRoute("put", "/events/{event_id}", () => event)
 	const { session } = await renderScreen("EventEditor", {
 		params: { eventId: event.id },
@@ -59,10 +57,29 @@ test("saving keeps a task that a co-organizer added while the editor was open", 
 	})
 	fireEvent.changeText(await screen.findByLabelText("Tittel"), "Skidag")
 
-	publishChanges([{ ...event, tasks: [addedTask] }])
+	publishChanges([{ ...event, ...otherChanges, revision: 1 }])
 	await act(session.refresh)
 	await pressByRole("button", /^Lagre/)
+	return updates
+}
+
+test("saving keeps what a co-organizer changed while the editor was open", async () => {
+	const addedTask = buildTask()
+
+	const updates = await saveAfterOtherEdit({ place: "Gymsalen", tasks: [addedTask] })
 
 	await waitFor(() => expect(updates).toHaveLength(1))
-	expect(updates[0]?.body).toMatchObject({ title: "Skidag", tasks: [{ id: addedTask.id }] })
+	expect(updates[0]?.body).toMatchObject({
+		title: "Skidag",
+		place: "Gymsalen",
+		tasks: [{ id: addedTask.id }],
+		baseRevision: 1,
+	})
+})
+
+test("saving asks before it replaces a field that a co-organizer also changed", async () => {
+	const updates = await saveAfterOtherEdit({ title: "Skøytedag" })
+
+	await screen.findByText("Noen andre har endret arrangementet")
+	expect(updates).toEqual([])
 })
