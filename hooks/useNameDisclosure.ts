@@ -2,6 +2,7 @@ import { difference } from "es-toolkit"
 import { useTranslation } from "react-i18next"
 import { useConfirm } from "@/contexts/ConfirmContext"
 import { useSession } from "@/contexts/SessionContext"
+import { includesClass, type AudienceTarget } from "@/helpers/audience"
 import { listEntities } from "@/services/database/entities"
 import { getValue, setValue } from "@/services/database/values"
 import type { ClassEntity } from "@/types/api"
@@ -11,20 +12,13 @@ const STATE_KEY = "nameDisclosureKeys"
 const OTHER_AUDIENCE_KEY = "other"
 
 /** Who will see the name. Without any field, it may be anyone whom the user can reach. */
-export interface NameAudience {
-	classIds?: string[]
-	grades?: number[]
-	schoolId?: string
-}
+export type NameAudience = AudienceTarget
 
-function isClassInAudience(
-	schoolClass: ClassEntity,
-	{ classIds = [], grades = [], schoolId }: NameAudience,
-): boolean {
-	if (classIds.includes(schoolClass.id)) return true
-	if (schoolClass.schoolId !== schoolId) return false
-	const isWholeSchool = classIds.length === 0 && grades.length === 0
-	return isWholeSchool || grades.some((grade) => grade === schoolClass.grade)
+function isClassInAudience(schoolClass: ClassEntity, audience: NameAudience): boolean {
+	const isWholeSchool = !audience.classIds?.length && !audience.grades?.length
+	return isWholeSchool
+		? schoolClass.schoolId === audience.schoolId
+		: includesClass(audience, schoolClass)
 }
 
 /** Returns the class ids to acknowledge, or `OTHER_AUDIENCE_KEY` if `audience` has no own class. */

@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native"
 import { useTranslation } from "react-i18next"
 import useSWR from "swr"
 import { UnsentTextNotice } from "@/components/composer/UnsentTextNotice"
@@ -16,9 +17,10 @@ interface ConversationFallbackProps {
 	isReading: boolean
 }
 
-/** Takes the place of a screen whose conversation is not stored. */
+/** Replaces a screen whose conversation is not stored. */
 export function ConversationFallback({ conversationId, isReading }: ConversationFallbackProps) {
 	const { t } = useTranslation()
+	const navigation = useNavigation()
 	const { errorMessage, refresh } = useSyncStatus()
 	// A notification can open a new conversation before sync has delivered it.
 	const { isValidating: isSyncing } = useSWR(isReading ? null : "missingConversation", refresh)
@@ -38,6 +40,7 @@ export function ConversationFallback({ conversationId, isReading }: Conversation
 								illustration="locked"
 								title={t("conversations.missingTitle")}
 								message={t("conversations.missingMessage")}
+								action={{ label: t("common.back"), onPress: () => navigation.goBack() }}
 							/>
 						)}
 					</FirstLoadFallback>

@@ -1,5 +1,5 @@
 import { Card } from "@/components/ui/Card"
-import { isScheduled } from "@/helpers/events"
+import { canAttend, isScheduled, isUnanswered } from "@/helpers/events"
 import { useEventWithPendingRsvps } from "@/hooks/useEvents"
 import { useOwnChildren } from "@/hooks/useOwnChildren"
 import type { EventEntity } from "@/types/api"
@@ -19,8 +19,8 @@ export function RsvpCard({ event: storedEvent }: RsvpCardProps) {
 
 	return (
 		<Card className="gap-3">
-			{!!event.rsvpDeadline && isScheduled(event) && !event.isReadOnly && (
-				<RsvpDeadline deadline={event.rsvpDeadline} />
+			{!!event.rsvpDeadline && canAttend(event) && (
+				<RsvpDeadline deadline={event.rsvpDeadline} isUnanswered={isUnanswered(event)} />
 			)}
 			{event.ownRsvps.map((rsvp) => {
 				const child = children?.find(({ id }) => id === rsvp.childId)

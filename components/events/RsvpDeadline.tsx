@@ -6,12 +6,14 @@ import { formatDeadline, isDeadlinePassed } from "@/helpers/eventDates"
 
 interface RsvpDeadlineProps {
 	deadline: string
+	/** Highlights a deadline that has not passed. */
+	isUnanswered: boolean
 }
 
-export function RsvpDeadline({ deadline }: RsvpDeadlineProps) {
+export function RsvpDeadline({ deadline, isUnanswered }: RsvpDeadlineProps) {
 	const { t } = useTranslation()
 	const isPassed = isDeadlinePassed(deadline)
-	const color = isPassed ? "muted" : "primary"
+	const color = isUnanswered && !isPassed ? "primary" : "muted"
 
 	return (
 		<View className="flex-row items-center gap-2">

@@ -1,4 +1,3 @@
-import { clsx } from "clsx"
 import { isEqual } from "es-toolkit"
 import { memo } from "react"
 import { View } from "react-native"
@@ -26,28 +25,21 @@ export const CommentRow = memo(function CommentRow({ comment }: CommentRowProps)
 	return (
 		<View className="flex-row items-start gap-2">
 			<Avatar name={getFullName(author)} id={author.id} size={36} />
-			<View
-				className={clsx(
-					"shrink gap-1 rounded-button border border-border bg-surface px-3.5 py-2.5",
-					photo && "grow",
-				)}
-			>
-				<AppText variant="captionStrong" color={getToneById(author.id)} className="pe-9">
-					{getFullName(author)}
-				</AppText>
+			<View className="flex-1 gap-1 rounded-button border border-border bg-surface px-3.5 py-2.5">
+				<View className="flex-row flex-wrap items-center gap-x-2 pe-7">
+					<AppText variant="captionStrong" color={getToneById(author.id)} className="max-w-full">
+						{getFullName(author)}
+					</AppText>
+					{!write && (
+						<AppText variant="small" color="muted">
+							{formatPostTime(comment)}
+						</AppText>
+					)}
+				</View>
 				{!!text && <LinkedText selectable text={text} />}
 				{photo && <PhotoStrip photos={[photo]} />}
 				{comment.isPhotoWithheld && <WithheldPhotosNotice />}
-				{write ? (
-					<PendingMark write={write} />
-				) : (
-					<>
-						<AppText variant="caption" color="muted">
-							{formatPostTime(comment)}
-						</AppText>
-						<CommentMenuButton comment={comment} />
-					</>
-				)}
+				{write ? <PendingMark write={write} /> : <CommentMenuButton comment={comment} />}
 			</View>
 		</View>
 	)

@@ -11,7 +11,7 @@ function buildBlockedMessage(text: string) {
 	)
 }
 
-it("shows the content only after a press", () => {
+test("shows the content only after a press", () => {
 	render(buildBlockedMessage("first"), { wrapper: UiProvider })
 	expect(screen.queryByText("first")).toBeNull()
 
@@ -20,7 +20,7 @@ it("shows the content only after a press", () => {
 	expect(screen.getByText("first")).toBeOnTheScreen()
 })
 
-it("collapses when a list recycles the row for other content", () => {
+test("collapses when a list recycles the row for other content", () => {
 	render(buildBlockedMessage("first"), { wrapper: UiProvider })
 	fireEvent.press(screen.getByText("Vis"))
 

@@ -54,7 +54,7 @@ export function BottomSheetPanel({ title, onClose, children }: BottomSheetPanelP
 		})
 
 	return (
-		<Overlay onClose={handleDismiss}>
+		<Overlay label={title ?? t("common.moreActions")} onClose={handleDismiss}>
 			<KeyboardAvoidingView
 				behavior="padding"
 				pointerEvents="box-none"

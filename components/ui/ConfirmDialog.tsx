@@ -30,7 +30,7 @@ export function ConfirmDialog({
 	const { t } = useTranslation()
 
 	return (
-		<Overlay onClose={() => onAnswer(false)}>
+		<Overlay label={title} onClose={() => onAnswer(false)}>
 			<View
 				role="alertdialog"
 				aria-label={title}

@@ -7,13 +7,15 @@ import { OverlayToast } from "./OverlayToast"
 import { ThemeRoot } from "./ThemeRoot"
 
 interface OverlayProps {
+	/** The name that screen readers announce. */
+	label: string
 	/** Called for a tap on the backdrop, Android's back button and VoiceOver's escape gesture. */
 	onClose: () => void
 	children: ReactNode
 }
 
 /** Shows its children over a dimmed backdrop that covers the window. */
-export function Overlay({ onClose, children }: OverlayProps) {
+export function Overlay({ label, onClose, children }: OverlayProps) {
 	useEffect(() => {
 		if (Keyboard.isVisible()) Keyboard.dismiss()
 	}, [])
@@ -37,7 +39,13 @@ export function Overlay({ onClose, children }: OverlayProps) {
 	if (Platform.OS === "ios") return <FullWindowOverlay>{content}</FullWindowOverlay>
 
 	return (
-		<Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={onClose}>
+		<Modal
+			aria-label={label}
+			transparent
+			statusBarTranslucent
+			navigationBarTranslucent
+			onRequestClose={onClose}
+		>
 			{content}
 		</Modal>
 	)

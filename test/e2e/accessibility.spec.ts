@@ -1,5 +1,6 @@
 import AxeBuilder from "@axe-core/playwright"
 import type { Page } from "@playwright/test"
+import { openScreen } from "./support/app"
 import { createEntityFinder } from "./support/demoData"
 import { expect, test } from "./support/fixtures"
 import {
@@ -51,6 +52,29 @@ for (const login of DEMO_LOGINS) {
 		}
 	})
 }
+
+test("axe finds nothing serious in the sheets and dialogs", async ({ openApp }) => {
+	const user = await getUser(DEMO_LOGINS[0])
+	const [page, findEntity] = await Promise.all([openApp(user), createEntityFinder(user)])
+	const eventId = findEntity("event", ({ title }) => title === "Loppemarked").id
+	const overlayCases = [
+		{ buttonNames: ["Ingen påminnelse"], expectedText: "Velg tidspunkt" },
+		{ buttonNames: ["Reager"], expectedText: "Velg en reaksjon" },
+		{ buttonNames: ["Legg ved bilde"], expectedText: "Ta et bilde" },
+		{ buttonNames: ["Medarrangør"], expectedText: "Foresatt til" },
+		{ buttonNames: ["Flere valg"], expectedText: "Lag en kopi" },
+		{ buttonNames: ["Flere valg", "Slett"], expectedText: "blir borte for alle" },
+	]
+	await openScreen(page, "EventDetail", { eventId })
+
+	for (const { buttonNames, expectedText } of overlayCases) {
+		for (const name of buttonNames) await page.getByRole("button", { name }).click()
+		await expect(page.getByRole("dialog").getByText(expectedText)).toBeInViewport()
+		await auditScreen(page, expectedText, { expectedText })
+		await page.keyboard.press("Escape")
+		await expect(page.getByRole("dialog")).toBeHidden()
+	}
+})
 
 test("axe finds nothing serious on the onboarding screens", async ({ openApp }) => {
 	const [page, { token }] = await Promise.all([openApp(), getUser("Ulla Uferdig")])

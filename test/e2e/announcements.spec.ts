@@ -41,6 +41,20 @@ test(
 	},
 )
 
+test("two quick taps in a multiple-choice poll keep both options", async ({ openApp }) => {
+	const { kari, per, classId } = await createTwoFamilies()
+	await createAnnouncement(kari, classId, { poll: { options: ["Ute", "Inne"], multi: true } })
+	const [authorPage, page] = await Promise.all([openApp(kari), openApp(per)])
+	await openScreen(authorPage, "Announcements")
+	await openScreen(page, "Announcements")
+
+	await page.getByRole("checkbox", { name: "Ute" }).click()
+	await page.getByRole("checkbox", { name: "Inne" }).click()
+
+	await expect(authorPage.getByRole("checkbox", { name: "Inne, 1 stemme" })).toBeVisible()
+	await expect(authorPage.getByRole("checkbox", { name: "Ute, 1 stemme" })).toBeVisible()
+})
+
 test("another user's vote and comment appear on an open screen", async ({ openApp }) => {
 	const { kari, per, announcementId } = await createClassPoll()
 	const page = await openApp(kari)
@@ -118,4 +132,26 @@ test("a deleted announcement disappears from another user's open screen", async 
 
 	await expect(page.getByRole("heading", { name: "Ingen oppslag ennå" })).toBeVisible()
 	await expect(readerPage.getByText("Oppslaget er borte")).toBeVisible()
+})
+
+test("a pinned announcement comes before a newer one", async ({ openApp }) => {
+	const { kari, per, classId } = await createTwoFamilies()
+	const announcementId = await createAnnouncement(kari, classId, { text: "Husk skøyter" })
+	await createAnnouncement(kari, classId, { text: "Husk matpakke" })
+	const [authorPage, readerPage] = await Promise.all([openApp(kari), openApp(per)])
+	await openScreen(authorPage, "AnnouncementDetail", { announcementId })
+
+	await authorPage.getByRole("button", { name: "Flere valg" }).click()
+	await authorPage.getByRole("button", { name: "Fest øverst" }).click()
+
+	await expect(readerPage.getByText(/^Husk/)).toHaveText(["Husk skøyter", "Husk matpakke"])
+})
+
+test("the author sees how many have read an announcement in the list", async ({ openApp }) => {
+	const { kari, per } = await createClassPoll()
+	const [authorPage, readerPage] = await Promise.all([openApp(kari), openApp(per)])
+
+	await openScreen(readerPage, "Announcements")
+
+	await expect(authorPage.getByText("Sett av 1 foresatt")).toBeVisible()
 })

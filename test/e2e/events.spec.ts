@@ -1,6 +1,7 @@
 import { goOffline, goOnline, openScreen, restartApp } from "./support/app"
-import { createEvent, selectEventPhoto } from "./support/events"
+import { createEvent } from "./support/events"
 import { expect, test } from "./support/fixtures"
+import { PHOTO_PATH, pickFiles } from "./support/photos"
 import { createTwoFamilies } from "./support/users"
 
 const EVENT_DATE = `${new Date().getFullYear() + 1}-03-14`
@@ -181,7 +182,7 @@ test("an invitee shares a photo and removes it again", async ({ openApp }) => {
 	const shareButton = page.getByRole("button", { name: "Del 1 bilde" })
 	const removeButton = page.getByLabel("Fjern bilde 1")
 
-	await selectEventPhoto(page)
+	await pickFiles(page, PHOTO_PATH)
 	await shareButton.click()
 	await expect(shareButton).toBeHidden()
 	await removeButton.click()

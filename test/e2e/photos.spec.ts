@@ -16,6 +16,19 @@ async function publishPhotos(page: Page, photoCount: number) {
 	await page.getByRole("button", { name: "Publiser" }).click()
 }
 
+/** Moves two fingers from 80 to 320 points apart, around the centre of the screen. */
+async function spreadFingers(page: Page) {
+	const session = await page.context().newCDPSession(page)
+	const touchAt = (type: "touchStart" | "touchMove", offset: number) =>
+		session.send("Input.dispatchTouchEvent", {
+			type,
+			touchPoints: [-offset, offset].map((x, id) => ({ id, x: 195 + x, y: 422 })),
+		})
+	await touchAt("touchStart", 40)
+	for (let offset = 50; offset <= 160; offset += 10) await touchAt("touchMove", offset)
+	await session.send("Input.dispatchTouchEvent", { type: "touchEnd", touchPoints: [] })
+}
+
 test("a picked photo reaches another user's gallery upright and resized", async ({ openApp }) => {
 	const { kari, per } = await createTwoFamilies()
 	const [authorPage, readerPage] = await Promise.all([openApp(kari), openApp(per)])
@@ -43,6 +56,18 @@ test("the gallery pages sideways, and zooms on a double tap", async ({ openApp }
 	await firstPhoto.dblclick()
 
 	await expect.poll(async () => (await firstPhoto.boundingBox())?.width).toBe(390 * 2.5)
+})
+
+test("a pinch zooms the gallery", async ({ openApp }) => {
+	const page = await openApp((await createTwoFamilies()).kari)
+	await publishPhotos(page, 1)
+	await page.getByRole("button", { name: "Bilde 1 av 1" }).click()
+	const photo = page.locator('img[alt="Bilde 1 av 1"]')
+	await expect(photo).toBeInViewport({ ratio: 1 })
+
+	await spreadFingers(page)
+
+	await expect.poll(async () => (await photo.boundingBox())?.width).toBeGreaterThan(390 * 2)
 })
 
 test("a file that is no image gets a clear error, and the text is kept", async ({ openApp }) => {

@@ -1,7 +1,7 @@
 import { castVote, createAnnouncement, createComment } from "../e2e/support/announcements"
 import { goOffline, openScreen } from "../e2e/support/app"
 import { expect, test } from "../e2e/support/fixtures"
-import { captureState } from "../e2e/support/screenshots"
+import { captureState, captureWithText } from "../e2e/support/screenshots"
 import { createTwoFamilies, createUser, getUser } from "../e2e/support/users"
 
 test("announcement list and detail", async ({ openApp }) => {
@@ -97,4 +97,21 @@ test("pending writes and the comment editor", async ({ openApp }) => {
 	await page.getByRole("button", { name: "Send", exact: true }).click()
 	await expect(page.getByRole("textbox", { name: "Skriv en kommentar" })).toHaveValue("")
 	await captureState(page, "announcements/detail-pending")
+})
+
+test("locked poll and deleted announcement", async ({ openApp }) => {
+	const { kari, per, classId } = await createTwoFamilies()
+	const announcementId = await createAnnouncement(kari, classId)
+	await castVote(per, announcementId, [0])
+	const page = await openApp(kari)
+	await openScreen(page, "AnnouncementDetail", { announcementId })
+
+	await openScreen(page, "AnnouncementEditor", { announcementId })
+	await captureWithText(page, "announcements/editor-poll-locked", "Avstemningen kan ikke endres")
+
+	await page.getByRole("button", { name: "Lukk" }).click()
+	await kari.api.DELETE("/announcements/{announcement_id}", {
+		params: { path: { announcement_id: announcementId } },
+	})
+	await captureWithText(page, "announcements/detail-deleted", "Oppslaget er borte")
 })

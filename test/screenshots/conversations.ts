@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto"
 import { API_URL } from "../e2e/support/addresses"
-import { goOffline, openScreen } from "../e2e/support/app"
+import { goOffline, openScreen, restartApp } from "../e2e/support/app"
 import {
 	buildNumberedTexts,
 	getComposer,
@@ -14,7 +14,8 @@ import {
 	startConversation,
 } from "../e2e/support/conversations"
 import { expect, test } from "../e2e/support/fixtures"
-import { captureState } from "../e2e/support/screenshots"
+import { pickFiles } from "../e2e/support/photos"
+import { captureState, captureWithText } from "../e2e/support/screenshots"
 import { addChild, createClass, createTwoFamilies, createUser, getUser } from "../e2e/support/users"
 
 test("list, thread and class settings", async ({ openApp }) => {
@@ -97,10 +98,7 @@ test("kinds of messages and list rows", async ({ openApp }) => {
 	const page = await openApp(kari)
 
 	await openConversation(page, / og Per/)
-	await page.getByRole("button", { name: "Legg ved bilde" }).click()
-	const fileChooser = page.waitForEvent("filechooser")
-	await page.getByRole("button", { name: /Velg fra/ }).click()
-	await (await fileChooser).setFiles("assets/icon.png")
+	await pickFiles(page, "assets/icon.png")
 	await sendMessage(page, "Er dette sekken?")
 	await expect(getMessage(page, "Venter på å bli sendt")).toBeHidden()
 	await getComposer(page).fill("Vi kommer litt senere")
@@ -135,4 +133,32 @@ test("older messages that cannot be loaded", async ({ openApp }) => {
 	await goOffline(page)
 	await expect(page.getByText(/Eldre meldinger hentes/)).toBeVisible()
 	await captureState(page, "conversations/history-offline")
+})
+
+test("picker without candidates", async ({ openApp }) => {
+	const kari = await createUser("Kari Hansen")
+	await addChild(kari, "Nora Hansen", await createClass())
+	const page = await openApp(kari)
+
+	await openScreen(page, "NewConversation")
+
+	await captureWithText(page, "conversations/picker-empty", "Ingen å velge")
+})
+
+test("failed message and a text that is too long", async ({ openApp }) => {
+	const { kari, per } = await createTwoFamilies()
+	const conversationId = await startConversation(kari, [per])
+	await postMessage(per, conversationId, "Kan Nora bli med hjem i morgen?")
+	const page = await openApp(kari)
+	await page.routeWebSocket(/\/ws\?/, (socket) => socket.close())
+	await page.route(`${API_URL}/conversations/*/messages`, (route) => route.fulfill({ status: 500 }))
+	await restartApp(page)
+	await openScreen(page, "Conversation", { conversationId })
+
+	await sendMessage(page, "Ja, det passer fint!")
+	await getMessage(page, "Ble ikke sendt").waitFor({ timeout: 60_000 })
+	await captureState(page, "conversations/thread-failed")
+
+	await getComposer(page).fill("Hei! ".repeat(801))
+	await captureWithText(page, "conversations/composer-too-long", "tegn")
 })

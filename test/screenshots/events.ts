@@ -1,8 +1,9 @@
 import { randomUUID } from "node:crypto"
 import type { Locator, Page } from "@playwright/test"
 import { goOffline, openScreen, restartApp } from "@/test/e2e/support/app"
-import { createEvent, selectEventAction, selectEventPhoto } from "@/test/e2e/support/events"
+import { createEvent, selectEventAction } from "@/test/e2e/support/events"
 import { expect, test } from "@/test/e2e/support/fixtures"
+import { PHOTO_PATH, pickFiles } from "@/test/e2e/support/photos"
 import { captureState } from "@/test/e2e/support/screenshots"
 import {
 	addChild,
@@ -78,6 +79,8 @@ test("empty, read-only and deleted states", async ({ openApp }) => {
 	const page = await openApp(kari)
 	await openScreen(page, "EventList")
 	await captureWhenVisible(page.getByText("Ingenting i kalenderen"), "list-empty")
+	await page.getByRole("button", { name: "Mine oppgaver" }).click()
+	await captureWhenVisible(page.getByText("Du har ingen oppgaver"), "list-no-tasks")
 
 	const event = await createEvent(per, classId, {
 		title: "Sommeravslutning med natursti, grilling og fotballturnering for hele familien",
@@ -100,10 +103,10 @@ test("event photos", async ({ openApp }) => {
 	await openScreen(page, "EventDetail", { eventId: event.id })
 	const shareButton = page.getByRole("button", { name: "Del 1 bilde" })
 
-	await selectEventPhoto(page)
+	await pickFiles(page, PHOTO_PATH)
 	await shareButton.click()
 	await expect(shareButton).toBeHidden()
-	await selectEventPhoto(page)
+	await pickFiles(page, PHOTO_PATH)
 	await shareButton.scrollIntoViewIfNeeded()
 	await captureWhenVisible(shareButton, "detail-photos")
 })
@@ -164,4 +167,29 @@ test("calendar feed", async ({ openApp }) => {
 	await page.getByRole("button", { name: "Lag min private lenke" }).click()
 	await expect(page.getByRole("button", { name: "Slå av lenken" })).toBeEnabled()
 	await captureWhenVisible(page.getByText("Din private lenke"), "feed-on")
+})
+
+test("menu and delete confirmation", async ({ openApp }) => {
+	const page = await openApp(await getUser("Ingrid Solheim"))
+	await openEventByPlace(page, "Aulaen")
+
+	await page.getByRole("button", { name: "Flere valg" }).click()
+	await captureWhenVisible(page.getByText("Lag en kopi"), "menu")
+	await page.getByRole("button", { name: "Slett" }).click()
+	await captureWhenVisible(page.getByRole("alertdialog"), "delete-confirmation")
+})
+
+test("hidden twins", async ({ openApp }) => {
+	const { per, schoolClass, classId } = await createTwoFamilies()
+	const siri = await createUser("Siri Lund")
+	await addChild(siri, "Ida Lund", { ...schoolClass, hidden: true, approver: per })
+	await addChild(siri, "Leo Lund", { ...schoolClass, hidden: true })
+	const event = await createEvent(per, classId, { tasks: [{ title: "Ta med ved", slots: 2 }] })
+	const page = await openApp(siri)
+	await openScreen(page, "EventDetail", { eventId: event.id })
+
+	await page.getByRole("radio", { name: "Ja, Ida kommer" }).click()
+	await captureWhenVisible(page.getByText("Du (Ida)"), "detail-hidden-twins")
+	await page.getByRole("button", { name: "Ta oppgave" }).click()
+	await captureWhenVisible(page.getByText("Navnet ditt blir synlig"), "name-disclosure")
 })

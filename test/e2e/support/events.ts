@@ -1,7 +1,6 @@
 import { randomUUID } from "node:crypto"
 import type { Page } from "@playwright/test"
 import type { EventInput } from "@/types/api"
-import { PHOTO_PATH } from "./photos"
 import { getData, type TestUser } from "./users"
 
 const HOUR_MS = 3_600_000
@@ -22,13 +21,6 @@ export function createEvent(
 		...overrides,
 	}
 	return getData(author.api.POST("/events", { body }))
-}
-
-export async function selectEventPhoto(page: Page) {
-	const fileChooser = page.waitForEvent("filechooser")
-	await page.getByRole("button", { name: "Legg til bilde" }).click()
-	await page.getByRole("button", { name: "Velg fra bildene dine" }).click()
-	await (await fileChooser).setFiles(PHOTO_PATH)
 }
 
 export async function selectEventAction(page: Page, name: string) {
