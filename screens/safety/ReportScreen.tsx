@@ -1,5 +1,4 @@
 import { randomUUID } from "expo-crypto"
-import { useState } from "react"
 import { useTranslation } from "react-i18next"
 import { OfflineNotice } from "@/components/sync/OfflineNotice"
 import { AppText } from "@/components/ui/AppText"
@@ -21,26 +20,29 @@ export function ReportScreen({ navigation, route }: RootScreenProps<"Report">) {
 	const { t } = useTranslation()
 	const { targetType, targetId } = route.params
 	const isOnline = useIsOnline()
-	const [clientId, setClientId] = useState(randomUUID)
+	// A report whose response was lost is updated, also after the screen has been closed.
+	const [sentClientId, setSentClientId] = useDraft<string>(`reportClientId:${targetId}`)
 	const [draft, setDraft] = useDraft<string>(`report:${targetId}`)
 	const reason = draft ?? ""
 	const validation = buildTextSchema(t, MAX_MESSAGE_LENGTH).safeParse(reason)
 
 	const { mutate: sendReport, isMutating } = useMutation(
-		(api) => api.POST("/reports", { body: { clientId, targetType, targetId, reason } }),
+		(api, clientId: string) =>
+			api.POST("/reports", { body: { clientId, targetType, targetId, reason } }),
 		{
 			onSuccess: () => {
 				setDraft(null)
+				setSentClientId(null)
 				showToast(t("safety.report.sent"), "success")
 				if (navigation.isFocused()) navigation.goBack()
 			},
 		},
 	)
 
-	function handleReasonChange(text: string) {
-		setDraft(text || null)
-		// A report cannot be updated, and the server ignores one that repeats a `clientId`.
-		setClientId(randomUUID())
+	async function handleSubmit() {
+		const clientId = sentClientId ?? randomUUID()
+		setSentClientId(clientId)
+		await sendReport(clientId)
 	}
 
 	return (
@@ -52,7 +54,7 @@ export function ReportScreen({ navigation, route }: RootScreenProps<"Report">) {
 					label={t("safety.report.submit")}
 					loading={isMutating}
 					disabled={!isOnline || !validation.success}
-					onPress={sendReport}
+					onPress={handleSubmit}
 				/>
 			}
 		>
@@ -64,7 +66,7 @@ export function ReportScreen({ navigation, route }: RootScreenProps<"Report">) {
 					placeholder={t("safety.report.reasonPlaceholder")}
 					value={reason}
 					error={validation.error?.issues[0]?.message}
-					onChangeText={handleReasonChange}
+					onChangeText={(text) => setDraft(text || null)}
 				/>
 			</Card>
 			<Notice icon="call" message={t("safety.report.emergency")} />

@@ -1,5 +1,6 @@
 import createClient, { type Client } from "openapi-fetch"
 import type { paths } from "@/types/api"
+import { createRepeatedDeletionMiddleware } from "./repeatedDeletion"
 
 const TIMEOUT_MS = 20_000
 // A snapshot or the register can take long to download on a poor connection.
@@ -31,9 +32,11 @@ export function createApiClient(
 		}
 	}
 
-	return createClient<paths>({
+	const client = createClient<paths>({
 		baseUrl: apiUrl,
 		headers: token ? { Authorization: `Bearer ${token}` } : {},
 		fetch: sendRequest,
 	})
+	client.use(createRepeatedDeletionMiddleware())
+	return client
 }

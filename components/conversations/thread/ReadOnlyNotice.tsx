@@ -14,7 +14,7 @@ export function ReadOnlyNotice({ conversation: { id, kind } }: ReadOnlyNoticePro
 	return (
 		<Notice
 			icon="lock-closed"
-			message={t(`conversations.thread.${kind === "class" ? "pastClass" : "deletedAccount"}`)}
+			message={t(`conversations.thread.${kind === "direct" ? "deletedAccount" : "pastClass"}`)}
 			action={copyAction}
 		/>
 	)

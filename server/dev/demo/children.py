@@ -8,7 +8,7 @@ from dev.demo.context import Demo
 from dev.logins import build_identity, build_login
 from ransel.auth.identities import get_or_create_user
 from ransel.auth.models import Provider
-from ransel.children.changes import record_family
+from ransel.children.changes import track_family_change
 from ransel.children.schemas import ChildInput
 from ransel.children.service import add_child
 from ransel.class_invites.service import create_class_invite
@@ -40,15 +40,14 @@ def _seed_past_class(session: Session, demo: Demo) -> None:
         verify_class(session, past_class)
         for member in demo.members["3A"]:
             placement = Placement(
-                child=member.child,
                 school_class=past_class,
                 requester=member.guardians[0],
                 status=PlacementStatus.PAST,
                 activated_at=get_now(),
                 ended_at=year_start + timedelta(hours=1),
             )
-            session.add(placement)
-            record_family(session, member.child)
+            with track_family_change(session, member.child):
+                member.child.placements.append(placement)
         session.commit()
 
 

@@ -11,7 +11,7 @@ from ransel.access.people import list_visible_guardians
 from ransel.access.viewer import Viewer, load_viewer
 from ransel.children.models import Child, Guardianship
 from ransel.classes.models import Placement
-from ransel.conversations.models import Conversation, ConversationMember, ConversationState, Message
+from ransel.conversations.models import IS_READER, Conversation, ConversationMember, ConversationState, Message
 from ransel.core.errors import BusinessRuleError, ForbiddenError
 from ransel.moderation.models import Block
 from ransel.notifications.preferences import Preference, build_enabled_condition
@@ -44,9 +44,7 @@ _RECIPIENT_QUERY = select(User.id, _IS_NOTIFIED).join_from(_RECIPIENTS, User, Us
 
 
 def select_joined_conversation_ids(user: User) -> Select[UUID]:
-    return select(ConversationMember.conversation_id).where(
-        ConversationMember.user_id == user.id, ConversationMember.left_at.is_(None)
-    )
+    return select(ConversationMember.conversation_id).where(ConversationMember.user_id == user.id, IS_READER)
 
 
 def build_readable_conversation_condition(viewer: Viewer) -> ColumnElement[bool]:
@@ -55,13 +53,14 @@ def build_readable_conversation_condition(viewer: Viewer) -> ColumnElement[bool]
 
 
 def build_unlisted_member_condition(own_child_ids: Collection[UUID] = ()) -> ColumnElement[bool]:
-    """All children of ConversationMember are hidden, and the member has neither created the group nor written in it.
+    """ConversationMember has no visible child, and has neither created the group nor written in it.
 
     A guardian of one of `own_child_ids` is always listed.
     """
-    has_child = exists().where(Guardianship.user_id == ConversationMember.user_id)
-    has_visible_child = has_child.where(
-        Child.id == Guardianship.child_id, ~Child.is_hidden | Child.id.in_(own_child_ids)
+    has_visible_child = exists().where(
+        Guardianship.user_id == ConversationMember.user_id,
+        Child.id == Guardianship.child_id,
+        ~Child.is_hidden | Child.id.in_(own_child_ids),
     )
     is_creator = exists().where(
         Conversation.id == ConversationMember.conversation_id, Conversation.creator_id == ConversationMember.user_id
@@ -69,7 +68,7 @@ def build_unlisted_member_condition(own_child_ids: Collection[UUID] = ()) -> Col
     has_message = exists().where(
         Message.conversation_id == ConversationMember.conversation_id, Message.sender_id == ConversationMember.user_id
     )
-    return has_child & ~has_visible_child & ~is_creator & ~has_message
+    return ~has_visible_child & ~is_creator & ~has_message
 
 
 def is_unlisted_member(session: Session, conversation: Conversation, user: User) -> bool:
@@ -78,10 +77,11 @@ def is_unlisted_member(session: Session, conversation: Conversation, user: User)
 
 
 def select_readable_messages(viewer: Viewer) -> Select[Message]:
-    """A group shows messages since the viewer joined, and a class all of them until the viewer's placement ended."""
+    """A group shows messages since the viewer joined, and a class all. Both end when the viewer's placement did."""
     joined_before_message = select_joined_conversation_ids(viewer.user).where(
         ConversationMember.conversation_id == Message.conversation_id,
         ConversationMember.first_sequence_number <= Message.sequence_number,
+        ConversationMember.left_at.is_(None) | (Message.created_at <= ConversationMember.left_at),
     )
     in_current_class = Message.conversation_id.in_(
         [membership.conversation_id for membership in viewer.active_memberships]

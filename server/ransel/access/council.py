@@ -9,7 +9,7 @@ from collections.abc import Collection
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import Select, select
+from sqlalchemy import Select, bindparam, select
 from sqlalchemy.orm import Session
 
 from ransel.access.members import select_active_guardian_ids
@@ -17,6 +17,7 @@ from ransel.access.viewer import Viewer, load_viewer
 from ransel.children.models import Child, Guardianship
 from ransel.classes.models import Placement, SchoolClass
 from ransel.core.errors import ForbiddenError
+from ransel.core.statements import match_any
 from ransel.council.models import CouncilMatter, CouncilRole, CouncilRoleKind, MatterStatus
 from ransel.users.models import ShareLevel, User
 
@@ -25,13 +26,40 @@ def select_listed_guardian_ids() -> Select[UUID]:
     return select_active_guardian_ids().join(Child, Child.id == Placement.child_id).where(~Child.is_hidden)
 
 
-def select_listed_roles() -> Select[CouncilRole]:
-    holder = select_listed_guardian_ids().where(
+IS_ROLE_LISTED = (
+    select_listed_guardian_ids()
+    .where(
         Guardianship.user_id == CouncilRole.user_id,
         SchoolClass.school_id == CouncilRole.school_id,
         CouncilRole.class_id.is_(None) | (CouncilRole.class_id == SchoolClass.id),
     )
-    return select(CouncilRole).where(holder.exists())
+    .correlate(CouncilRole)
+    .exists()
+)
+
+_BOARD_QUERY = select(CouncilRole.school_id, CouncilRole.user_id).where(
+    match_any(CouncilRole.school_id, "school_ids"), CouncilRole.kind == CouncilRoleKind.BOARD, IS_ROLE_LISTED
+)
+
+_SEAT_HOLDER_IDS = select(CouncilRole.user_id).where(
+    CouncilRole.school_id == bindparam("school_id"), CouncilRole.class_id.is_(None)
+)
+_CANDIDATE_QUERY = (
+    select_listed_guardian_ids()
+    .join(User, User.id == Guardianship.user_id)
+    .add_columns(User, SchoolClass.id)
+    .where(
+        SchoolClass.school_id == bindparam("school_id"),
+        match_any(SchoolClass.id, "class_ids")
+        | (User.share_level == ShareLevel.SCHOOL)
+        | User.id.in_(_SEAT_HOLDER_IDS),
+    )
+    .order_by(User.first_name, User.last_name, User.id)
+)
+
+
+def select_listed_roles() -> Select[CouncilRole]:
+    return select(CouncilRole).where(IS_ROLE_LISTED)
 
 
 def select_visible_roles(viewer: Viewer) -> Select[CouncilRole]:
@@ -42,12 +70,9 @@ def select_visible_roles(viewer: Viewer) -> Select[CouncilRole]:
 
 
 def load_board_member_ids(session: Session, school_ids: Collection[str]) -> defaultdict[str, set[UUID]]:
-    query = select_listed_roles().where(
-        CouncilRole.school_id.in_(school_ids), CouncilRole.kind == CouncilRoleKind.BOARD
-    )
     member_ids_by_school_id = defaultdict(set)
-    for role in session.scalars(query):
-        member_ids_by_school_id[role.school_id].add(role.user_id)
+    for school_id, user_id in session.execute(_BOARD_QUERY, {"school_ids": school_ids}):
+        member_ids_by_school_id[school_id].add(user_id)
     return member_ids_by_school_id
 
 
@@ -135,22 +160,8 @@ def load_role_candidates(session: Session, viewer: Viewer, school_id: str) -> di
 
     A grant to anyone else, or for another class, would tell the board where that person has a child.
     """
-    seat_holder_ids = select(CouncilRole.user_id).where(
-        CouncilRole.school_id == school_id, CouncilRole.class_id.is_(None)
-    )
-    query = (
-        select_listed_guardian_ids()
-        .join(User, User.id == Guardianship.user_id)
-        .add_columns(User, SchoolClass.id)
-        .where(
-            SchoolClass.school_id == school_id,
-            SchoolClass.id.in_(viewer.active_class_ids)
-            | (User.share_level == ShareLevel.SCHOOL)
-            | User.id.in_(seat_holder_ids),
-        )
-        .order_by(User.first_name, User.last_name, User.id)
-    )
+    parameters = {"school_id": school_id, "class_ids": viewer.active_class_ids}
     class_ids_by_user = defaultdict(set)
-    for _, user, class_id in session.execute(query):
+    for _, user, class_id in session.execute(_CANDIDATE_QUERY, parameters):
         class_ids_by_user[user].add(class_id)
     return {user: class_ids & viewer.active_class_ids for user, class_ids in class_ids_by_user.items()}

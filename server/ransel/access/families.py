@@ -7,53 +7,87 @@ in a class's scope while another hides it. Locks are taken in this order: childr
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, ScalarSelect, Select, select
-from sqlalchemy.orm import Session
+from sqlalchemy import Select, bindparam, select, union
+from sqlalchemy.orm import Session, joinedload
 
-from ransel.access.viewer import Viewer, load_viewer
+from ransel.access.members import select_active_class_ids, select_own_child_ids
+from ransel.access.viewer import load_viewer
 from ransel.children.models import Child, Guardianship
 from ransel.classes.models import Placement, PlacementOrigin
 from ransel.classes.succession import select_predecessor_ids, select_successor_ids
 from ransel.core.errors import ForbiddenError
+from ransel.core.statements import match_any
 from ransel.users.models import User
 
+_LOCK_STATEMENT = select(Child.id).order_by(Child.id).with_for_update(key_share=True)
+_LOCK_CHILD = _LOCK_STATEMENT.where(Child.id == bindparam("child_id"))
+_LOCK_PLACED_CHILD = _LOCK_STATEMENT.where(
+    Child.id == select(Placement.child_id).where(Placement.id == bindparam("placement_id")).scalar_subquery()
+)
+_LOCK_OWN_CHILDREN = _LOCK_STATEMENT.where(Child.id.in_(select_own_child_ids()))
 
-def _select_children_for_update() -> Select[Child]:
-    return select(Child).order_by(Child.id).with_for_update(key_share=True).execution_options(populate_existing=True)
+# This is not joined to the locking statement, which would read the other tables from before its wait.
+_FAMILY_QUERY = (
+    select(Child)
+    .where(match_any(Child.id, "child_ids"))
+    .order_by(Child.id)
+    .options(
+        joinedload(Child.guardianships).joinedload(Guardianship.user),
+        joinedload(Child.placements).joinedload(Placement.school_class),
+    )
+    .execution_options(populate_existing=True)
+)
+
+_ACTIVE_CLASS_IDS = select_active_class_ids()
+# The user `user_id` approved another family's Placement, and is active in its class, in that year or an adjacent one.
+IS_APPROVER = (
+    (Placement.decider_id == bindparam("user_id"))
+    & Placement.activated_at.is_not(None)
+    & Placement.child_id.not_in(select_own_child_ids())
+    & Placement.class_id.in_(
+        union(_ACTIVE_CLASS_IDS, select_predecessor_ids(_ACTIVE_CLASS_IDS), select_successor_ids(_ACTIVE_CLASS_IDS))
+    )
+)
+_APPROVED_PLACEMENT_QUERY = select(Placement.id).where(Placement.id == bindparam("placement_id"), IS_APPROVER)
 
 
-def lock_child(session: Session, child_id: UUID | ScalarSelect[UUID]) -> Child:
-    """Lock and reload the child, without authorization."""
-    child = session.scalar(_select_children_for_update().where(Child.id == child_id))
-    if child is None:
-        raise ForbiddenError
-    return child
+def _lock_children(session: Session, statement: Select[UUID], **parameters: UUID) -> Sequence[Child]:
+    child_ids = session.scalars(statement, parameters).all()
+    return session.scalars(_FAMILY_QUERY, {"child_ids": child_ids}).unique().all() if child_ids else []
 
 
-def lock_own_children(session: Session, user: User) -> Sequence[Child]:
-    child_ids = select(Guardianship.child_id).where(Guardianship.user_id == user.id)
-    return session.scalars(_select_children_for_update().where(Child.id.in_(child_ids))).all()
+def lock_child(session: Session, child_id: UUID) -> Child:
+    """Lock the child and reload it with its guardians and placements, without authorization."""
+    for child in _lock_children(session, _LOCK_CHILD, child_id=child_id):
+        return child
+    raise ForbiddenError
+
+
+def lock_own_children(session: Session, user: User) -> list[Child]:
+    children = _lock_children(session, _LOCK_OWN_CHILDREN, user_id=user.id)
+    # A guardianship can end during the wait for the lock.
+    return [child for child in children if user.id in child.guardian_ids]
 
 
 def lock_placement(session: Session, placement_id: UUID) -> Placement:
-    """Lock the placement's child and reload the placement, without authorization."""
-    lock_child(session, select(Placement.child_id).where(Placement.id == placement_id).scalar_subquery())
-    placement = session.get(Placement, placement_id, populate_existing=True)
-    if placement is None:
-        raise ForbiddenError
-    return placement
+    """Lock and reload the placement's child, without authorization."""
+    for child in _lock_children(session, _LOCK_PLACED_CHILD, placement_id=placement_id):
+        for placement in child.placements:
+            if placement.id == placement_id:
+                return placement
+    raise ForbiddenError
 
 
 def get_own_child(session: Session, user: User, child_id: UUID) -> Child:
     child = lock_child(session, child_id)
-    if child_id not in load_viewer(session, user).child_ids:
+    if user.id not in child.guardian_ids:
         raise ForbiddenError
     return child
 
 
 def get_own_placement(session: Session, user: User, placement_id: UUID) -> Placement:
     placement = lock_placement(session, placement_id)
-    if placement.child_id not in load_viewer(session, user).child_ids:
+    if user.id not in placement.child.guardian_ids:
         raise ForbiddenError
     return placement
 
@@ -71,22 +105,9 @@ def get_decidable_placement(session: Session, user: User, placement_id: UUID) ->
     return placement
 
 
-def build_approver_condition(viewer: Viewer) -> ColumnElement[bool]:
-    """The viewer approved another family's Placement, and is active in its class, in that year or an adjacent one."""
-    class_ids = viewer.active_class_ids
-    adjacent_class_ids = select_predecessor_ids(class_ids).union(select_successor_ids(class_ids))
-    return (
-        (Placement.decider_id == viewer.user.id)
-        & Placement.activated_at.is_not(None)
-        & Placement.child_id.not_in(viewer.child_ids)
-        & (Placement.class_id.in_(class_ids) | Placement.class_id.in_(adjacent_class_ids))
-    )
-
-
 def get_approved_placement(session: Session, user: User, placement_id: UUID) -> Placement:
     """Return a placement that `user` has approved."""
     placement = lock_placement(session, placement_id)
-    is_approver = build_approver_condition(load_viewer(session, user))
-    if session.scalar(select(Placement.id).where(Placement.id == placement_id, is_approver)) is None:
+    if session.scalar(_APPROVED_PLACEMENT_QUERY, {"placement_id": placement_id, "user_id": user.id}) is None:
         raise ForbiddenError
     return placement

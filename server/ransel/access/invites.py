@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, exists, select
+from sqlalchemy import ColumnElement, bindparam, exists, select
 from sqlalchemy.orm import Session
 
 from ransel.access.families import lock_child
@@ -11,6 +11,8 @@ from ransel.access.viewer import Viewer, load_viewer
 from ransel.core.errors import ForbiddenError
 from ransel.invites.models import Invite, InviteDecline
 from ransel.users.models import User
+
+_CHILD_ID_QUERY = select(Invite.child_id).where(Invite.id == bindparam("invite_id"))
 
 
 def _build_recipient_condition(user: User) -> ColumnElement[bool]:
@@ -30,13 +32,16 @@ def is_code_required(invite: Invite, user: User) -> bool:
 
 def get_sent_invite(session: Session, user: User, invite_id: UUID) -> Invite:
     invite = _lock_invite(session, invite_id)
-    if invite.child_id not in load_viewer(session, user).child_ids:
+    if user.id not in invite.child.guardian_ids:
         raise ForbiddenError
     return invite
 
 
 def get_received_invite(session: Session, user: User, invite_id: UUID) -> Invite:
-    return _lock_invite(session, invite_id, _build_recipient_condition(user))
+    invite = _lock_invite(session, invite_id)
+    if invite.invitee_id != user.id and (invite.phone is None or invite.phone != user.phone):
+        raise ForbiddenError
+    return invite
 
 
 def get_invitable_guardian(session: Session, user: User, guardian_id: UUID) -> User:
@@ -46,9 +51,13 @@ def get_invitable_guardian(session: Session, user: User, guardian_id: UUID) -> U
     return guardians[0].user
 
 
-def _lock_invite(session: Session, invite_id: UUID, *conditions: ColumnElement[bool]) -> Invite:
-    lock_child(session, select(Invite.child_id).where(Invite.id == invite_id).scalar_subquery())
-    invite = session.scalar(select(Invite).where(Invite.id == invite_id, *conditions))
-    if invite is None:
+def _lock_invite(session: Session, invite_id: UUID) -> Invite:
+    """Lock the invite's child, and return the invite as it is after the wait."""
+    child_id = session.scalar(_CHILD_ID_QUERY, {"invite_id": invite_id})
+    if child_id is None:
+        raise ForbiddenError
+    child = lock_child(session, child_id)
+    invite = session.get(Invite, invite_id)
+    if invite is None or invite.child is not child:
         raise ForbiddenError
     return invite

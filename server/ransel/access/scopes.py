@@ -27,7 +27,7 @@ from sqlalchemy.orm import Session
 from ransel.access.members import select_active_guardian_ids
 from ransel.children.models import Guardianship
 from ransel.classes.models import MEMBER_STATUSES, Placement, SchoolClass
-from ransel.conversations.models import Conversation, ConversationMember
+from ransel.conversations.models import IS_READER, Conversation, ConversationMember
 from ransel.friend_groups.models import FRIEND_GROUP_SCOPE_IDS, FriendGroup, FriendGroupMember
 from ransel.schools.models import School
 from ransel.sync.models import Scope
@@ -70,9 +70,9 @@ _GRANTS = union_all(
     ),
     select(_PLACEMENTS.c.conversation_scope_id, _PLACEMENTS.c.ended_at, false()),
     select(bindparam("user_scope_id", type_=Integer), null(), true()),
-    select(Conversation.scope_id, null(), false())
+    select(Conversation.scope_id, ConversationMember.left_at, false())
     .join(ConversationMember)
-    .where(ConversationMember.user_id == bindparam("user_id"), ConversationMember.left_at.is_(None)),
+    .where(ConversationMember.user_id == bindparam("user_id"), IS_READER),
 ).subquery()
 
 # A restored backup reuses versions that phones have seen. A physical restore or a failover changes the server's start

@@ -1,77 +1,98 @@
-from collections.abc import Iterator, Sequence
+from collections.abc import Iterator
 from contextlib import contextmanager
+from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, func, select
 from sqlalchemy.dialects.postgresql import insert
-from sqlalchemy.orm import Session, joinedload
+from sqlalchemy.orm import Session
 
-from ransel.access.families import lock_child
-from ransel.access.members import list_child_guardians
-from ransel.announcements.changes import record_family_announcements
-from ransel.children.models import Child
+from ransel.access.members import select_active_guardian_ids
+from ransel.children.dependents import record_dependents
+from ransel.children.models import Child, Guardianship
 from ransel.classes.changes import record_placement
-from ransel.classes.models import MEMBER_STATUSES, Placement, SchoolClass
-from ransel.conversations.changes import record_class_conversation_members, record_family_groups
-from ransel.council.changes import record_family_roles
-from ransel.events.changes import record_family_events
+from ransel.classes.models import Placement, PlacementStatus, SchoolClass
+from ransel.conversations.changes import record_membership_change
+from ransel.conversations.models import Conversation
+from ransel.core.statements import match_any
+from ransel.council.changes import load_role_listings, reconcile_roles
+from ransel.council.models import build_council_id
 from ransel.events.task_release import release_family_tasks
-from ransel.friend_groups.changes import build_member_condition, track_friend_groups
-from ransel.photos.changes import record_family_photos
+from ransel.friend_groups.changes import list_placement_group_ids, track_friend_groups
 from ransel.schools.models import SchoolAffiliation
 from ransel.sync.changes import record_change, reset_scopes
 from ransel.sync.models import EntityType
 from ransel.users.changes import record_guardian
-from ransel.users.models import User
+
+_CLASS_CONVERSATION_QUERY = select(
+    Conversation,
+    func.array(
+        select_active_guardian_ids().where(SchoolClass.id == Conversation.class_id).distinct().scalar_subquery()
+    ),
+).where(match_any(Conversation.class_id, "class_ids"))
+
+_STORE_AFFILIATIONS = (
+    insert(SchoolAffiliation)
+    .from_select(
+        [SchoolAffiliation.user_id, SchoolAffiliation.school_id],
+        select(Guardianship.user_id, SchoolClass.school_id)
+        .join(Placement, Placement.child_id == Guardianship.child_id)
+        .join(SchoolClass)
+        .where(Guardianship.child_id == bindparam("child_id")),
+    )
+    .on_conflict_do_nothing()
+    .execution_options(dml_strategy="raw")
+)
 
 
 @contextmanager
 def track_family_change(session: Session, child: Child) -> Iterator[None]:
-    """Wrap every change to a child, its placements or its guardians.
+    """Wrap every change to a locked child, or to its `placements` or `guardianships`.
 
     It records all that depends on them, both in the scopes that the family leaves and in those that it enters.
     """
-    lock_child(session, child.id)
-    previous_guardians = list_child_guardians(session, [child.id])
-    record_family(session, child)
-    with track_friend_groups(session, build_member_condition(Child.id == child.id)):
+    previous_guardian_ids = child.guardian_ids
+    previous_class_ids = _list_listing_class_ids(child)
+    previous_roles = load_role_listings(session, previous_guardian_ids)
+    _record_family(session, child)
+
+    member_placement_ids = [placement.id for placement in child.member_placements]
+    with track_friend_groups(session, list_placement_group_ids(session, member_placement_ids)):
         yield
         session.flush()
-    release_family_tasks(session, previous_guardians)
-    record_family(session, child, previous_guardians)
+
+    _record_family(session, child)
+    _record_class_conversations(session, previous_class_ids | _list_listing_class_ids(child))
+    reconcile_roles(session, previous_guardian_ids | child.guardian_ids, previous_roles)
+    release_family_tasks(session, previous_guardian_ids)
+    session.execute(_STORE_AFFILIATIONS, {"child_id": child.id})
 
 
-def record_family(session: Session, child: Child, previous_guardians: Sequence[User] = ()) -> None:
-    guardians = list({*list_child_guardians(session, [child.id]), *previous_guardians})
-    family_scope_ids = [guardian.scope_id for guardian in guardians]
-    placements = list_child_placements(session, child)
-    listing_classes = [] if child.is_hidden else list_member_classes(placements)
-
+def _record_family(session: Session, child: Child) -> None:
+    # A child without guardians is deleted.
+    if not child.guardians:
+        return
+    family_scope_ids = [guardian.scope_id for guardian in child.guardians]
     reset_scopes(session, family_scope_ids)
-    class_scope_ids = [school_class.scope_id for school_class in listing_classes]
-    record_change(session, EntityType.CHILD, child.id, family_scope_ids + class_scope_ids)
-    for guardian in guardians:
-        record_guardian(session, guardian)
-    for placement in placements:
+    for placement in child.placements:
         record_placement(session, placement, family_scope_ids)
-    record_class_conversation_members(session, listing_classes)
-    record_family_groups(session, guardians)
-    record_family_events(session, child, guardians)
-    record_family_announcements(session, guardians)
-    record_family_photos(session, guardians)
-    record_family_roles(session, guardians)
-    _store_affiliations(session, guardians, placements)
+        if placement.status == PlacementStatus.ACTIVE:
+            council_id = build_council_id(placement.school_class.school_id)
+            record_change(session, EntityType.COUNCIL, council_id, family_scope_ids)
+
+    class_scope_ids = [placement.school_class.scope_id for placement in child.listed_placements]
+    record_change(session, EntityType.CHILD, child.id, family_scope_ids + class_scope_ids)
+    for guardian in child.guardians:
+        record_guardian(session, guardian, [child])
+    # A hidden child is in no other family's data, and its own family gets a fresh snapshot.
+    if not child.is_hidden:
+        record_dependents(session, child)
 
 
-def list_child_placements(session: Session, child: Child) -> Sequence[Placement]:
-    query = select(Placement).where(Placement.child_id == child.id).options(joinedload(Placement.school_class))
-    return session.scalars(query).all()
+def _list_listing_class_ids(child: Child) -> set[UUID]:
+    return {placement.class_id for placement in child.listed_placements}
 
 
-def list_member_classes(placements: Sequence[Placement]) -> list[SchoolClass]:
-    return [placement.school_class for placement in placements if placement.status in MEMBER_STATUSES]
-
-
-def _store_affiliations(session: Session, guardians: Sequence[User], placements: Sequence[Placement]) -> None:
-    school_ids = {placement.school_class.school_id for placement in placements}
-    if rows := [{"user_id": guardian.id, "school_id": school_id} for guardian in guardians for school_id in school_ids]:
-        session.execute(insert(SchoolAffiliation).values(rows).on_conflict_do_nothing())
+def _record_class_conversations(session: Session, class_ids: set[UUID]) -> None:
+    if class_ids:
+        for conversation, recipient_ids in session.execute(_CLASS_CONVERSATION_QUERY, {"class_ids": class_ids}):
+            record_membership_change(session, conversation, recipient_ids)

@@ -5,7 +5,7 @@ from uuid import UUID
 from sqlalchemy.orm import Session
 
 from ransel.access.families import get_own_child, lock_own_children
-from ransel.children.changes import list_child_placements, track_family_change
+from ransel.children.changes import track_family_change
 from ransel.children.models import Child
 from ransel.classes.models import PlacementOrigin, PlacementStatus
 from ransel.classes.placements import delete_placement
@@ -55,14 +55,14 @@ def remove_guardianship(session: Session, child: Child, user: User) -> None:
 
 def _withdraw_requests(session: Session, child: Child, user: User) -> None:
     """A class approves the adult who is named on a request, so it must not admit the other guardians alone."""
-    for placement in list_child_placements(session, child):
+    for placement in list(child.placements):
         is_request = placement.status == PlacementStatus.PENDING and placement.origin == PlacementOrigin.REQUEST
         if is_request and placement.requester_id == user.id:
             delete_placement(session, placement)
 
 
 def _delete_child_rows(session: Session, child: Child) -> None:
-    for placement in list_child_placements(session, child):
+    for placement in list(child.placements):
         transfer_approval(session, placement)
         delete_placement(session, placement)
     delete_notifications(session, child.id)

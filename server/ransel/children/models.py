@@ -1,4 +1,5 @@
 from datetime import date, datetime
+from typing import TYPE_CHECKING
 from uuid import UUID
 
 from sqlalchemy import ForeignKey, UniqueConstraint
@@ -7,6 +8,9 @@ from sqlalchemy.orm import Mapped, mapped_column, relationship
 from ransel.core.clock import get_now
 from ransel.core.models import Base, Record
 from ransel.users.models import User
+
+if TYPE_CHECKING:
+    from ransel.classes.models import Placement
 
 
 class Guardianship(Base):
@@ -44,7 +48,21 @@ class Child(Record):
 
     guardianships: Mapped[list[Guardianship]] = relationship(cascade="all, delete-orphan")
     hide_flags: Mapped[list[HideFlag]] = relationship(cascade="all, delete-orphan")
+    placements: Mapped[list["Placement"]] = relationship(back_populates="child", cascade="all, delete-orphan")
+
+    @property
+    def guardians(self) -> list[User]:
+        return [guardianship.user for guardianship in self.guardianships]
 
     @property
     def guardian_ids(self) -> set[UUID]:
         return {guardianship.user_id for guardianship in self.guardianships}
+
+    @property
+    def member_placements(self) -> list["Placement"]:
+        return [placement for placement in self.placements if placement.is_member]
+
+    @property
+    def listed_placements(self) -> list["Placement"]:
+        """The placements through which other families see the child."""
+        return [] if self.is_hidden else self.member_placements

@@ -1,11 +1,10 @@
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import bindparam, func, select
 from sqlalchemy.orm import Session
 
 from ransel.access.families import get_own_child
-from ransel.access.members import list_child_guardians
-from ransel.children.changes import list_child_placements, list_member_classes, track_family_change
+from ransel.children.changes import track_family_change
 from ransel.children.models import Child, Guardianship, HideFlag
 from ransel.children.schemas import ChildInput, ChildUpdate
 from ransel.classes.models import Placement
@@ -18,12 +17,17 @@ from ransel.core.limits import MAX_CHILDREN_PER_GUARDIAN
 from ransel.sync.changes import reset_scopes
 from ransel.users.models import ShareLevel, User
 
+_REPEATED_CHILD_QUERY = select(Child).where(
+    Child.creator_id == bindparam("user_id"), Child.client_id == bindparam("client_id")
+)
+_CHILD_COUNT_QUERY = select(func.count()).where(Guardianship.user_id == bindparam("user_id"))
+
 
 def add_child(session: Session, user: User, data: ChildInput) -> Placement:
     """Create the child, and return its placement in the chosen class."""
     acquire_lock(session, "children", user.id)
-    if child := session.scalar(select(Child).where(Child.creator_id == user.id, Child.client_id == data.client_id)):
-        placement = _find_placement(session, child, data.client_id)
+    if child := session.scalar(_REPEATED_CHILD_QUERY, {"user_id": user.id, "client_id": data.client_id}):
+        placement = _find_placement(child, data.client_id)
         if placement is None:
             raise ForbiddenError
         return placement
@@ -38,6 +42,7 @@ def add_child(session: Session, user: User, data: ChildInput) -> Placement:
         is_hidden=data.hidden,
         guardianships=[Guardianship(user=user)],
         hide_flags=[HideFlag(user_id=user.id)] if data.hidden else [],
+        placements=[],
     )
     session.add(child)
     session.flush()
@@ -46,24 +51,24 @@ def add_child(session: Session, user: User, data: ChildInput) -> Placement:
 
 def change_class(session: Session, user: User, child_id: UUID, data: PlacementInput) -> Placement:
     child = get_own_child(session, user, child_id)
-    if placement := _find_placement(session, child, data.client_id):
+    if placement := _find_placement(child, data.client_id):
         return placement
-    school_class = get_or_create_class(session, data, list_child_placements(session, child))
+    school_class = get_or_create_class(session, data, child.placements)
     return request_placement(session, user, child, school_class, data.client_id)
 
 
-def _find_placement(session: Session, child: Child, client_id: str) -> Placement | None:
-    return session.scalar(select(Placement).where(Placement.child_id == child.id, Placement.client_id == client_id))
+def _find_placement(child: Child, client_id: str) -> Placement | None:
+    return next((placement for placement in child.placements if placement.client_id == client_id), None)
 
 
 def check_child_limit(session: Session, user: User) -> None:
-    child_count = session.execute(select(func.count()).where(Guardianship.user_id == user.id)).scalar_one()
+    child_count = session.execute(_CHILD_COUNT_QUERY, {"user_id": user.id}).scalar_one()
     if child_count >= MAX_CHILDREN_PER_GUARDIAN:
         message = f"A guardian can have at most {MAX_CHILDREN_PER_GUARDIAN} children."
         raise BusinessRuleError("too_many_children", message, field="children")
 
 
-def update_child(session: Session, user: User, child_id: UUID, update: ChildUpdate) -> Child:
+def update_child(session: Session, user: User, child_id: UUID, update: ChildUpdate) -> None:
     child = get_own_child(session, user, child_id)
     with track_family_change(session, child):
         child.first_name = update.first_name or child.first_name
@@ -71,11 +76,10 @@ def update_child(session: Session, user: User, child_id: UUID, update: ChildUpda
         child.birth_date = update.birth_date or child.birth_date
         if update.hidden is not None:
             _set_hide_flag(session, user, child, update.hidden)
-    return child
 
 
 def _set_hide_flag(session: Session, user: User, child: Child, is_set: bool) -> None:
-    own_flag = session.get(HideFlag, (child.id, user.id))
+    own_flag = next((flag for flag in child.hide_flags if flag.user_id == user.id), None)
     if is_set and own_flag is None:
         child.hide_flags.append(HideFlag(user_id=user.id))
     if not is_set and own_flag is not None:
@@ -88,7 +92,7 @@ def _set_hide_flag(session: Session, user: User, child: Child, is_set: bool) -> 
 
 def _reset_listing_scopes(session: Session, child: Child) -> None:
     """A delta would name the ids of the child and its guardians among the removed entities. A snapshot omits them."""
-    classes = list_member_classes(list_child_placements(session, child))
+    classes = [placement.school_class for placement in child.member_placements]
     reset_scopes(session, [school_class.scope_id for school_class in classes])
-    if any(guardian.share_level == ShareLevel.SCHOOL for guardian in list_child_guardians(session, [child.id])):
+    if any(guardian.share_level == ShareLevel.SCHOOL for guardian in child.guardians):
         reset_scopes(session, [school_class.school.scope_id for school_class in classes])

@@ -9,10 +9,10 @@ from sqlalchemy.orm import Session
 from ransel.access.members import list_child_guardians
 from ransel.classes.models import Placement, PlacementStatus, SchoolClass
 from ransel.core.clock import get_now
-from ransel.council.changes import record_family_roles
+from ransel.council.changes import reconcile_roles
 from ransel.events.changes import record_class_events
 from ransel.events.task_release import release_family_tasks
-from ransel.friend_groups.changes import build_member_condition, track_friend_groups
+from ransel.friend_groups.changes import list_placement_group_ids, track_friend_groups
 from ransel.schools.models import School
 from ransel.sync.changes import reset_scopes
 
@@ -29,7 +29,7 @@ def end_placements(session: Session, placement_ids: Collection[UUID]) -> None:
     record_class_events(session, class_ids)
 
     statement = update(Placement).where(condition).values(status=PlacementStatus.PAST, ended_at=get_now())
-    with track_friend_groups(session, build_member_condition(condition)):
+    with track_friend_groups(session, list_placement_group_ids(session, placement_ids)):
         child_ids = session.scalars(statement.returning(Placement.child_id)).all()
     session.execute(delete(Placement).where(Placement.child_id.in_(child_ids), Placement.is_unanswered_rollover))
 
@@ -40,5 +40,6 @@ def end_placements(session: Session, placement_ids: Collection[UUID]) -> None:
     guardians = list_child_guardians(session, child_ids)
     # A family that has left the school gets no signal from its scope.
     reset_scopes(session, [guardian.scope_id for guardian in guardians])
-    record_family_roles(session, guardians)
-    release_family_tasks(session, guardians)
+    guardian_ids = [guardian.id for guardian in guardians]
+    reconcile_roles(session, guardian_ids, previous_listings=set())
+    release_family_tasks(session, guardian_ids)

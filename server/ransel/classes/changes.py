@@ -12,5 +12,5 @@ def record_placement(session: Session, placement: Placement, family_scope_ids: I
     record_change(session, EntityType.PLACEMENT, placement.id, family_scope_ids)
     if placement.origin == PlacementOrigin.REQUEST and placement.status == PlacementStatus.PENDING:
         record_change(session, EntityType.PLACEMENT_REQUEST, placement.id, [placement.school_class.scope_id])
-    if placement.decider and placement.undo_deadline:
+    if placement.undo_deadline and placement.decider:
         record_change(session, EntityType.PLACEMENT_REQUEST, placement.id, [placement.decider.scope_id])

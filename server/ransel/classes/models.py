@@ -89,10 +89,14 @@ class Placement(Record):
     # The rollover job has processed the end of this placement's school year.
     is_rolled_over: Mapped[bool] = mapped_column(default=False)
 
-    child: Mapped[Child] = relationship()
+    child: Mapped[Child] = relationship(back_populates="placements")
     school_class: Mapped[SchoolClass] = relationship()
     requester: Mapped[User] = relationship(foreign_keys=requester_id)
     decider: Mapped[User | None] = relationship(foreign_keys=decider_id)
+
+    @property
+    def is_member(self) -> bool:
+        return self.status in MEMBER_STATUSES
 
     @hybrid_property
     def is_unanswered_rollover(self) -> bool:

@@ -6,12 +6,11 @@ from uuid import UUID
 from sqlalchemy.orm import Session
 
 from ransel.access.families import get_decidable_placement, get_own_placement
-from ransel.access.members import list_child_guardians, list_class_guardian_ids
-from ransel.children.changes import list_child_placements, track_family_change
+from ransel.access.members import list_class_guardian_ids
+from ransel.children.changes import track_family_change
 from ransel.children.models import Child
 from ransel.classes.admission import find_admission_id, is_approval_required
 from ransel.classes.models import (
-    MEMBER_STATUSES,
     OPEN_STATUSES,
     Placement,
     PlacementOrigin,
@@ -34,9 +33,7 @@ def request_placement(
 ) -> Placement:
     """Return the child's placement in `school_class`. It replaces that year's pending and rejected placements."""
     same_year_placements = [
-        placement
-        for placement in list_child_placements(session, child)
-        if placement.school_class.school_year == school_class.school_year
+        placement for placement in child.placements if placement.school_class.school_year == school_class.school_year
     ]
     for placement in same_year_placements:
         if placement.class_id == school_class.id and placement.status in OPEN_STATUSES:
@@ -45,7 +42,7 @@ def request_placement(
     consume_daily_limit("placement requests", user.id)
     with track_family_change(session, child):
         for placement in same_year_placements:
-            if placement.status not in MEMBER_STATUSES:
+            if not placement.is_member:
                 delete_placement(session, placement)
         new_placement = Placement(child=child, school_class=school_class, requester=user, client_id=client_id)
         session.add(new_placement)
@@ -95,6 +92,7 @@ def decide_placement(session: Session, user: User, placement_id: UUID, *, is_app
     with track_family_change(session, placement.child):
         placement.decider = user
         if is_approved:
+            lock_class(session, placement.school_class)
             placement.undo_deadline = get_now() + UNDO_PERIOD
             activate_placement(session, placement)
         else:
@@ -120,11 +118,10 @@ def leave_class(session: Session, user: User, placement_id: UUID) -> Placement:
 
 
 def activate_placement(session: Session, placement: Placement) -> None:
-    """Activate `placement`, and end those that it replaces. The caller records the family."""
-    lock_class(session, placement.school_class)
+    """Activate `placement`, and end those that it replaces. The caller locks the class and records the family."""
     placement.status = PlacementStatus.ACTIVE
     placement.activated_at = get_now()
-    for other_placement in list_child_placements(session, placement.child):
+    for other_placement in list(placement.child.placements):
         if _is_replaced(other_placement, placement):
             end_placement(other_placement)
             cancel_rollover(session, other_placement)
@@ -149,7 +146,7 @@ def end_placement(placement: Placement) -> None:
 def cancel_rollover(session: Session, ended_placement: Placement) -> None:
     """Delete the unanswered rollover that follows `ended_placement`. The caller records the family."""
     next_year = ended_placement.school_class.school_year + 1
-    for placement in list_child_placements(session, ended_placement.child):
+    for placement in list(ended_placement.child.placements):
         if placement.is_unanswered_rollover and placement.school_class.school_year == next_year:
             delete_placement(session, placement)
 
@@ -157,11 +154,11 @@ def cancel_rollover(session: Session, ended_placement: Placement) -> None:
 def delete_placement(session: Session, placement: Placement) -> None:
     """The caller records the family."""
     delete_notifications(session, placement.id)
-    session.delete(placement)
+    placement.child.placements.remove(placement)
 
 
 def notify_family(session: Session, placement: Placement, kind: NotificationKind, actor: User | None = None) -> None:
     """Replace the notifications about `placement` with one of `kind` to the child's guardians."""
     delete_notifications(session, placement.id)
-    guardian_ids = [guardian.id for guardian in list_child_guardians(session, [placement.child_id])]
+    guardian_ids = placement.child.guardian_ids
     notify_users(session, guardian_ids, kind, target_id=placement.id, actor=actor, subject=placement.school_class.label)

@@ -3,11 +3,11 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import select, update
+from sqlalchemy import bindparam, select, update
 from sqlalchemy.orm import Session
 
 from ransel.access.families import get_approved_placement, get_own_placement, lock_placement
-from ransel.children.changes import list_child_placements, track_family_change
+from ransel.children.changes import track_family_change
 from ransel.classes.models import MEMBER_STATUSES, Placement, PlacementStatus
 from ransel.classes.placements import cancel_rollover, delete_placement, notify_family
 from ransel.core.clock import get_now
@@ -17,10 +17,16 @@ from ransel.sync.changes import record_change
 from ransel.sync.models import EntityType
 from ransel.users.models import User
 
+_ADMITTED_PLACEMENT_QUERY = (
+    select(Placement)
+    .where(Placement.admission_id == bindparam("admission_id"), Placement.status.in_(MEMBER_STATUSES))
+    .order_by(Placement.activated_at)
+)
+
 
 def withdraw_placement(session: Session, user: User, placement_id: UUID) -> None:
     placement = get_own_placement(session, user, placement_id)
-    if placement.status in MEMBER_STATUSES:
+    if placement.is_member:
         raise BusinessRuleError("placement_already_decided", f"Placement {placement_id} has status {placement.status}.")
     with track_family_change(session, placement.child):
         delete_placement(session, placement)
@@ -35,7 +41,7 @@ def remove_placement(session: Session, placement: Placement) -> None:
         placement.status = PlacementStatus.REJECTED
         placement.ended_at = None
         placement.undo_deadline = None
-        for other_placement in list_child_placements(session, placement.child):
+        for other_placement in list(placement.child.placements):
             if other_placement is not placement and other_placement.class_id == placement.class_id:
                 delete_placement(session, other_placement)
         cancel_rollover(session, placement)
@@ -60,7 +66,7 @@ def transfer_approval(session: Session, placement: Placement) -> None:
     siblings = [row for row in _list_dependent_placements(session, placement) if row.child_id != placement.child_id]
     if not siblings:
         return
-    target = siblings[0]
+    target = lock_placement(session, siblings[0].id)
     with track_family_change(session, target.child):
         # The approver's card keeps the adult's name, because the sibling's requester can be hidden.
         target.requester = placement.requester
@@ -73,13 +79,10 @@ def _list_dependent_placements(session: Session, placement: Placement) -> list[P
 
     There is one per child and class, because removing it deletes the others.
     """
-    query = select(Placement).where(
-        Placement.admission_id == placement.admission_id,
-        (Placement.child_id != placement.child_id) | (Placement.class_id != placement.class_id),
-        Placement.status.in_(MEMBER_STATUSES),
-    )
-    rows = session.scalars(query.order_by(Placement.activated_at))
-    return list({(row.child_id, row.class_id): row for row in rows}.values())
+    rows = session.scalars(_ADMITTED_PLACEMENT_QUERY, {"admission_id": placement.admission_id})
+    placements_by_key = {(row.child_id, row.class_id): row for row in rows}
+    placements_by_key.pop((placement.child_id, placement.class_id), None)
+    return list(placements_by_key.values())
 
 
 def expire_undo_deadlines(session: Session, now: datetime) -> None:

@@ -4,12 +4,12 @@ from uuid import UUID
 from sqlalchemy import select
 from sqlalchemy.orm import Session, contains_eager, joinedload
 
-from ransel.access.families import build_approver_condition
+from ransel.access.families import IS_APPROVER
+from ransel.access.members import select_active_class_ids, select_own_child_ids
 from ransel.access.viewer import Viewer
 from ransel.class_invites.models import ClassInvite
 from ransel.class_invites.serializers import serialize_class_invite
 from ransel.classes.models import (
-    MEMBER_STATUSES,
     OPEN_STATUSES,
     Placement,
     PlacementOrigin,
@@ -18,16 +18,40 @@ from ransel.classes.models import (
 )
 from ransel.classes.schemas import ClassEntity, ClassSummary, PlacementEntity, PlacementRequestEntity
 from ransel.classes.succession import build_later_placement_condition
+from ransel.core.statements import match_any
 from ransel.users.schemas import Person
+
+_CLASS_QUERY = (
+    select(SchoolClass, ClassInvite)
+    .outerjoin_from(SchoolClass, ClassInvite)
+    .where(match_any(SchoolClass.id, "class_ids"))
+)
+
+_PLACEMENT_QUERY = (
+    select(Placement, build_later_placement_condition(OPEN_STATUSES))
+    .join(Placement.school_class)
+    .where(match_any(Placement.id, "placement_ids"), match_any(Placement.child_id, "child_ids"))
+    .options(contains_eager(Placement.school_class), joinedload(Placement.decider))
+)
+
+# This includes a hidden child's adult and a family that has left, or an intruder could escape the undo.
+_IS_UNDOABLE = IS_APPROVER & Placement.undo_deadline.is_not(None)
+_IS_DECIDABLE = (
+    (Placement.status == PlacementStatus.PENDING)
+    & (Placement.origin == PlacementOrigin.REQUEST)
+    & Placement.class_id.in_(select_active_class_ids())
+    & Placement.child_id.not_in(select_own_child_ids())
+)
+_REQUEST_QUERY = (
+    select(Placement)
+    .where(match_any(Placement.id, "placement_ids"), _IS_DECIDABLE | _IS_UNDOABLE)
+    .options(joinedload(Placement.child), joinedload(Placement.requester))
+)
 
 
 def serialize_classes(session: Session, viewer: Viewer, class_ids: Collection[UUID]) -> list[ClassEntity]:
-    query = (
-        select(SchoolClass, ClassInvite)
-        .outerjoin_from(SchoolClass, ClassInvite)
-        .where(SchoolClass.id.in_(viewer.class_ids.intersection(class_ids)))
-    )
-    return [_serialize_class(viewer, school_class, invite) for school_class, invite in session.execute(query)]
+    rows = session.execute(_CLASS_QUERY, {"class_ids": viewer.class_ids.intersection(class_ids)})
+    return [_serialize_class(viewer, school_class, invite) for school_class, invite in rows]
 
 
 def _serialize_class(viewer: Viewer, school_class: SchoolClass, invite: ClassInvite | None) -> ClassEntity:
@@ -46,12 +70,6 @@ def _serialize_class(viewer: Viewer, school_class: SchoolClass, invite: ClassInv
 
 
 def serialize_placements(session: Session, viewer: Viewer, placement_ids: Collection[UUID]) -> list[PlacementEntity]:
-    query = (
-        select(Placement, build_later_placement_condition(OPEN_STATUSES))
-        .join(Placement.school_class)
-        .where(Placement.id.in_(placement_ids), Placement.child_id.in_(viewer.child_ids))
-        .options(contains_eager(Placement.school_class), joinedload(Placement.decider))
-    )
     return [
         PlacementEntity(
             type="placement",
@@ -67,31 +85,20 @@ def serialize_placements(session: Session, viewer: Viewer, placement_ids: Collec
             created_at=placement.created_at,
             ended_at=placement.ended_at,
         )
-        for placement, is_placed in session.execute(query)
+        for placement, is_placed in session.execute(
+            _PLACEMENT_QUERY, {"placement_ids": placement_ids, "child_ids": viewer.child_ids}
+        )
     ]
 
 
 def _serialize_approver(placement: Placement) -> Person | None:
     """A rejected family is outside the class, so it does not learn who decided."""
-    return Person.from_user(placement.decider) if placement.decider and placement.status in MEMBER_STATUSES else None
+    return Person.from_user(placement.decider) if placement.decider and placement.is_member else None
 
 
 def serialize_placement_requests(
     session: Session, viewer: Viewer, placement_ids: Collection[UUID]
 ) -> list[PlacementRequestEntity]:
-    # This includes a hidden child's adult and a family that has left, or an intruder could escape the undo.
-    is_undoable = build_approver_condition(viewer) & Placement.undo_deadline.is_not(None)
-    is_decidable = (
-        (Placement.status == PlacementStatus.PENDING)
-        & (Placement.origin == PlacementOrigin.REQUEST)
-        & Placement.class_id.in_(viewer.active_class_ids)
-        & Placement.child_id.not_in(viewer.child_ids)
-    )
-    query = (
-        select(Placement)
-        .where(Placement.id.in_(placement_ids), is_decidable | is_undoable)
-        .options(joinedload(Placement.child), joinedload(Placement.requester))
-    )
     return [
         PlacementRequestEntity(
             type="placementRequest",
@@ -107,5 +114,5 @@ def serialize_placement_requests(
             activated_at=placement.activated_at,
             undo_deadline=placement.undo_deadline,
         )
-        for placement in session.scalars(query)
+        for placement in session.scalars(_REQUEST_QUERY, {"placement_ids": placement_ids, "user_id": viewer.user.id})
     ]

@@ -1,7 +1,7 @@
 from collections.abc import Sequence
 from datetime import date
 
-from sqlalchemy import exists, func, select
+from sqlalchemy import Integer, bindparam, exists, func, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
@@ -19,6 +19,30 @@ from ransel.sync.models import EntityType
 
 NEXT_YEAR_ENROLMENT_MONTH = 4
 GUARDIAN_COUNT_FOR_VERIFICATION = 3
+
+_CLASS_QUERY = select(SchoolClass).where(
+    SchoolClass.school_id == bindparam("school_id"),
+    SchoolClass.school_year == bindparam("school_year"),
+    SchoolClass.grade.is_not_distinct_from(bindparam("grade", type_=Integer)),
+    SchoolClass.name_key == bindparam("name_key"),
+)
+
+_LOCK_CLASS = (
+    select(SchoolClass)
+    .where(SchoolClass.id == bindparam("class_id"))
+    .with_for_update(of=SchoolClass, key_share=True)
+    .execution_options(populate_existing=True)
+)
+
+_REQUESTER_COUNT = (
+    select(func.count(Placement.requester_id.distinct()))
+    .where(Placement.class_id == bindparam("class_id"), Placement.status == PlacementStatus.ACTIVE)
+    .scalar_subquery()
+)
+_ELIGIBILITY_QUERY = select(
+    (_REQUESTER_COUNT >= GUARDIAN_COUNT_FOR_VERIFICATION)
+    | build_continuation_condition(PreviousClass.is_verified.is_(True))
+).where(SchoolClass.id == bindparam("class_id"))
 
 
 def get_or_create_class(
@@ -40,9 +64,10 @@ def get_or_create_class(
 def ensure_class(session: Session, school: School, school_year: int, grade: int | None, name: str) -> SchoolClass:
     """Return the class with the normalized `name`, creating it and its conversation if missing."""
     row = build_class_row(school.id, school_year, grade, name)
+    if school_class := session.scalar(_CLASS_QUERY, row):
+        return school_class
     create_missing_classes(session, [row])
-    key = {column: value for column, value in row.items() if column != "name"}
-    return session.scalars(select(SchoolClass).filter_by(**key)).one()
+    return session.scalars(_CLASS_QUERY, row).one()
 
 
 def build_class_row(school_id: str, school_year: int, grade: int | None, name: str) -> dict[str, object]:
@@ -64,8 +89,7 @@ def create_missing_classes(session: Session, rows: Sequence[dict[str, object]]) 
 
 def lock_class(session: Session, school_class: SchoolClass) -> None:
     """Serialize admissions to the class, so that only one family is its first and verification counts them all."""
-    session.flush()
-    session.refresh(school_class, with_for_update={"of": SchoolClass, "key_share": True})
+    session.scalars(_LOCK_CLASS, {"class_id": school_class.id}).one()
 
 
 def _resolve_school_year(session: Session, choice: ClassChoice, child_placements: Sequence[Placement]) -> int:
@@ -97,12 +121,5 @@ def verify_class(session: Session, school_class: SchoolClass) -> None:
 
 def verify_class_if_eligible(session: Session, school_class: SchoolClass) -> None:
     """Verify a class that enough guardians have added a child to, or that a verified class has moved up to."""
-    guardian_count = (
-        select(func.count(Placement.requester_id.distinct()))
-        .where(Placement.class_id == school_class.id, Placement.status == PlacementStatus.ACTIVE)
-        .scalar_subquery()
-    )
-    continues_verified_class = build_continuation_condition(PreviousClass.is_verified.is_(True))
-    is_eligible = (guardian_count >= GUARDIAN_COUNT_FOR_VERIFICATION) | continues_verified_class
-    if session.scalar(select(is_eligible).where(SchoolClass.id == school_class.id)):
+    if not school_class.is_verified and session.scalar(_ELIGIBILITY_QUERY, {"class_id": school_class.id}):
         verify_class(session, school_class)

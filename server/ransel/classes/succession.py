@@ -22,14 +22,14 @@ def build_successor_condition() -> ColumnElement[bool]:
     )
 
 
-def select_successor_ids(class_ids: Collection[UUID]) -> Select[UUID]:
-    return (
-        select(SchoolClass.id).join(PreviousClass, build_successor_condition()).where(PreviousClass.id.in_(class_ids))
-    )
+def select_successor_ids(class_ids: Select[UUID]) -> Select[UUID]:
+    query = select(SchoolClass.id).join(PreviousClass, build_successor_condition())
+    return query.where(PreviousClass.id.in_(class_ids)).correlate(None)
 
 
-def select_predecessor_ids(class_ids: Collection[UUID]) -> Select[UUID]:
-    return select(PreviousClass.id).join(SchoolClass, build_successor_condition()).where(SchoolClass.id.in_(class_ids))
+def select_predecessor_ids(class_ids: Select[UUID]) -> Select[UUID]:
+    query = select(PreviousClass.id).join(SchoolClass, build_successor_condition())
+    return query.where(SchoolClass.id.in_(class_ids)).correlate(None)
 
 
 def select_previous_child_ids() -> Select[UUID]:

@@ -42,6 +42,13 @@ class Conversation(Record, ScopeOwner):
         return {user_id for user_id in (self.first_user_id, self.second_user_id) if user_id}
 
 
+class LeaveReason(StrEnum):
+    """Why a guardian was taken out of a friend group's conversation, to which they can return with its history."""
+
+    CHILD_HIDDEN = auto()
+    PLACEMENT_ENDED = auto()
+
+
 class ConversationMember(Base):
     """A reader of a direct or group conversation. A class conversation's members follow from placements.
 
@@ -54,6 +61,12 @@ class ConversationMember(Base):
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), primary_key=True, index=True)
     first_sequence_number: Mapped[int] = mapped_column(default=1)
     left_at: Mapped[datetime | None]
+    leave_reason: Mapped[LeaveReason | None]
+
+
+# A past member can read the messages from before `left_at`.
+IS_PAST_MEMBER = ConversationMember.leave_reason == LeaveReason.PLACEMENT_ENDED
+IS_READER = ConversationMember.left_at.is_(None) | IS_PAST_MEMBER
 
 
 class ConversationState(Base):

@@ -13,7 +13,7 @@ from ransel.access.conversations import (
 )
 from ransel.access.people import load_roster
 from ransel.access.viewer import Viewer
-from ransel.conversations.models import Conversation, ConversationMember, Message
+from ransel.conversations.models import IS_PAST_MEMBER, Conversation, ConversationMember, Message
 from ransel.conversations.schemas import ConversationEntity, MessageEntity, MessagePage
 from ransel.conversations.viewer_state import VIEWER_STATE_QUERY
 from ransel.photos.schemas import PhotoReference
@@ -30,7 +30,8 @@ def serialize_conversations(
         Conversation.id.in_(conversation_ids), build_readable_conversation_condition(viewer)
     )
     rows = session.execute(query.order_by(Conversation.id), {"viewer_id": viewer.user.id}).all()
-    members = _load_listed_members(session, viewer, [conversation for conversation, _, _, _ in rows])
+    past_ids = {conversation.id for conversation, _, left_at, _, _ in rows if left_at}
+    members = _load_listed_members(session, viewer, [conversation for conversation, *_ in rows], past_ids)
     return [
         ConversationEntity(
             type="conversation",
@@ -42,10 +43,10 @@ def serialize_conversations(
             first_sequence_number=first_sequence_number,
             last_read_sequence_number=read_position,
             is_muted=is_muted,
-            is_read_only=_is_read_only(viewer, conversation, members[conversation.id]),
+            is_read_only=left_at is not None or _is_read_only(viewer, conversation, members[conversation.id]),
             created_at=conversation.created_at,
         )
-        for conversation, first_sequence_number, read_position, is_muted in rows
+        for conversation, first_sequence_number, left_at, read_position, is_muted in rows
     ]
 
 
@@ -56,9 +57,12 @@ def _is_read_only(viewer: Viewer, conversation: Conversation, members: list[User
 
 
 def _load_listed_members(
-    session: Session, viewer: Viewer, conversations: Sequence[Conversation]
+    session: Session, viewer: Viewer, conversations: Sequence[Conversation], past_ids: set[UUID]
 ) -> dict[UUID, list[User]]:
-    """Return the members by conversation id. A class conversation lists the same guardians as the class list."""
+    """Return the members by conversation id. A class conversation lists the same guardians as the class list.
+
+    A friend group's conversation in `past_ids` lists also its other past members, but only those in a class list.
+    """
     guardian_ids: defaultdict[UUID | None, set[UUID]] = defaultdict(set)
     for entry in load_roster(session, viewer):
         guardian_ids[entry.class_id].add(entry.guardian_id)
@@ -68,11 +72,13 @@ def _load_listed_members(
     }
     member_query = select(ConversationMember.conversation_id, ConversationMember.user_id).where(
         ConversationMember.conversation_id.in_(list(member_ids)),
-        ConversationMember.left_at.is_(None),
-        ~build_unlisted_member_condition(viewer.child_ids),
+        ConversationMember.left_at.is_(None) | (IS_PAST_MEMBER & ConversationMember.conversation_id.in_(past_ids)),
+        (ConversationMember.user_id == viewer.user.id) | ~build_unlisted_member_condition(viewer.child_ids),
     )
+    class_guardian_ids = set().union(*guardian_ids.values())
     for conversation_id, user_id in session.execute(member_query):
-        member_ids[conversation_id].add(user_id)
+        if conversation_id not in past_ids or user_id in class_guardian_ids:
+            member_ids[conversation_id].add(user_id)
 
     user_query = select(User).where(User.id.in_(set().union(*member_ids.values())))
     users = {user.id: user for user in session.scalars(user_query)}

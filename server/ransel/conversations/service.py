@@ -3,21 +3,32 @@
 from collections.abc import Collection
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
 from ransel.access.conversations import get_writable_conversation, require_available, require_reachable
 from ransel.access.scopes import list_scope_user_ids
 from ransel.conversations.changes import record_conversation, record_membership_change
-from ransel.conversations.models import Conversation, ConversationKind, ConversationMember
+from ransel.conversations.models import IS_PAST_MEMBER, Conversation, ConversationKind, ConversationMember
 from ransel.conversations.schemas import ConversationInput, ConversationMembersInput
 from ransel.core.clock import get_now
 from ransel.core.database import acquire_lock
 from ransel.core.errors import BusinessRuleError, InvalidInputError
 from ransel.core.limits import MAX_GROUP_MEMBERS
+from ransel.core.statements import match_any
 from ransel.sync.changes import reset_scopes
 from ransel.users.models import User
+
+_PAST_MEMBER_SCOPE_QUERY = (
+    select(User.scope_id)
+    .join(ConversationMember)
+    .where(
+        ConversationMember.conversation_id == bindparam("conversation_id"),
+        match_any(User.id, "user_ids"),
+        IS_PAST_MEMBER,
+    )
+)
 
 
 def start_conversation(session: Session, user: User, data: ConversationInput) -> Conversation:
@@ -41,6 +52,9 @@ def add_members(session: Session, user: User, conversation_id: UUID, data: Conve
     require_reachable(session, user, new_ids)
     if conversation.kind == ConversationKind.DIRECT:
         return _create_group(session, user, data.client_id, new_ids | conversation.direct_user_ids, None)
+    # A past member's phone has earlier messages, and a cursor that is past the later ones.
+    parameters = {"conversation_id": conversation.id, "user_ids": new_ids}
+    reset_scopes(session, session.scalars(_PAST_MEMBER_SCOPE_QUERY, parameters))
     _add_group_members(session, user, conversation, new_ids, len(recipients))
     return conversation
 
@@ -62,18 +76,12 @@ def leave_group(session: Session, user: User, conversation_id: UUID) -> None:
     reset_scopes(session, [user.scope_id])
 
 
-def store_members(
-    session: Session, conversation: Conversation, user_ids: Collection[UUID], *, keep_history: bool = False
-) -> None:
-    """Let `user_ids` read the conversation from its next message on. The caller has locked or created its row.
-
-    With `keep_history`, a former member keeps their first_sequence_number.
-    """
-    values = {"first_sequence_number": conversation.last_sequence_number + 1, "left_at": None}
+def store_members(session: Session, conversation: Conversation, user_ids: Collection[UUID]) -> None:
+    """Let `user_ids` read the conversation from its next message on. The caller has locked or created its row."""
+    values = {"first_sequence_number": conversation.last_sequence_number + 1, "left_at": None, "leave_reason": None}
     rows = [{"conversation_id": conversation.id, "user_id": user_id, **values} for user_id in user_ids]
     statement = insert(ConversationMember).values(rows)
-    updates = {"left_at": None} if keep_history else values
-    session.execute(statement.on_conflict_do_update(index_elements=["conversation_id", "user_id"], set_=updates))
+    session.execute(statement.on_conflict_do_update(index_elements=["conversation_id", "user_id"], set_=values))
     record_membership_change(session, conversation, list_scope_user_ids(session, [conversation.scope_id]))
 
 

@@ -38,6 +38,7 @@ VIEWER_STATE_QUERY = (
     select(
         Conversation,
         func.coalesce(ConversationMember.first_sequence_number, 1),
+        ConversationMember.left_at,
         READ_POSITION,
         ConversationState.is_muted.is_(True),
     )

@@ -1,19 +1,48 @@
 from collections import defaultdict
-from collections.abc import Collection, Sequence
+from collections.abc import Collection, Iterable, Sequence
+from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, select
+from sqlalchemy import select
 from sqlalchemy.orm import Session, joinedload
 
-from ransel.access.council import select_listed_roles
-from ransel.access.members import select_active_guardian_ids
+from ransel.access.council import IS_ROLE_LISTED
 from ransel.children.models import Guardianship
-from ransel.classes.models import Placement, PlacementStatus, SchoolClass
+from ransel.classes.models import OPEN_STATUSES, Placement, SchoolClass
+from ransel.core.statements import match_any
 from ransel.council.models import CouncilMatter, CouncilRole, build_council_id
 from ransel.notifications.service import delete_notifications, record_notifications
+from ransel.schools.models import School
 from ransel.sync.changes import record_change, reset_scopes
 from ransel.sync.models import EntityType
 from ransel.users.models import User
+
+_LISTING_QUERY = (
+    select(CouncilRole.id, CouncilRole.school_id, User.scope_id, School.scope_id, SchoolClass.scope_id)
+    .join_from(CouncilRole, User)
+    .join(School, School.id == CouncilRole.school_id)
+    .outerjoin(SchoolClass, SchoolClass.id == CouncilRole.class_id)
+    .where(match_any(CouncilRole.user_id, "user_ids"), IS_ROLE_LISTED)
+)
+_ROLE_QUERY = (
+    select(CouncilRole).where(match_any(CouncilRole.user_id, "user_ids")).options(joinedload(CouncilRole.school_class))
+)
+_OPEN_CLASS_QUERY = (
+    select(Guardianship.user_id, SchoolClass)
+    .join(Placement, Placement.child_id == Guardianship.child_id)
+    .join(SchoolClass, SchoolClass.id == Placement.class_id)
+    .where(match_any(Guardianship.user_id, "user_ids"), Placement.status.in_(OPEN_STATUSES))
+)
+
+
+class RoleListing(NamedTuple):
+    """Where a role is listed. An unlisted role leaves no trace in sync."""
+
+    role_id: UUID
+    school_id: str
+    user_scope_id: int
+    school_scope_id: int
+    class_scope_id: int | None
 
 
 def record_matter(session: Session, matter: CouncilMatter) -> None:
@@ -21,7 +50,8 @@ def record_matter(session: Session, matter: CouncilMatter) -> None:
 
 
 def record_role(session: Session, role: CouncilRole) -> None:
-    _record_listed_roles(session, CouncilRole.id == role.id)
+    listings = load_role_listings(session, [role.user_id])
+    _record_listings(session, [listing for listing in listings if listing.role_id == role.id])
 
 
 def end_role(session: Session, role: CouncilRole) -> None:
@@ -30,49 +60,40 @@ def end_role(session: Session, role: CouncilRole) -> None:
     session.delete(role)
 
 
-def record_family_roles(session: Session, guardians: Sequence[User]) -> None:
-    """Record the councils and roles of `guardians`, and end or move the roles that their families have left."""
-    scope_ids = {guardian.id: guardian.scope_id for guardian in guardians}
-    schools = select_active_guardian_ids().add_columns(SchoolClass.school_id).where(Guardianship.user_id.in_(scope_ids))
-    for user_id, school_id in session.execute(schools):
-        record_change(session, EntityType.COUNCIL, build_council_id(school_id), [scope_ids[user_id]])
+def load_role_listings(session: Session, user_ids: Collection[UUID]) -> set[RoleListing]:
+    return {RoleListing(*row) for row in session.execute(_LISTING_QUERY, {"user_ids": user_ids})}
 
-    is_family_role = CouncilRole.user_id.in_(scope_ids)
-    query = select(CouncilRole).where(is_family_role).options(joinedload(CouncilRole.school_class))
-    if roles := session.scalars(query).all():
-        classes = _load_open_classes(session, {role.user_id for role in roles})
-        for role in roles:
-            _reconcile_role(session, role, classes[role.user_id, role.school_id])
-        _record_listed_roles(session, is_family_role)
+
+def reconcile_roles(session: Session, user_ids: Collection[UUID], previous_listings: set[RoleListing]) -> None:
+    """End or move the roles that the users' families have left, and record the listings that have changed."""
+    roles = session.scalars(_ROLE_QUERY, {"user_ids": user_ids}).all()
+    if not roles:
+        return
+    classes = _load_open_classes(session, {role.user_id for role in roles})
+    for role in roles:
+        _reconcile_role(session, role, classes[role.user_id, role.school_id])
+    if changed_listings := previous_listings ^ load_role_listings(session, user_ids):
+        _record_listings(session, changed_listings)
         # A claim's notification is hidden with its role. Deleting it would let a claimant hide and return unannounced.
-        listed_role_ids = select_listed_roles().with_only_columns(CouncilRole.id).where(is_family_role)
-        record_notifications(session, session.scalars(listed_role_ids).all())
+        record_notifications(session, [listing.role_id for listing in changed_listings])
 
 
-def _record_listed_roles(session: Session, condition: ColumnElement[bool]) -> None:
-    """Record roles and the permissions that follow from them. An unlisted role leaves no trace in sync."""
-    relationships = (CouncilRole.user, CouncilRole.school, CouncilRole.school_class)
-    for role in session.scalars(select_listed_roles().where(condition).options(*map(joinedload, relationships))):
-        reset_scopes(session, [role.user.scope_id])
-        record_change(session, EntityType.COUNCIL_ROLE, role.id, [(role.school_class or role.school).scope_id])
-        if role.school_class is None:
-            record_change(session, EntityType.COUNCIL, build_council_id(role.school_id), [role.school.scope_id])
+def _record_listings(session: Session, listings: Iterable[RoleListing]) -> None:
+    """Record roles and the permissions that follow from them."""
+    for listing in listings:
+        reset_scopes(session, [listing.user_scope_id])
+        scope_id = listing.class_scope_id or listing.school_scope_id
+        record_change(session, EntityType.COUNCIL_ROLE, listing.role_id, [scope_id])
+        if listing.class_scope_id is None:
+            record_change(session, EntityType.COUNCIL, build_council_id(listing.school_id), [scope_id])
 
 
 def _load_open_classes(
     session: Session, user_ids: Collection[UUID]
 ) -> defaultdict[tuple[UUID, str], list[SchoolClass]]:
     """Return the classes that each family is in or is waiting to join, keyed by user id and school id."""
-    query = (
-        select(Guardianship.user_id, SchoolClass)
-        .join(Placement, Placement.child_id == Guardianship.child_id)
-        .join(SchoolClass, SchoolClass.id == Placement.class_id)
-        .where(
-            Guardianship.user_id.in_(user_ids), Placement.status.in_([PlacementStatus.ACTIVE, PlacementStatus.PENDING])
-        )
-    )
     classes = defaultdict(list)
-    for user_id, school_class in session.execute(query):
+    for user_id, school_class in session.execute(_OPEN_CLASS_QUERY, {"user_ids": user_ids}):
         classes[user_id, school_class.school_id].append(school_class)
     return classes
 

@@ -4,40 +4,12 @@ from uuid import UUID
 from sqlalchemy import exists, select
 from sqlalchemy.orm import Session
 
-from ransel.children.models import Child, Guardianship
-from ransel.classes.models import MEMBER_STATUSES, Placement, SchoolClass
+from ransel.classes.models import SchoolClass
 from ransel.friend_groups.models import FriendGroup, FriendGroupRound
 from ransel.notifications.service import record_notifications
 from ransel.posts.changes import record_posts
 from ransel.posts.models import Post, PostKind
-from ransel.posts.recipients import IS_CLASS_IN_AUDIENCE, IS_PLACEMENT_IN_AUDIENCE
-from ransel.users.models import User
-
-
-def record_family_events(session: Session, child: Child, guardians: Sequence[User]) -> None:
-    """Record the events that invite `child` or a sibling, because their invitees and counts follow from families."""
-    # A hidden child is in no other family's events, and its own family gets a fresh snapshot.
-    if child.is_hidden:
-        return
-    guardian_ids = [guardian.id for guardian in guardians]
-    family_child_ids = [
-        child.id,
-        *session.scalars(select(Guardianship.child_id).where(Guardianship.user_id.in_(guardian_ids))),
-    ]
-    event_ids = (
-        select(Post.id)
-        .join_from(Placement, SchoolClass)
-        .join(Post, IS_PLACEMENT_IN_AUDIENCE)
-        .join(Child, Child.id == Placement.child_id)
-        .where(
-            Post.kind == PostKind.EVENT,
-            Placement.status.in_(MEMBER_STATUSES),
-            Child.id.in_(family_child_ids),
-            ~Child.is_hidden,
-            (Child.id == child.id) | Post.include_siblings,
-        )
-    )
-    _record_invitee_change(session, session.scalars(select(Post).where(Post.id.in_(event_ids))).all())
+from ransel.posts.recipients import IS_CLASS_IN_AUDIENCE
 
 
 def record_class_events(session: Session, class_ids: Collection[UUID]) -> None:

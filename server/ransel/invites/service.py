@@ -86,7 +86,7 @@ def accept_invite(session: Session, user: User, invite_id: UUID, code: str = "")
 
     _close_invite(session, invite)
     with track_family_change(session, child):
-        child.guardianships.append(Guardianship(user_id=user.id))
+        child.guardianships.append(Guardianship(user=user))
     notify_users(
         session,
         child.guardian_ids,

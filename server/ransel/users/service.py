@@ -28,9 +28,9 @@ def create_user(
 
 def update_profile(session: Session, user: User, update: ProfileUpdate) -> User:
     # The scopes that list the user follow from which children are hidden.
-    lock_own_children(session, user)
+    children = lock_own_children(session, user)
     # A lower share level leaves the school's scope, so the guardian is recorded both before and after.
-    record_guardian(session, user)
+    record_guardian(session, user, children)
     previous_name = (user.first_name, user.last_name)
 
     user.first_name = update.first_name or user.first_name
@@ -53,7 +53,7 @@ def update_profile(session: Session, user: User, update: ProfileUpdate) -> User:
         user.is_profile_complete = user.phone is not None
 
     record_profile(session, user)
-    record_guardian(session, user)
+    record_guardian(session, user, children)
     if (user.first_name, user.last_name) != previous_name:
         reset_name_readers(session, user)
     return user

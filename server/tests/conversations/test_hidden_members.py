@@ -1,7 +1,8 @@
 import pytest
 
 from tests.support.conversations import get_member_ids, send_message, start_conversation
-from tests.support.families import set_hidden
+from tests.support.families import get_own_child_id, set_hidden
+from tests.support.guardian import expect_success
 
 
 @pytest.fixture
@@ -35,3 +36,10 @@ def test_hidden_creator_stays_listed(guardian, classmate, group):
     set_hidden(guardian)
 
     assert guardian.id in get_member_ids(classmate, group)
+
+
+def test_deleting_the_hidden_child_does_not_list_the_guardian(guardian, classmate, group):
+    expect_success(classmate.delete(f"/children/{get_own_child_id(classmate)}"))
+
+    assert get_member_ids(guardian.create_second_device(), group) == {guardian.id}
+    assert get_member_ids(classmate, group) == {guardian.id, classmate.id}

@@ -40,5 +40,13 @@ def test_report_repeated_after_the_deletion_of_its_target_keeps_one_copy_of_the_
     assert [report["target_text"] for report in list_operator_rows("list-reports")] == ["Stygg tittel\nStygg tekst"]
 
 
+def test_report_repeated_with_an_edited_reason_replaces_the_reason(guardian, classmate):
+    expect_success(post_report(guardian, "person", classmate.id, clientId="1", reason="Reklame"))
+
+    expect_success(post_report(guardian, "person", classmate.id, clientId="1", reason="Reklame og trusler"))
+
+    assert [report["reason"] for report in list_operator_rows("list-reports")] == ["Reklame og trusler"]
+
+
 def test_operator_contact_is_readable_before_sign_in(client):
     assert client.get("/operator").json == {"name": os.environ["OPERATOR_NAME"], "email": os.environ["OPERATOR_EMAIL"]}

@@ -1,8 +1,9 @@
 from datetime import timedelta
 from uuid import UUID
 
+from ransel.access.families import lock_child
 from ransel.children.changes import track_family_change
-from ransel.children.models import Child, Guardianship
+from ransel.children.models import Guardianship
 from ransel.core.clock import get_now
 from ransel.core.database import create_session
 from tests.support.database import KINDERGARTEN_ID
@@ -83,7 +84,7 @@ def add_kindergarten_child(guardian, co_guardian=None, **fields):
     child_id = join_class(guardian, **fields)["childId"]
     if co_guardian:
         with create_session() as session, session.begin():
-            child = session.get(Child, UUID(child_id))
+            child = lock_child(session, UUID(child_id))
             with track_family_change(session, child):
-                session.add(Guardianship(child_id=child.id, user_id=UUID(co_guardian.id)))
+                child.guardianships.append(Guardianship(user_id=UUID(co_guardian.id)))
     return child_id
