@@ -12,7 +12,7 @@ const ola = buildPerson({ firstName: "Ola", lastName: "Berg" })
 const boardRole = buildCouncilRole({ person: ola })
 
 describe("listMattersByStatus", () => {
-	it("puts the matter that got the status last first", () => {
+	test("puts the matter that got the status last first", () => {
 		const closedFirst = buildMatter({
 			status: "closed",
 			createdAt: "2026-09-20T08:00:00Z",
@@ -28,7 +28,7 @@ describe("listMattersByStatus", () => {
 })
 
 describe("formatStatusTabLabel", () => {
-	it.each([
+	test.each([
 		["proposed", "Foreslått · 2"],
 		["active", "Aktive"],
 		["closed", "Avsluttet"],
@@ -40,13 +40,13 @@ describe("formatStatusTabLabel", () => {
 })
 
 describe("formatRoleSummary", () => {
-	it("says that there is no board", () => {
+	test("says that there is no board", () => {
 		expect(formatRoleSummary([buildCouncilRole({ role: "member" })], USER_ID)).toBe(
 			"Ikke noe styre ennå",
 		)
 	})
 
-	it("names the contact of two classes once", () => {
+	test("names the contact of two classes once", () => {
 		const contactRoles = ["3a", "5b"].map((classId) =>
 			buildCouncilRole({ role: "classContact", classId, person: kari }),
 		)
@@ -56,7 +56,7 @@ describe("formatRoleSummary", () => {
 		)
 	})
 
-	it("does not name the user as their own contact", () => {
+	test("does not name the user as their own contact", () => {
 		const ownRole = buildCouncilRole({ role: "classContact", classId: "3a", person: kari })
 
 		expect(formatRoleSummary([boardRole, ownRole], kari.id)).toBe("1 styremedlem")
@@ -70,11 +70,11 @@ describe("listEligiblePeople", () => {
 		{ person: kari, classIds: [] },
 	]
 
-	it("leaves out those who have the role", () => {
+	test("leaves out those who have the role", () => {
 		expect(listEligiblePeople(candidates, [boardRole], { schoolId, role: "board" })).toEqual([kari])
 	})
 
-	it("offers the class's guardians as its contact, also one who is another class's contact", () => {
+	test("offers the class's guardians as its contact, also one who is another class's contact", () => {
 		const roles = [buildCouncilRole({ role: "classContact", classId: "5b", person: ola })]
 
 		expect(
@@ -82,7 +82,7 @@ describe("listEligiblePeople", () => {
 		).toEqual([ola])
 	})
 
-	it("does not offer a board member as a member, which would end their board seat", () => {
+	test("does not offer a board member as a member, which would end their board seat", () => {
 		expect(listEligiblePeople(candidates, [boardRole], { schoolId, role: "member" })).toEqual([
 			kari,
 		])

@@ -74,6 +74,9 @@ export const fontSizes: Record<string, [fontSize: string, lineHeight: string]> =
 	"3xl": ["44px", "60px"],
 }
 
+/** For text in a header, banner or footer, where large text would leave no room for the content. */
+export const MAX_FIXED_FONT_SCALE = 1.3
+
 export const radii = { field: "16px", button: "18px", card: "24px", sheet: "32px" }
 
 export const shadows = {

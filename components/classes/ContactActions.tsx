@@ -24,7 +24,7 @@ export function ContactActions({ guardian, onClose }: ContactActionsProps) {
 		<View className="flex-row flex-wrap justify-center gap-y-3">
 			{!!phone && (
 				<TileButton
-					className="min-w-[25%]"
+					className="min-w-[25%] px-1.5"
 					label={t("guardians.call")}
 					icon="call"
 					tone="success"
@@ -33,7 +33,7 @@ export function ContactActions({ guardian, onClose }: ContactActionsProps) {
 			)}
 			{canMessage && (
 				<TileButton
-					className="min-w-[25%]"
+					className="min-w-[25%] px-1.5"
 					label={t("guardians.message")}
 					icon="chatbubble"
 					tone="primary"
@@ -43,7 +43,7 @@ export function ContactActions({ guardian, onClose }: ContactActionsProps) {
 			)}
 			{!!email && (
 				<TileButton
-					className="min-w-[25%]"
+					className="min-w-[25%] px-1.5"
 					label={t("guardians.email")}
 					icon="mail"
 					tone="info"
@@ -52,7 +52,7 @@ export function ContactActions({ guardian, onClose }: ContactActionsProps) {
 			)}
 			{!!address && (
 				<TileButton
-					className="min-w-[25%]"
+					className="min-w-[25%] px-1.5"
 					label={t("guardians.map")}
 					icon="map"
 					tone="warning"

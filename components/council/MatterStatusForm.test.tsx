@@ -13,7 +13,7 @@ async function submitForm() {
 	return requests[0]?.body
 }
 
-it("omits an untouched decision, which another board member may have changed", async () => {
+test("omits an untouched decision, which another board member may have changed", async () => {
 	await renderSignedIn(<MatterStatusForm matter={matter} />)
 
 	fireEvent.press(screen.getByRole("tab", { name: "Avsluttet" }))
@@ -21,7 +21,7 @@ it("omits an untouched decision, which another board member may have changed", a
 	expect(await submitForm()).toEqual({ status: "closed" })
 })
 
-it("clears the decision when its text is deleted", async () => {
+test("clears the decision when its text is deleted", async () => {
 	await renderSignedIn(<MatterStatusForm matter={matter} />)
 
 	fireEvent.changeText(screen.getByLabelText("Vedtak eller merknad"), "")

@@ -45,9 +45,8 @@ export function RoleRow({ council, role, description }: RoleRowProps) {
 				subtitle={description || t(`council.roles.name.${role.role}`)}
 				leading={<Avatar id={role.person.id} name={name} />}
 				onPress={hasMenu ? () => setOpenSheet("menu") : contactAction?.onPress}
-			>
-				{hasMenu && <Icon name="ellipsis-horizontal" color="muted" />}
-			</ListItem>
+				trailing={hasMenu && <Icon name="ellipsis-horizontal" color="muted" />}
+			/>
 			<ActionSheet
 				visible={openSheet === "menu"}
 				title={name}

@@ -15,7 +15,7 @@ export function IconText({ icon, iconColor = "muted", text }: IconTextProps) {
 			<View className="pt-px">
 				<Icon name={icon} size={20} color={iconColor} />
 			</View>
-			<AppText className="flex-1">{text}</AppText>
+			<AppText className="min-w-0 flex-1">{text}</AppText>
 		</View>
 	)
 }

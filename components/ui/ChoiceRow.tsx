@@ -18,7 +18,7 @@ interface ChoiceRowProps {
 	onPress: () => void
 }
 
-export function ChoiceRow({ role = "radio", leading, checked, ...rowProps }: ChoiceRowProps) {
+export function ChoiceRow({ role = "radio", checked, ...rowProps }: ChoiceRowProps) {
 	const icon = checked ? ICONS[role].checked : ICONS[role].unchecked
 
 	return (
@@ -26,12 +26,7 @@ export function ChoiceRow({ role = "radio", leading, checked, ...rowProps }: Cho
 			role={role}
 			aria-checked={checked}
 			showChevron={false}
-			leading={
-				<>
-					<Icon name={icon} size={26} color={checked ? "primary" : "muted"} />
-					{leading}
-				</>
-			}
+			checkMark={<Icon name={icon} size={26} color={checked ? "primary" : "muted"} />}
 			{...rowProps}
 		/>
 	)

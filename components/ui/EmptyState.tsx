@@ -16,10 +16,16 @@ interface EmptyStateProps {
 }
 
 export function EmptyState({ illustration, title, message, action, children }: EmptyStateProps) {
-	const { isShort } = useCompactLayout()
+	const { isNarrow, isShort } = useCompactLayout()
 
 	return (
-		<View className={clsx("grow items-center justify-center gap-2", !isShort && "px-4 py-6")}>
+		<View
+			className={clsx(
+				"grow items-center justify-center gap-2",
+				!isNarrow && "px-4",
+				!isShort && "py-6",
+			)}
+		>
 			<Illustration name={illustration} size={isShort ? 112 : 180} />
 			<AppText role="heading" variant="title" className="max-w-full text-center">
 				{title}

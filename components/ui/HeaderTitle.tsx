@@ -1,13 +1,12 @@
 import { clsx } from "clsx"
 import type { ReactNode } from "react"
 import { Pressable, View } from "react-native"
+import { MAX_FIXED_FONT_SCALE } from "@/helpers/theme"
 import { useCompactLayout } from "@/hooks/useCompactLayout"
 import { AppText } from "./AppText"
 import { Icon } from "./Icon"
 
 const ROW_CLASSES = "min-h-11 flex-1 flex-row items-center gap-2.5"
-// The header does not scroll, so large text in it would leave little room for the content.
-const MAX_FONT_SCALE = 1.3
 
 export interface HeaderTitleProps {
 	title?: string
@@ -29,7 +28,7 @@ export function HeaderTitle({ title, subtitle, leading, large, onTitlePress }: H
 					{!!title && (
 						<AppText
 							role="heading"
-							maxFontSizeMultiplier={MAX_FONT_SCALE}
+							maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
 							variant={large ? "largeTitle" : "heading"}
 							numberOfLines={subtitle ? 1 : 2}
 							className="shrink"
@@ -41,7 +40,7 @@ export function HeaderTitle({ title, subtitle, leading, large, onTitlePress }: H
 				</View>
 				{!!subtitle && (
 					<AppText
-						maxFontSizeMultiplier={MAX_FONT_SCALE}
+						maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
 						variant="caption"
 						color="muted"
 						numberOfLines={1}

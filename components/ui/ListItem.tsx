@@ -2,6 +2,7 @@ import { clsx } from "clsx"
 import type { ReactNode } from "react"
 import { Pressable, useWindowDimensions, View, type AccessibilityProps } from "react-native"
 import type { ColorName } from "@/helpers/theme"
+import { useIsTextLarge } from "@/hooks/useIsTextLarge"
 import { AppText } from "./AppText"
 import { Icon } from "./Icon"
 
@@ -18,8 +19,13 @@ interface ListItemProps extends AccessibilityProps {
 	subtitleLines?: number
 	/** The current value of a setting, shown at the end of the row. */
 	value?: string
+	/** Starts the row at every text size. */
+	checkMark?: ReactNode
+	/** An avatar or icon, which large text displaces. */
 	leading?: ReactNode
-	/** Defaults to true for a pressable row without children. */
+	/** Ends the row, and never wraps under the title. */
+	trailing?: ReactNode
+	/** Defaults to true for a pressable row without children or `trailing`. */
 	showChevron?: boolean
 	disabled?: boolean
 	onPress?: () => void
@@ -33,19 +39,23 @@ export function ListItem({
 	subtitle,
 	subtitleLines,
 	value,
+	checkMark,
 	leading,
+	trailing,
 	disabled = false,
 	onPress,
 	children,
-	showChevron = !!onPress && !children,
+	showChevron = !!onPress && !children && !trailing,
 	...accessibilityProps
 }: ListItemProps) {
 	const { fontScale } = useWindowDimensions()
+	const isTextLarge = useIsTextLarge()
 
 	const minTextWidth = subtitle ? MIN_SUBTITLE_WIDTH : MIN_TITLE_WIDTH
 	const content = (
 		<>
-			{leading}
+			{checkMark}
+			{!isTextLarge && leading}
 			<View className="flex-1 flex-row flex-wrap items-center gap-x-3 gap-y-1">
 				<View className="shrink grow" style={{ width: minTextWidth * fontScale }}>
 					<AppText variant="bodyStrong" color={titleColor}>
@@ -64,6 +74,7 @@ export function ListItem({
 				)}
 				{!!children && <View className="max-w-full flex-row items-center gap-2">{children}</View>}
 			</View>
+			{trailing}
 			{showChevron && <Icon name="chevron-forward" size={18} color="muted" />}
 		</>
 	)

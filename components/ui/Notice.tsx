@@ -1,14 +1,11 @@
 import { clsx } from "clsx"
 import { compact } from "es-toolkit"
 import { Pressable, View } from "react-native"
-import type { Tone } from "@/helpers/theme"
+import { MAX_FIXED_FONT_SCALE, type Tone } from "@/helpers/theme"
 import { useScreenReaderMessage } from "@/hooks/useScreenReaderMessage"
 import { AppText } from "./AppText"
 import type { ButtonAction } from "./Button"
 import { Icon, type IconName } from "./Icon"
-
-// A strip does not scroll, so large text in it would leave little room for the content.
-const MAX_STRIP_FONT_SCALE = 1.3
 
 interface NoticeProps {
 	/** "card" is rounded, for use among content. "strip" spans the screen, for its banner slot. */
@@ -48,7 +45,7 @@ export function Notice({
 				<AppText
 					variant="caption"
 					color={tone}
-					maxFontSizeMultiplier={variant === "strip" ? MAX_STRIP_FONT_SCALE : undefined}
+					maxFontSizeMultiplier={variant === "strip" ? MAX_FIXED_FONT_SCALE : undefined}
 				>
 					{!!title && <AppText variant="captionStrong" color={tone}>{`${title} `}</AppText>}
 					{message}

@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next"
 import { Pressable } from "react-native"
+import { MAX_FIXED_FONT_SCALE } from "@/helpers/theme"
 import { Icon } from "./Icon"
 import { TextField } from "./TextField"
 
@@ -19,6 +20,7 @@ export function SearchField({ placeholder, value, autoFocus, onChangeText }: Sea
 			role="searchbox"
 			label={placeholder ?? t("common.search")}
 			hideLabel
+			maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
 			icon="search"
 			value={value}
 			onChangeText={onChangeText}

@@ -1,6 +1,6 @@
 import { clsx } from "clsx"
 import { Pressable, View } from "react-native"
-import { shadows } from "@/helpers/theme"
+import { MAX_FIXED_FONT_SCALE, shadows } from "@/helpers/theme"
 import { AppText } from "./AppText"
 
 interface SegmentedControlProps<Value extends string> {
@@ -35,6 +35,7 @@ export function SegmentedControl<Value extends string>({
 						>
 							<AppText
 								variant="captionStrong"
+								maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
 								color={isSelected ? "foreground" : "muted"}
 								className="text-center"
 							>

@@ -20,17 +20,25 @@ export function SwitchRow({ value, onChange, ...rowProps }: SwitchRowProps) {
 		width: withTiming(value ? THUMB_TRAVEL : 0, { duration: 150 }),
 	}))
 
+	const track = (
+		<View
+			className={clsx(
+				"w-[50px] flex-row rounded-full p-[3px]",
+				value ? "bg-primary" : "bg-muted/70",
+			)}
+		>
+			<Animated.View style={spacerStyle} />
+			<View className="h-6 w-6 rounded-full bg-surface" />
+		</View>
+	)
+
 	return (
-		<ListItem role="switch" aria-checked={value} onPress={() => onChange(!value)} {...rowProps}>
-			<View
-				className={clsx(
-					"w-[50px] flex-row rounded-full p-[3px]",
-					value ? "bg-primary" : "bg-muted/70",
-				)}
-			>
-				<Animated.View style={spacerStyle} />
-				<View className="h-6 w-6 rounded-full bg-surface" />
-			</View>
-		</ListItem>
+		<ListItem
+			role="switch"
+			aria-checked={value}
+			trailing={track}
+			onPress={() => onChange(!value)}
+			{...rowProps}
+		/>
 	)
 }

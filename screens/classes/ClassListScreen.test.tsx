@@ -38,10 +38,15 @@ async function renderClassList(options: ClassListOptions = {}) {
 	return { ...family, guardian }
 }
 
-test("marks the user's child, and notes that families may be unlisted", async () => {
+test("marks the user's child", async () => {
 	await renderClassList()
 
 	expect(screen.getAllByText("Ditt barn")).toHaveLength(1)
+})
+
+test("notes that families may be unlisted", async () => {
+	await renderClassList()
+
 	expect(screen.getByText(/Noen familier står kanskje ikke på listen/)).toBeOnTheScreen()
 })
 
@@ -91,7 +96,7 @@ test.each([
 	expect(screen.queryByRole("button", { name: "Inviter klassen" })).toBeNull()
 })
 
-test("explains why an unverified class gets less", async () => {
+test("explains the restrictions of an unverified class", async () => {
 	await renderClassList({ schoolClass: { isVerified: false, isRestricted: true } })
 
 	expect(screen.getByText(/Du ser ikke bilder og kontaktinformasjon/)).toBeOnTheScreen()

@@ -22,12 +22,12 @@ beforeEach(async () => {
 	await pressByRole("button", "Flytt hit: Vennegruppe 2")
 })
 
-it("counts and names the pair that a move repeats", async () => {
+test("counts and names the pair that a move repeats", async () => {
 	expect(await screen.findByText("1 par har vært i samme gruppe før")).toBeVisible()
 	expect(screen.getByText("Leo og Ida har vært i samme gruppe før.")).toBeVisible()
 })
 
-it("saves a newcomer, and omits a child that has left the class list", async () => {
+test("saves a newcomer, and omits a child that has left the class list", async () => {
 	const requests = mockRoute("put", "/friend-group-rounds/{round_id}", () => round)
 
 	await pressByRole("button", "Lagre")

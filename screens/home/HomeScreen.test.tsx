@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native"
 import { navigationRef } from "@/navigation/stack"
-import { buildFamily, buildPlacement } from "@/test/factories/classes"
-import { buildChild, buildOwnChild } from "@/test/factories/people"
+import { buildFamily, buildPlacement, buildPlacementRequest } from "@/test/factories/classes"
+import { buildChild, buildOwnChild, buildPerson } from "@/test/factories/people"
 import { pressByRole } from "@/test/support/interactions"
 import { renderScreen } from "@/test/support/renderScreen"
 
@@ -14,6 +14,17 @@ test("a family that awaits approval can open its request", async () => {
 	await pressByRole("button", /3A · Eksempel skole/)
 
 	expect(await screen.findByRole("button", { name: "Trekk forespørselen" })).toBeOnTheScreen()
+})
+
+test("the requests of twins count as one family", async () => {
+	const { entities, schoolClass } = buildFamily()
+	const request = { classId: schoolClass.id, requester: buildPerson() }
+
+	await renderScreen("Home", {
+		entities: [...entities, buildPlacementRequest(request), buildPlacementRequest(request)],
+	})
+
+	expect(await screen.findByText("1 familie venter på godkjenning")).toBeOnTheScreen()
 })
 
 test("the only family in a class is led to the class invite", async () => {

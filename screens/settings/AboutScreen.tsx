@@ -30,12 +30,13 @@ export function AboutScreen() {
 				<LegalLinks />
 				<OperatorSection />
 				<SectionTitle title={t("about.registerTitle")} />
-				<Card className="items-start pb-1">
+				<Card className="pb-1">
 					<AppText>{t("about.registerCredit")}</AppText>
 					<Button
 						variant="text"
 						small
 						role="link"
+						className="self-start"
 						icon="open-outline"
 						label={t("about.openLicence")}
 						onPress={() => openLink(LICENCE_URL)}

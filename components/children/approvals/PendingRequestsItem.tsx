@@ -14,10 +14,12 @@ interface PendingRequestsItemProps {
 export function PendingRequestsItem({ requests }: PendingRequestsItemProps) {
 	const { t } = useTranslation()
 	const navigation = useNavigation()
+	// Twins have a request each.
+	const familyCount = uniq(requests.map(({ request }) => request.requester.id)).length
 
 	return (
 		<ListItem
-			title={t("classInvite.requests.count", { count: requests.length })}
+			title={t("classInvite.requests.count", { count: familyCount })}
 			subtitle={formatNames(uniq(requests.map(({ schoolClass }) => schoolClass.label)))}
 			leading={<IconTile icon="person-add" tone="warning" />}
 			onPress={() => navigation.navigate("PlacementRequests")}

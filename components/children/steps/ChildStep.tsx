@@ -9,6 +9,7 @@ import { Notice } from "@/components/ui/Notice"
 import { SectionTitle } from "@/components/ui/SectionTitle"
 import { estimateBirthDate } from "@/helpers/childForms"
 import type { ClassChoice } from "@/helpers/classChoice"
+import { MAX_FIXED_FONT_SCALE } from "@/helpers/theme"
 import type { AddChildForm } from "@/hooks/useAddChildForm"
 import { useIsOnline } from "@/hooks/useIsOnline"
 import { useScreenReaderMessage } from "@/hooks/useScreenReaderMessage"
@@ -37,7 +38,12 @@ export function ChildStep({ header, form, schoolId, choice, children }: ChildSte
 			footer={
 				<>
 					{form.isHidden && (
-						<AppText variant="caption" color="warning" className="text-center">
+						<AppText
+							variant="caption"
+							maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
+							color="warning"
+							className="text-center"
+						>
 							{t("children.hide.requestNotice")}
 						</AppText>
 					)}

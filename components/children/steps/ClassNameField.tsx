@@ -59,9 +59,7 @@ export function ClassNameField({
 				{options.map((option) => (
 					<ChoiceRow
 						key={option.name}
-						title={
-							option.name ? option.label : t("children.steps.gradeLabel", { grade: option.label })
-						}
+						title={option.label}
 						subtitle={getSubtitle(option)}
 						checked={option.name === value}
 						disabled={isCurrentClass(option)}

@@ -3,6 +3,7 @@ import { AppText } from "@/components/ui/AppText"
 import { Button } from "@/components/ui/Button"
 import { ProgressSteps } from "@/components/ui/ProgressSteps"
 import { ScreenHeader } from "@/components/ui/ScreenHeader"
+import { MAX_FIXED_FONT_SCALE } from "@/helpers/theme"
 
 interface StepHeaderProps {
 	title: string
@@ -24,7 +25,7 @@ export function StepHeader({ title, step, stepCount, onSkip }: StepHeaderProps) 
 				onSkip ? (
 					<Button variant="text" small label={t("children.steps.skip")} onPress={onSkip} />
 				) : (
-					<AppText variant="caption" color="muted">
+					<AppText variant="caption" maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE} color="muted">
 						{t("common.stepProgress", { step, stepCount })}
 					</AppText>
 				)
