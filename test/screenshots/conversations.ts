@@ -147,7 +147,7 @@ test("picker without candidates", async ({ openApp }) => {
 
 test("failed message and a text that is too long", async ({ openApp }) => {
 	const { kari, per } = await createTwoFamilies()
-	const conversationId = await startConversation(kari, [per])
+	const conversationId = await startConversation(per, [kari])
 	await postMessage(per, conversationId, "Kan Nora bli med hjem i morgen?")
 	const page = await openApp(kari)
 	await page.routeWebSocket(/\/ws\?/, (socket) => socket.close())

@@ -5,8 +5,12 @@ export const PHOTO_PATH = "test/fixtures/orientation-6.jpg"
 
 export const TEXT_FILE = { name: "a.jpg", mimeType: "image/jpeg", buffer: Buffer.from("Text") }
 
+/** On an event, the photo section's button comes before the composer's. */
 export async function openPhotoPicker(page: Page) {
-	await page.getByRole("button", { name: /^Legg (til|ved) bilde/ }).click()
+	await page
+		.getByRole("button", { name: /^Legg (til|ved) bilde/ })
+		.first()
+		.click()
 }
 
 export async function pickFiles(page: Page, files: Parameters<FileChooser["setFiles"]>[0]) {
