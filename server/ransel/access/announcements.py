@@ -41,8 +41,7 @@ def get_pinnable_announcement(session: Session, user: User, announcement_id: UUI
 
 def can_see_vipps_number(announcement: Announcement, access: PostAccess) -> bool:
     """The number is a contact detail: a past family gets none, and an unverified class none from other classes."""
-    is_author_allowed = access.photo_uploader_ids is None or announcement.author_id in access.photo_uploader_ids
-    return is_author_allowed and not access.is_read_only
+    return access.shows_personal_data(announcement.author_id) and not access.is_read_only
 
 
 def select_counted_reads() -> Select[UUID]:

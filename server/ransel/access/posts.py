@@ -47,8 +47,8 @@ class PostAccess:
     # The viewer's children in the audience, and those invited as siblings.
     child_ids: frozenset[UUID]
     sibling_ids: frozenset[UUID]
-    # The users whose photos the viewer gets, or None for all users.
-    photo_uploader_ids: frozenset[UUID] | None
+    # The users whose photos and contact details the viewer gets, or None for all users.
+    sharing_user_ids: frozenset[UUID] | None
 
     @property
     def is_read_only(self) -> bool:
@@ -70,9 +70,12 @@ class PostAccess:
         """Return whether the viewer gets a comment, reaction or vote that was written at `created_at`."""
         return not self.is_sibling_only and self.covers_time(created_at)
 
+    def shows_personal_data(self, user_id: UUID) -> bool:
+        """Return whether the viewer gets the photos and contact details of `user_id`."""
+        return self.sharing_user_ids is None or user_id in self.sharing_user_ids
+
     def shows_photo(self, uploader_id: UUID, attached_at: datetime) -> bool:
-        is_uploader_allowed = self.photo_uploader_ids is None or uploader_id in self.photo_uploader_ids
-        return is_uploader_allowed and self.shows_content(attached_at)
+        return self.shows_personal_data(uploader_id) and self.shows_content(attached_at)
 
 
 @dataclass(frozen=True)
@@ -164,7 +167,7 @@ def get_targetable_audience(
     session: Session, viewer: Viewer, audience: AudienceInput, post: Post | None = None
 ) -> tuple[School, Sequence[SchoolClass]]:
     """Return the school and classes of `audience`. A stored `post` cannot move to another school."""
-    classes = session.scalars(_CLASS_QUERY, {"class_ids": audience.class_ids}).all()
+    classes = session.scalars(_CLASS_QUERY, {"class_ids": audience.class_ids}).all() if audience.class_ids else []
     school_ids = {school_class.school_id for school_class in classes}
     if audience.school_id:
         school_ids.add(audience.school_id)
@@ -216,7 +219,7 @@ def _evaluate_access(
         ended_at=ended_at,
         child_ids=child_ids,
         sibling_ids=frozenset() if ended_at else frozenset(sibling_ids - child_ids),
-        photo_uploader_ids=classmate_ids if post.school_id in viewer.restricted_school_ids else None,
+        sharing_user_ids=classmate_ids if post.school_id in viewer.restricted_school_ids else None,
     )
 
 

@@ -45,7 +45,8 @@ def update_announcement(session: Session, user: User, announcement_id: UUID, upd
     audience_scopes = load_audience_scopes(session, announcement)
     record_posts_with_comments(session, [announcement])
 
-    announcement.is_edited |= announcement.text != update.text
+    is_text_changed = announcement.text != update.text
+    announcement.is_edited |= is_text_changed
     announcement.text = update.text
     set_audience(session, announcement, update.audience)
     if "photo_ids" in update.model_fields_set:
@@ -56,12 +57,14 @@ def update_announcement(session: Session, user: User, announcement_id: UUID, upd
         set_collection(session, announcement, update.collection)
     _check_content(session, announcement)
 
-    if Audience.from_post(announcement) != previous_audience:
+    is_audience_changed = Audience.from_post(announcement) != previous_audience
+    if is_audience_changed:
         record_posts_with_comments(session, [announcement])
         previous_user_ids = audience_scopes.reader_ids
         audience_scopes = load_audience_scopes(session, announcement)
         _notify_recipients(session, announcement, audience_scopes.reader_ids - previous_user_ids, audience_scopes)
-    update_notifications(session, announcement.id, announcement.text, audience_scopes)
+    if is_audience_changed or is_text_changed:
+        update_notifications(session, announcement.id, announcement.text, audience_scopes)
 
 
 def set_pinned(session: Session, user: User, announcement_id: UUID, *, is_pinned: bool) -> None:

@@ -12,9 +12,9 @@ from ransel.classes.models import SchoolClass
 from ransel.core.clock import get_now
 from ransel.core.errors import UnauthorizedError
 from ransel.core.settings import get_settings
+from ransel.core.signatures import SignaturePurpose, create_signed_token, verify_signed_token
 from ransel.core.statements import match_any
 from ransel.events.models import Event
-from ransel.notifications.signatures import SignaturePurpose, create_signed_token, verify_signed_token
 from ransel.users.models import User
 
 HISTORY_PERIOD = timedelta(days=90)

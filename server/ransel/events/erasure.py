@@ -30,4 +30,5 @@ def _erase_ended_events(session: Session, condition: ColumnElement[bool]) -> Non
     for event in ended_events:
         event.place = None
         event.description = ""
+        event.revision += 1
     record_posts(session, ended_events)

@@ -7,8 +7,8 @@ from sqlalchemy.orm import Session
 
 from ransel.core.errors import UnauthorizedError
 from ransel.core.settings import get_settings
+from ransel.core.signatures import SignaturePurpose, create_signed_token, verify_signed_token
 from ransel.notifications.preferences import Preference
-from ransel.notifications.signatures import SignaturePurpose, create_signed_token, verify_signed_token
 from ransel.users.changes import record_profile
 from ransel.users.models import User
 

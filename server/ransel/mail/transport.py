@@ -1,6 +1,6 @@
 import smtplib
 import ssl
-from email import policy
+from email import message_from_bytes, policy
 from urllib.parse import unquote
 
 from flask.sansio.app import App
@@ -11,8 +11,8 @@ from ransel.mail.settings import get_mail_settings
 TIMEOUT_SECONDS = 20
 SUBMISSION_PORT = 587
 LOOPBACK_HOSTS = {"localhost", "127.0.0.1"}
-# RFC 5322, section 2.1.1
-MAX_LINE_LENGTH = 998
+# The longest line of RFC 5322, section 2.1.1
+UNFOLDED_POLICY = policy.SMTP.clone(max_line_length=998, refold_source="all")
 
 _mail = Mail()
 
@@ -21,7 +21,7 @@ class UnfoldedMessage(Message):
     """Folding at the default 78 characters encodes the List-Unsubscribe URL, which mail clients then ignore."""
 
     def as_bytes(self) -> bytes:
-        return self._message().as_bytes(policy=policy.SMTP.clone(max_line_length=MAX_LINE_LENGTH))
+        return message_from_bytes(super().as_bytes(), policy=UNFOLDED_POLICY).as_bytes()
 
 
 class _VerifiedConnection(Connection):

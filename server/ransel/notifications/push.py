@@ -11,10 +11,10 @@ from ransel.auth.sessions import get_valid_auth_session
 from ransel.core.clock import get_now
 from ransel.core.errors import UnauthorizedError
 from ransel.core.rate_limits import consume_write_limit
+from ransel.core.signatures import SignaturePurpose, create_signed_token, verify_signed_token
 from ransel.notifications.models import PushDevice
 from ransel.notifications.schemas import NotificationEntity, PushFetchInput
 from ransel.notifications.serializers import list_unread_notifications
-from ransel.notifications.signatures import SignaturePurpose, create_signed_token, verify_signed_token
 
 DELIVERY_PERIOD = timedelta(days=7)
 

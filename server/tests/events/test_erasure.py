@@ -4,8 +4,8 @@ import pytest
 
 from ransel.events.erasure import erase_user_events
 from ransel.users.models import User
-from tests.support.events import build_schedule, build_taker_path, create_event
-from tests.support.guardian import expect_success
+from tests.support.events import build_schedule, build_taker_path, create_event, update_event
+from tests.support.guardian import expect_success, get_error
 
 
 def erase_events(session, guardian):
@@ -24,6 +24,14 @@ def test_only_an_upcoming_event_keeps_its_details(guardian, classmate, session, 
 
     event = classmate.get_entity("event")
     assert (event["place"], event["description"]) == expected_details
+
+
+def test_edit_from_before_the_erasure_cannot_restore_the_details(guardian, session):
+    event = create_event(guardian, place="Eksempelveien 12", **build_schedule(-7))
+
+    erase_events(session, guardian)
+
+    assert get_error(update_event(guardian, event, baseRevision=event["revision"])) == (422, "event_changed")
 
 
 def test_task_slots_are_freed(guardian, classmate, session):

@@ -6,6 +6,8 @@ from sqlalchemy import select
 from ransel.notifications.kinds import NotificationKind
 from ransel.notifications.models import NotificationRecipient
 from ransel.notifications.service import notify_users
+from ransel.sync.models import Change
+from ransel.users.models import User
 from tests.support.announcements import build_announcement_body, create_announcement, create_comment
 from tests.support.conversations import get_class_conversation, send_message
 from tests.support.council import claim_seat, propose_matter, put_matter_status, put_seat
@@ -98,6 +100,15 @@ def test_query_count_does_not_grow_with_recipients(guardian, classmate, count_qu
     add_families(guardian, 3)
 
     assert count_queries(post_announcement) == expected_count
+
+
+def test_post_notification_is_recorded_in_no_recipients_scope(guardian, classmate, session):
+    create_announcement(guardian)
+    notification_id = UUID(classmate.get_entity("notification", kind="announcement")["id"])
+
+    scope_ids = session.scalars(select(Change.scope_id).filter_by(entity_id=notification_id)).all()
+
+    assert session.get_one(User, UUID(classmate.id)).scope_id not in scope_ids
 
 
 def test_deleted_user_is_not_notified(outsider, session):
