@@ -3,11 +3,9 @@ from uuid import UUID
 from sqlalchemy import bindparam, select, union_all
 from sqlalchemy.orm import Session
 
-from ransel.access.conversations import can_read_message
+from ransel.access.messages import can_read_message_photo
 from ransel.access.posts import PostAccess, PostLock, get_readable_post
-from ransel.access.viewer import load_viewer
 from ransel.comments.models import Comment
-from ransel.conversations.models import Message
 from ransel.core.errors import ForbiddenError
 from ransel.events.models import Event
 from ransel.photos.models import Photo, PostPhoto
@@ -50,5 +48,4 @@ def _can_read_photo(session: Session, user: User, photo: Photo) -> bool:
     if post_id := session.scalar(_POST_ID_QUERY, {"photo_id": photo.id}):
         _, access = get_readable_post(session, user, Post, post_id)
         return is_photo_visible(access, photo)
-    message = session.scalar(select(Message).where(Message.photo_id == photo.id))
-    return message is not None and can_read_message(session, load_viewer(session, user), message)
+    return can_read_message_photo(session, user, photo.id)

@@ -11,7 +11,6 @@ from sqlalchemy import (
     Text,
     any_,
     bindparam,
-    case,
     false,
     func,
     literal_column,
@@ -25,6 +24,7 @@ from sqlalchemy.dialects.postgresql import array
 from sqlalchemy.orm import Session
 
 from ransel.access.members import select_active_guardian_ids
+from ransel.access.viewer import build_access_end
 from ransel.children.models import Guardianship
 from ransel.classes.models import MEMBER_STATUSES, Placement, SchoolClass
 from ransel.conversations.models import IS_READER, Conversation, ConversationMember
@@ -85,7 +85,7 @@ _READABLE_SCOPE_QUERY = (
         func.coalesce(Scope.version, 0),
         func.coalesce(Scope.reset_version, 0),
         _DATABASE_EPOCH,
-        case((func.bool_and(_GRANTS.c.ended_at.is_not(None)), func.max(_GRANTS.c.ended_at))),
+        build_access_end(_GRANTS.c.ended_at),
         func.bool_or(_GRANTS.c.is_primary),
     )
     .outerjoin_from(_GRANTS, Scope, Scope.id == _GRANTS.c.scope_id)

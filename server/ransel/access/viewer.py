@@ -4,7 +4,7 @@ from datetime import datetime
 from functools import cached_property
 from uuid import UUID
 
-from sqlalchemy import and_, bindparam, select
+from sqlalchemy import ColumnElement, SQLColumnExpression, and_, bindparam, case, func, select
 from sqlalchemy.orm import Session
 
 from ransel.children.models import Child, Guardianship
@@ -24,15 +24,12 @@ class Membership:
     activated_at: datetime
     ended_at: datetime | None
     class_id: UUID
-    class_scope_id: int
     school_year: int
     grade: int | None
     is_class_verified: bool
     school_id: str
-    school_scope_id: int
     school_has_verified_class: bool
     conversation_id: UUID
-    conversation_scope_id: int
     friend_group_scope_ids: list[int]
 
     @property
@@ -48,6 +45,11 @@ def get_access_end(memberships: Iterable[Membership]) -> datetime | None:
     """Return when the last of `memberships` ended, or None while one is active."""
     end_times = [membership.ended_at for membership in memberships]
     return None if None in end_times else max(time for time in end_times if time)
+
+
+def build_access_end(ended_at: SQLColumnExpression[datetime | None]) -> ColumnElement[datetime | None]:
+    """`get_access_end` as an SQL aggregate."""
+    return case((func.bool_and(ended_at.is_not(None)), func.max(ended_at)))
 
 
 @dataclass(frozen=True, eq=False)
@@ -96,15 +98,12 @@ _MEMBERSHIP_QUERY = (
         Placement.activated_at,
         Placement.ended_at,
         Placement.class_id,
-        SchoolClass.scope_id.label("class_scope_id"),
         SchoolClass.school_year,
         SchoolClass.grade,
         SchoolClass.is_verified.label("is_class_verified"),
         SchoolClass.school_id,
-        School.scope_id.label("school_scope_id"),
         School.has_verified_class.label("school_has_verified_class"),
         Conversation.id.label("conversation_id"),
-        Conversation.scope_id.label("conversation_scope_id"),
         FRIEND_GROUP_SCOPE_IDS,
     )
     .join_from(Guardianship, Child)

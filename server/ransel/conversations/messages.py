@@ -6,7 +6,7 @@ from sqlalchemy.orm import Session
 from ransel.access.conversations import (
     get_writable_conversation,
     get_writable_message,
-    is_unlisted_member,
+    is_listed_member,
     require_available,
 )
 from ransel.conversations.changes import record_conversation
@@ -83,7 +83,7 @@ def _prepare_conversation(session: Session, user: User, conversation_id: UUID) -
         if new_ids := conversation.direct_user_ids - recipients.keys():
             store_members(session, conversation, new_ids)
             return get_writable_conversation(session, user, conversation_id)
-    elif conversation.kind == ConversationKind.GROUP and is_unlisted_member(session, conversation, user):
+    elif conversation.kind == ConversationKind.GROUP and not is_listed_member(session, conversation, user):
         # The message adds its sender to the member list.
         record_conversation(session, conversation)
     return conversation, recipients

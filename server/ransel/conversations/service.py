@@ -3,7 +3,7 @@
 from collections.abc import Collection
 from uuid import UUID
 
-from sqlalchemy import bindparam, select
+from sqlalchemy import ARRAY, Integer, Uuid, bindparam, func, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
@@ -29,6 +29,23 @@ _PAST_MEMBER_SCOPE_QUERY = (
         IS_PAST_MEMBER,
     )
 )
+
+_INSERT_MEMBERS = insert(ConversationMember).from_select(
+    [ConversationMember.conversation_id, ConversationMember.user_id, ConversationMember.first_sequence_number],
+    select(
+        bindparam("conversation_id", type_=Uuid),
+        func.unnest(bindparam("user_ids", type_=ARRAY(Uuid))),
+        bindparam("next_sequence_number", type_=Integer),
+    ),
+)
+_STORE_MEMBERS = _INSERT_MEMBERS.on_conflict_do_update(
+    index_elements=[ConversationMember.conversation_id, ConversationMember.user_id],
+    set_={
+        "first_sequence_number": _INSERT_MEMBERS.excluded.first_sequence_number,
+        "left_at": None,
+        "leave_reason": None,
+    },
+).execution_options(dml_strategy="raw")
 
 
 def start_conversation(session: Session, user: User, data: ConversationInput) -> Conversation:
@@ -78,10 +95,12 @@ def leave_group(session: Session, user: User, conversation_id: UUID) -> None:
 
 def store_members(session: Session, conversation: Conversation, user_ids: Collection[UUID]) -> None:
     """Let `user_ids` read the conversation from its next message on. The caller has locked or created its row."""
-    values = {"first_sequence_number": conversation.last_sequence_number + 1, "left_at": None, "leave_reason": None}
-    rows = [{"conversation_id": conversation.id, "user_id": user_id, **values} for user_id in user_ids]
-    statement = insert(ConversationMember).values(rows)
-    session.execute(statement.on_conflict_do_update(index_elements=["conversation_id", "user_id"], set_=values))
+    parameters = {
+        "conversation_id": conversation.id,
+        "user_ids": list(user_ids),
+        "next_sequence_number": conversation.last_sequence_number + 1,
+    }
+    session.execute(_STORE_MEMBERS, parameters)
     record_membership_change(session, conversation, list_scope_user_ids(session, [conversation.scope_id]))
 
 

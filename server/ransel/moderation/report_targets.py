@@ -4,8 +4,8 @@ from uuid import UUID
 from sqlalchemy.orm import Session
 
 from ransel.access.comments import get_readable_comment
-from ransel.access.conversations import get_readable_message
 from ransel.access.council import get_readable_matter
+from ransel.access.messages import get_readable_message
 from ransel.access.posts import get_readable_post
 from ransel.announcements.models import Announcement
 from ransel.events.models import Event
