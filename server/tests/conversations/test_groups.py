@@ -1,12 +1,21 @@
+from concurrent.futures import ThreadPoolExecutor
+from uuid import UUID
+
+from sqlalchemy import text
+
+from ransel.conversations import service
+from ransel.users.models import User
 from tests.support.conversations import (
     get_member_ids,
     list_message_texts,
     post_members,
+    post_message,
     send_message,
     start_conversation,
 )
 from tests.support.factories import create_guardian, join_class
 from tests.support.guardian import expect_success, get_error
+from tests.support.polling import wait_until
 
 
 def leave_group(guardian, group):
@@ -77,6 +86,17 @@ def test_leaving_removes_group_from_device_and_member_from_group(guardian, class
     assert classmate.list_entities("conversation", kind="group") == []
     assert classmate.list_entities("message") == []
     assert get_member_ids(guardian, group) == {guardian.id}
+
+
+def test_message_that_waits_for_its_senders_departure_is_refused(session, classmate, group):
+    waiting_query = text("SELECT count(*) FROM pg_locks WHERE pg_backend_pid() = ANY(pg_blocking_pids(pid))")
+
+    with ThreadPoolExecutor() as executor, session.begin():
+        service.leave_group(session, session.get_one(User, classmate.id), UUID(group["id"]))
+        response = executor.submit(post_message, classmate, group)
+        wait_until(lambda: session.scalar(waiting_query))
+
+    assert response.result().status_code == 403
 
 
 def test_leaving_is_safe_to_repeat(classmate, group):

@@ -2,7 +2,6 @@ import subprocess
 import sys
 from contextlib import contextmanager
 from datetime import timedelta
-from time import monotonic, sleep
 from uuid import uuid4
 
 import pytest
@@ -16,9 +15,7 @@ from ransel.invites.models import Invite
 from ransel.invites.tasks import expire_invites
 from tests.support.factories import create_client_id
 from tests.support.guardian import expect_success
-
-TIMEOUT_SECONDS = 60
-POLL_INTERVAL_SECONDS = 0.1
+from tests.support.polling import wait_until
 
 
 @contextmanager
@@ -32,13 +29,6 @@ def run_job(task):
             yield
         finally:
             worker.kill()
-
-
-def wait_until(condition):
-    deadline = monotonic() + TIMEOUT_SECONDS
-    while not condition():
-        assert monotonic() < deadline, f"The condition was not met within {TIMEOUT_SECONDS} seconds."
-        sleep(POLL_INTERVAL_SECONDS)
 
 
 @pytest.mark.filterwarnings("ignore::celery.exceptions.AlwaysEagerIgnored")
