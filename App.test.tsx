@@ -1,4 +1,5 @@
 import { act, render, screen } from "@testing-library/react-native"
+import { Image } from "expo-image"
 import { buildProfile } from "@/test/factories/people"
 import { buildErrorResponse, mockRoute } from "@/test/support/mockApi"
 import { renderScreen } from "@/test/support/renderScreen"
@@ -9,6 +10,15 @@ test("opens on sign-in without a stored session", async () => {
 	render(<App services={new TestDevice().services} />)
 
 	expect(await screen.findByRole("button", { name: /Logg inn/ })).toBeOnTheScreen()
+})
+
+test("clears the cached photos when it opens without a session", async () => {
+	const clearDiskCache = jest.spyOn(Image, "clearDiskCache")
+
+	render(<App services={new TestDevice().services} />)
+
+	await screen.findByRole("button", { name: /Logg inn/ })
+	expect(clearDiskCache).toHaveBeenCalled()
 })
 
 test("shows the five tabs to a signed-in user", async () => {

@@ -2,6 +2,7 @@ import { render, screen } from "@testing-library/react-native"
 import { defineTask } from "expo-task-manager"
 import { AppRegistry } from "react-native"
 
+jest.mock("./assets/register.txt", () => 1, { virtual: true })
 jest.mock("expo-secure-store", () => ({ getItemAsync: async () => null }))
 
 test("the production entry file boots to the sign-in screen", async () => {

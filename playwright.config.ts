@@ -1,4 +1,5 @@
 import { execFileSync } from "node:child_process"
+import { availableParallelism } from "node:os"
 import { defineConfig } from "@playwright/test"
 import { API_PORT, API_URL, APP_PORT, APP_URL } from "./test/e2e/support/addresses"
 
@@ -25,7 +26,7 @@ export default defineConfig({
 	testDir: "test/e2e",
 	fullyParallel: true,
 	forbidOnly: !!process.env.CI,
-	workers: 2,
+	workers: Math.min(availableParallelism(), 4),
 	timeout: 90_000,
 	// Longer than the app's longest retry delay.
 	expect: { timeout: 20_000 },

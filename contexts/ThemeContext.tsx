@@ -7,7 +7,7 @@ import { useColorScheme } from "react-native"
 import { palettes, type Colors } from "@/helpers/theme"
 
 type ColorScheme = keyof typeof palettes
-export type ThemePreference = ColorScheme | "system"
+type ThemePreference = ColorScheme | "system"
 
 interface ThemeContextValue {
 	theme: ThemePreference

@@ -7,4 +7,14 @@ config.watchFolders = [path.dirname(__dirname)]
 // expo-sqlite runs as WebAssembly in the browser.
 config.resolver.assetExts.push("wasm")
 
-module.exports = withAppConfig(config)
+const appConfig = withAppConfig(config)
+
+// NativeWind makes this path relative to the working directory, but compares it with paths relative
+// to the project root, and has no option for it. Without this, phone bundles of dev/ have no styles.
+const { transformer } = appConfig
+transformer.cssInterop_outputDirectory = path.relative(
+	__dirname,
+	transformer.cssInterop_outputDirectory,
+)
+
+module.exports = appConfig

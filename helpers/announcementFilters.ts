@@ -3,7 +3,7 @@ import { i18n } from "@/lib/i18n"
 import type { AnnouncementEntity, ClassSummary } from "@/types/api"
 import { includesClass } from "./audience"
 
-export interface AnnouncementFilter {
+interface AnnouncementFilter {
 	id: string
 	label: string
 	matches: (announcement: AnnouncementEntity) => boolean

@@ -33,7 +33,7 @@ export function formatNames(names: readonly string[]): string {
 	return i18n.t("common.list", { leading: names.slice(0, -1).join(", "), last: names.at(-1) })
 }
 
-export function compareNames(first: string, second: string): number {
+function compareNames(first: string, second: string): number {
 	return collator.compare(first, second)
 }
 

@@ -1,6 +1,6 @@
 import type { ClassSummary, PlacementEntity } from "@/types/api"
 
-export type PlacementState = PlacementEntity["status"] | "needsNewSchool" | "removed" | "rollover"
+type PlacementState = PlacementEntity["status"] | "needsNewSchool" | "removed" | "rollover"
 
 export function getPlacementState(placement: PlacementEntity): PlacementState {
 	if (placement.needsNewSchool) return "needsNewSchool"

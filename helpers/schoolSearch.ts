@@ -11,7 +11,7 @@ const KIND_KEYWORDS: Record<SchoolKind, string> = {
 }
 
 /** Both texts are normalized, and have a space before and after every word. */
-export interface SchoolIndexEntry {
+interface SchoolIndexEntry {
 	school: SchoolRecord
 	name: string
 	keywords: string

@@ -6,7 +6,7 @@ export interface Size {
 type Point = { x: number; y: number }
 
 /** A scale, and the offset of the content's centre from the viewport's centre. */
-export type Zoom = Point & { scale: number }
+type Zoom = Point & { scale: number }
 
 export const IDENTITY_ZOOM: Zoom = { x: 0, y: 0, scale: 1 }
 

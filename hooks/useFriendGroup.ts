@@ -6,7 +6,7 @@ interface FriendGroupMatch {
 	group: PublishedFriendGroup
 }
 
-/** Returns a group with its round, null if it is gone or has no id, or undefined while reading. */
+/** Returns a group with its round, null if it is deleted or has no id, or undefined while reading. */
 export function useFriendGroup(groupId: string | undefined): FriendGroupMatch | null | undefined {
 	const rounds = useEntities("friendGroupRound")
 	if (!groupId) return null

@@ -3,7 +3,7 @@ import { useMemo } from "react"
 import { useServices } from "@/contexts/ServicesContext"
 import { useSession } from "@/contexts/SessionContext"
 
-export type PhotoSize = "thumbnail" | "full"
+type PhotoSize = "thumbnail" | "full"
 
 /** Returns the authorized source of a photo, which expo-image caches on disk by id and size. */
 export function usePhotoSource(photoId: string, size: PhotoSize): ImageSource {

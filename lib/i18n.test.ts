@@ -2,8 +2,8 @@ import { formatPhoneNumber } from "@/helpers/phone"
 import en from "@/locales/en.json"
 import nb from "@/locales/nb.json"
 import { getDeviceLanguage, i18n, setLanguage } from "./i18n"
+import { readTranslationAsset } from "./jsonAssets"
 import { LANGUAGES } from "./languages"
-import { readTranslationAsset } from "./translationAssets"
 
 beforeEach(() => setLanguage("nb"))
 

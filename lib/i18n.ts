@@ -4,8 +4,8 @@ import { createInstance, type BackendModule, type PostProcessorModule } from "i1
 import { initReactI18next } from "react-i18next"
 import type nb from "@/locales/nb.json"
 import { isolateText, markRightToLeft } from "./bidi"
+import { readTranslationAsset } from "./jsonAssets"
 import { getDirection, getFallbackLanguage, isLanguageCode, type LanguageCode } from "./languages"
-import { readTranslationAsset } from "./translationAssets"
 
 declare module "i18next" {
 	interface CustomTypeOptions {

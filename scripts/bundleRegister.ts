@@ -1,6 +1,6 @@
 import { readFileSync, writeFileSync } from "node:fs"
 
-const OUTPUT_FILE = "assets/register.json"
+const OUTPUT_FILE = "assets/register.txt"
 
 function readRegister(inputFile: string): unknown[] {
 	const records: unknown = JSON.parse(readFileSync(inputFile, "utf8"))

@@ -1,5 +1,5 @@
 /** `npm run build` generates the file. */
-declare module "@/assets/register.json" {
-	const schools: import("./services").BundledSchool[]
-	export default schools
+declare module "*/register.txt" {
+	const assetId: number
+	export default assetId
 }

@@ -1,6 +1,6 @@
 import { getDirection, needsSystemFont } from "@/lib/languages"
 
-export type FontWeight = "regular" | "bold" | "extrabold"
+type FontWeight = "regular" | "bold" | "extrabold"
 
 const NUNITO_CLASSES = { regular: "font-regular", bold: "font-bold", extrabold: "font-extrabold" }
 const SYSTEM_FONT_CLASSES = { regular: "font-[400]", bold: "font-[700]", extrabold: "font-[700]" }

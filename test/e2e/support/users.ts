@@ -54,7 +54,7 @@ export async function createUser(name: string, changes: ProfileUpdate = {}): Pro
 	return { ...user, profile: await getData(user.api.PATCH("/me", { body })) }
 }
 
-export type TestClass = Pick<ChildInput, "schoolId" | "grade" | "className">
+type TestClass = Pick<ChildInput, "schoolId" | "grade" | "className">
 
 export function createSchool(kind: SchoolKind = "school") {
 	const name = `Test ${randomUUID().slice(0, 8)} ${kind === "school" ? "skole" : "barnehage"}`
