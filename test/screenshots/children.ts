@@ -30,6 +30,10 @@ test("add child", async ({ openApp }) => {
 
 	await openScreen(page, "AddChild", { isOnboarding: true })
 	await captureWithText(page, "children/add-school", "Hopp over")
+	await page.getByRole("searchbox").fill("xyz")
+	await captureWithText(page, "children/add-school-empty", "Ingen treff")
+	await page.getByRole("searchbox").fill("sol")
+	await captureWithText(page, "children/add-school-results", "Solbakken skole")
 	await selectSchoolAndGrade(page, "Solbakken skole", 3)
 	await getButton(page, "Klassen står ikke her").click()
 	await getButton(page, "Neste").click()
@@ -160,4 +164,10 @@ test("attention items", async ({ openApp }) => {
 	})
 	await openScreen(page, "AddChild", { isOnboarding: true })
 	await captureWithText(page, "children/invite-received", "Engangskode")
+})
+
+test("a child that is no longer the user's", async ({ openApp }) => {
+	const page = await openApp(await createUser("Tone Bakke"))
+	await openScreen(page, "ChildDetail", { childId: randomUUID() })
+	await captureWithText(page, "children/detail-missing", "Barnet er ikke her lenger")
 })

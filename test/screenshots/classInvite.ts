@@ -34,6 +34,9 @@ test("a class with several requests and no invite", async ({ openApp }) => {
 test("the invitee", async ({ openApp }) => {
 	const invite = await fetchDemoInvite()
 	const page = await openApp(await createUser("Tone Bakke"))
+	await openScreen(page, "PlacementRequests")
+	await captureWithText(page, "class-invite/requests-empty", "Ingen venter")
+	await getButton(page, "Tilbake").click()
 	const codeField = page.getByLabel("Skriv inn koden du har fått")
 	await getButton(page, "Jeg har en invitasjonskode").click()
 	await codeField.fill("abcd efgh")

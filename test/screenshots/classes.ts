@@ -1,6 +1,6 @@
 import { openScreen } from "@/test/e2e/support/app"
 import { expect, test } from "@/test/e2e/support/fixtures"
-import { captureState } from "@/test/e2e/support/screenshots"
+import { captureState, captureWithText } from "@/test/e2e/support/screenshots"
 import { addChild, createTwoFamilies, createUser, getUser } from "@/test/e2e/support/users"
 
 test("class list and guardian", async ({ openApp }) => {
@@ -34,7 +34,7 @@ test("past and locked classes", async ({ openApp }) => {
 	await addChild(per, "Ida Olsen", schoolClass)
 	const page = await openApp(per)
 	await openScreen(page, "ClassList")
-	await expect(page.getByText("Klasselisten åpnes")).toBeVisible()
+	await expect(page.getByRole("button", { name: "Se forespørselen" })).toBeVisible()
 	await captureState(page, "classes/locked")
 
 	await page.getByRole("button", { name: "3A · Test" }).click()
@@ -61,6 +61,19 @@ test("unverified class with a hidden duplicate", async ({ openApp }) => {
 
 	await expect(page.getByText("står to ganger")).toBeVisible()
 	await captureState(page, "classes/duplicate")
+})
+
+test("a class list without contact details or matches", async ({ openApp }) => {
+	const { kari, per } = await createTwoFamilies()
+	await kari.api.PATCH("/me", { body: { shareLevel: "hidden" } })
+	const page = await openApp(per)
+	await openScreen(page, "ClassList", { query: "Vilde" })
+	await captureWithText(page, "classes/no-matches", "Ingen treff i denne klassen")
+
+	await page.getByRole("searchbox").fill("Kari")
+	await page.getByRole("button", { name: "Kari Hansen" }).click()
+	await expect(page.getByText("deler ikke kontaktinformasjon")).toBeInViewport()
+	await captureState(page, "classes/guardian-not-shared")
 })
 
 test("search", async ({ openApp }) => {
