@@ -2,7 +2,7 @@ import { CommonActions, StackActions } from "@react-navigation/native"
 import { navigationRef } from "@/navigation/stack"
 import { createApiClient } from "@/services/api/client"
 import { unwrap } from "@/services/api/unwrap"
-import { insertWrite } from "@/services/database/pendingWrites"
+import { getNextWrite, insertWrite } from "@/services/database/pendingWrites"
 import { getSessionManager } from "@/services/session/sessionManager"
 import type { ScheduledNotification } from "@/types/notifications"
 import type { AppServices } from "@/types/services"
@@ -21,6 +21,7 @@ interface TestControls {
 	storeWrites: (writes: Write[]) => Promise<void>
 	/** Resolves once the database writes that have started are committed. */
 	waitForDatabase: () => Promise<void>
+	hasQueuedWrites: () => Promise<boolean>
 	/** Resolves once a sync that starts after this call has ended. */
 	waitForSync: () => Promise<void>
 	openScreen: (name: string, params?: object) => void
@@ -55,6 +56,7 @@ export function exposeTestControls(services: AppServices): void {
 			})
 		},
 		waitForDatabase: async () => manager.session.getValue()?.database.read(async () => {}),
+		hasQueuedWrites: async () => !!(await manager.session.getValue()?.database.read(getNextWrite)),
 		waitForSync: async () => manager.session.getValue()?.sync.syncNow(),
 		openScreen: (name, params) => navigationRef.dispatch(CommonActions.navigate(name, params)),
 		goBack: () => navigationRef.goBack(),

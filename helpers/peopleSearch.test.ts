@@ -1,13 +1,13 @@
 import { buildPerson } from "@/test/factories/people"
 import { getFullName } from "./names"
-import { searchPeople } from "./peopleSearch"
+import { buildPeopleIndex, searchPeople } from "./peopleSearch"
 
 function searchNames(names: string[], query: string) {
 	const people = names.map((name) => {
 		const [firstName, lastName] = name.split(" ")
 		return buildPerson({ firstName, lastName })
 	})
-	return searchPeople(people, query).map(getFullName)
+	return searchPeople(buildPeopleIndex(people), query).map(getFullName)
 }
 
 test("ranks whole words, then the start of the name, the start of a word and a substring", () => {

@@ -1,7 +1,8 @@
 import { sortBy } from "es-toolkit"
 import type { Person } from "@/types/api"
 import { getFullName, sortByName } from "./names"
-import { matchesSearch, normalizeSearchText } from "./search"
+import { normalizeSearchText } from "./search"
+import { buildSearchIndex, filterSearchIndex, type SearchEntry } from "./searchIndex"
 
 /** Lower is better: whole words, then the start of the name, the start of words, any substring. */
 function rankMatch(name: string, query: string): number {
@@ -12,15 +13,19 @@ function rankMatch(name: string, query: string): number {
 	return terms.every((term) => words.some((word) => word.startsWith(term))) ? 2 : 3
 }
 
-/** Returns the people whose name matches `query`: the best match first, then alphabetically. */
-export function searchPeople<Item extends Person>(people: Item[], query: string): Item[] {
-	const normalizedQuery = normalizeSearchText(query)
-	if (normalizedQuery === "") return []
+export function buildPeopleIndex<Item extends Person>(people: Item[]): SearchEntry<Item>[] {
+	return buildSearchIndex(sortByName(people, getFullName), getFullName)
+}
 
-	const matches = people.filter((person) => matchesSearch(getFullName(person), query))
-	const rankedMatches = sortByName(matches, getFullName).map((person) => ({
-		person,
-		rank: rankMatch(normalizeSearchText(getFullName(person)), normalizedQuery),
+/** Returns the people whose name matches `query`: the best match first, then alphabetically. */
+export function searchPeople<Item extends Person>(
+	index: SearchEntry<Item>[],
+	query: string,
+): Item[] {
+	const normalizedQuery = normalizeSearchText(query)
+	const matches = filterSearchIndex(index, query).map(({ item, normalizedText }) => ({
+		item,
+		rank: rankMatch(normalizedText, normalizedQuery),
 	}))
-	return sortBy(rankedMatches, ["rank"]).map(({ person }) => person)
+	return sortBy(matches, ["rank"]).map(({ item }) => item)
 }

@@ -1,7 +1,12 @@
 import { deburr } from "es-toolkit"
 
-/** The `drawDistance` of a result list. Each keystroke also renders the rows outside the screen. */
-export const SEARCH_DRAW_DISTANCE = 60
+/** For the FlashList of a search's results. */
+export const SEARCH_LIST_PROPS = {
+	// Each keystroke also renders the rows outside the screen.
+	drawDistance: 60,
+	// By default, the first screenful takes a layout pass for every two rows.
+	overrideProps: { initialDrawBatchSize: 12 },
+}
 
 /** Lowercases, removes diacritics and collapses whitespace: " Bjørn  Ås" becomes "bjorn as". */
 export function normalizeSearchText(text: string): string {

@@ -10,7 +10,7 @@ export interface SearchEntry<Item> {
 	normalizedText: string
 }
 
-export interface ExcerptWord {
+export interface ExcerptSpan {
 	text: string
 	isMatch: boolean
 }
@@ -38,8 +38,19 @@ export function filterSearchIndex<Item>(
 	)
 }
 
+/** Each span is a node to draw, so neighbours that look the same become one. */
+function mergeSpans(spans: ExcerptSpan[]): ExcerptSpan[] {
+	const mergedSpans: ExcerptSpan[] = []
+	for (const span of spans) {
+		const lastSpan = mergedSpans.at(-1)
+		if (lastSpan?.isMatch === span.isMatch) lastSpan.text += ` ${span.text}`
+		else mergedSpans.push({ ...span })
+	}
+	return mergedSpans
+}
+
 /** Returns the words of `text` from just before its first match, with "…" for omitted words. */
-export function buildExcerpt(text: string, query: string): ExcerptWord[] {
+export function buildExcerpt(text: string, query: string): ExcerptSpan[] {
 	const terms = listSearchTerms(query)
 	const words = text.trim().split(/\s+/)
 
@@ -57,5 +68,5 @@ export function buildExcerpt(text: string, query: string): ExcerptWord[] {
 	const excerpt = words.slice(start, end)
 	if (start > 0) excerpt.unshift("…")
 	if (end < words.length) excerpt.push("…")
-	return excerpt.map((word) => ({ text: word, isMatch: matchesTerm(word) }))
+	return mergeSpans(excerpt.map((word) => ({ text: word, isMatch: matchesTerm(word) })))
 }

@@ -1,6 +1,6 @@
 import { useMemo } from "react"
 import { findLatestClass } from "@/helpers/guardianDescription"
-import { searchPeople } from "@/helpers/peopleSearch"
+import { buildPeopleIndex, searchPeople } from "@/helpers/peopleSearch"
 import { formatClassAndSchool, formatSchoolYear } from "@/helpers/placements"
 import type { ChildEntity, ClassEntity, GuardianEntity } from "@/types/api"
 import { useDescribeGuardian } from "./useDescribeGuardian"
@@ -22,7 +22,7 @@ export function usePeopleSearch(query: string): PersonResult[] | undefined {
 	const classes = useEntities("class")
 	const describeGuardian = useDescribeGuardian()
 
-	const people = useMemo(() => {
+	const index = useMemo(() => {
 		if (!children || !guardians || !classes) return undefined
 		const childResults = children.flatMap((child) => {
 			const schoolClass = findLatestClass(child, classes)
@@ -33,8 +33,8 @@ export function usePeopleSearch(query: string): PersonResult[] | undefined {
 			...guardian,
 			description: describeGuardian(guardian.id).summaryWithSchool,
 		}))
-		return [...childResults, ...guardianResults]
+		return buildPeopleIndex([...childResults, ...guardianResults])
 	}, [children, guardians, classes, describeGuardian])
 
-	return useMemo(() => people && searchPeople(people, query), [people, query])
+	return useMemo(() => index && searchPeople(index, query), [index, query])
 }

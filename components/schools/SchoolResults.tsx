@@ -7,7 +7,7 @@ import { ErrorState } from "@/components/ui/ErrorState"
 import { ScrollContent } from "@/components/ui/ScrollContent"
 import { SkeletonList } from "@/components/ui/SkeletonList"
 import { buildSchoolIndex, searchSchools } from "@/helpers/schoolSearch"
-import { SEARCH_DRAW_DISTANCE } from "@/helpers/search"
+import { SEARCH_LIST_PROPS } from "@/helpers/search"
 import { useRegister } from "@/hooks/useRegister"
 import type { SchoolRecord } from "@/types/api"
 import { SchoolResultRow } from "./SchoolResultRow"
@@ -52,7 +52,7 @@ export const SchoolResults = memo(function SchoolResults({ query, onSelect }: Sc
 	return (
 		<FlashList
 			ref={listRef}
-			drawDistance={SEARCH_DRAW_DISTANCE}
+			{...SEARCH_LIST_PROPS}
 			data={results}
 			keyboardShouldPersistTaps="handled"
 			maintainVisibleContentPosition={{ disabled: true }}

@@ -8,11 +8,11 @@ interface ExcerptProps {
 
 /** Goes inside an `AppText`. */
 export function Excerpt({ text, query }: ExcerptProps) {
-	return buildExcerpt(text, query).map((word, index) =>
-		word.isMatch ? (
-			<AppText key={index} variant="captionStrong" color="primary">{`${word.text} `}</AppText>
+	return buildExcerpt(text, query).map((span, index) =>
+		span.isMatch ? (
+			<AppText key={index} variant="captionStrong" color="primary">{`${span.text} `}</AppText>
 		) : (
-			`${word.text} `
+			`${span.text} `
 		),
 	)
 }

@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef } from "@shopify/flash-list"
-import { memo, useEffect, useRef, useState } from "react"
+import { useEffect, useRef, useState } from "react"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 import { PersonAvatar } from "@/components/classes/PersonAvatar"
@@ -7,7 +7,7 @@ import { ListCardRow } from "@/components/ui/ListCardRow"
 import { ListItem } from "@/components/ui/ListItem"
 import { SectionTitle } from "@/components/ui/SectionTitle"
 import { getFullName } from "@/helpers/names"
-import { SEARCH_DRAW_DISTANCE } from "@/helpers/search"
+import { SEARCH_LIST_PROPS } from "@/helpers/search"
 import type { ContentResults } from "@/hooks/useContentSearch"
 import type { PersonResult } from "@/hooks/usePeopleSearch"
 import { ContentResultRow } from "./ContentResultRow"
@@ -17,17 +17,17 @@ const COLLAPSED_ROW_COUNT = 3
 
 type Section = (typeof SECTIONS)[number]
 
-type SearchResults = ContentResults & { person: PersonResult[] }
+type ResultsBySection = ContentResults & { person: PersonResult[] }
 
 interface ResultRow {
 	section: Section
-	result: SearchResults[Section][number]
+	result: ResultsBySection[Section][number]
 	isFirst: boolean
 	isLast: boolean
 	isTruncated: boolean
 }
 
-function buildRows(results: SearchResults, expandedSections: Section[]): ResultRow[] {
+function buildRows(results: ResultsBySection, expandedSections: Section[]): ResultRow[] {
 	const sections = SECTIONS.filter((section) => results[section].length > 0)
 	return sections.flatMap((section) => {
 		const isExpanded = sections.length === 1 || expandedSections.includes(section)
@@ -43,17 +43,12 @@ function buildRows(results: SearchResults, expandedSections: Section[]): ResultR
 }
 
 interface SearchResultListProps {
-	results: SearchResults
+	results: ResultsBySection
 	query: string
 	onSelectPerson: (person: PersonResult) => void
 }
 
-// Memoized, so that a keystroke renders the list only in the deferred render.
-export const SearchResultList = memo(function SearchResultList({
-	results,
-	query,
-	onSelectPerson,
-}: SearchResultListProps) {
+export function SearchResultList({ results, query, onSelectPerson }: SearchResultListProps) {
 	const { t } = useTranslation()
 	const listRef = useRef<FlashListRef<ResultRow>>(null)
 	const [expandedSections, setExpandedSections] = useState<Section[]>([])
@@ -93,7 +88,7 @@ export const SearchResultList = memo(function SearchResultList({
 	return (
 		<FlashList
 			ref={listRef}
-			drawDistance={SEARCH_DRAW_DISTANCE}
+			{...SEARCH_LIST_PROPS}
 			data={buildRows(results, expandedSections)}
 			keyExtractor={({ result }) => ("item" in result ? result.item.id : result.id)}
 			getItemType={({ section }) => section}
@@ -104,4 +99,4 @@ export const SearchResultList = memo(function SearchResultList({
 			renderItem={({ item }) => renderRow(item)}
 		/>
 	)
-})
+}
