@@ -13,6 +13,10 @@ import { exposeTestControls } from "./testControls"
 
 const isBrowser = Platform.OS === "web"
 
+// Safari lacks these, and React Native has them.
+globalThis.requestIdleCallback ??= (callback) => window.setTimeout(callback)
+globalThis.cancelIdleCallback ??= clearTimeout
+
 const services = {
 	// The register then comes from the dev server.
 	...createDeviceServices({ apiUrl: getDevApiUrl(), loadBundledRegister: async () => [] }),

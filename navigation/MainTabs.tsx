@@ -1,8 +1,14 @@
 import Ionicons from "@expo/vector-icons/Ionicons"
-import { createBottomTabNavigator } from "@react-navigation/bottom-tabs"
+import {
+	createBottomTabNavigator,
+	type BottomTabNavigationOptions,
+} from "@react-navigation/bottom-tabs"
 import { Fragment } from "react"
 import { useTranslation } from "react-i18next"
 import { TabBar } from "@/components/ui/TabBar"
+import { useActiveClasses } from "@/hooks/useActiveClasses"
+import { useIdlePeriodCount } from "@/hooks/useIdlePeriodCount"
+import { useSyncStatus } from "@/hooks/useSyncStatus"
 import { useUnreadMessageCount } from "@/hooks/useUnreadMessageCount"
 import { AnnouncementListScreen } from "@/screens/announcements/AnnouncementListScreen"
 import { ConversationListScreen } from "@/screens/conversations/ConversationListScreen"
@@ -13,17 +19,36 @@ import type { TabParamList } from "@/types/navigation"
 
 const Tab = createBottomTabNavigator<TabParamList>()
 
+function createTabIcon(
+	name: "megaphone" | "calendar" | "home" | "chatbubbles" | "grid",
+): BottomTabNavigationOptions["tabBarIcon"] {
+	return function renderTabIcon({ focused, color, size }) {
+		return <Ionicons name={focused ? name : `${name}-outline`} color={color} size={size} />
+	}
+}
+
 const ICONS = {
-	Announcements: "megaphone",
-	EventList: "calendar",
-	Home: "home",
-	ConversationList: "chatbubbles",
-	More: "grid",
-} as const
+	Announcements: createTabIcon("megaphone"),
+	EventList: createTabIcon("calendar"),
+	Home: createTabIcon("home"),
+	ConversationList: createTabIcon("chatbubbles"),
+	More: createTabIcon("grid"),
+}
+
+const PRELOAD_ORDER = ["ConversationList", "Announcements", "EventList", "More"]
+
+/** Mounts the tabs one by one once Home is drawn, so that a first visit has nothing to wait for. */
+function usePreloadedTabNames(): string[] {
+	const { isFirstLoad } = useSyncStatus()
+	const classes = useActiveClasses()
+	const isHomeDrawn = !isFirstLoad && !!classes?.length
+	return PRELOAD_ORDER.slice(0, useIdlePeriodCount(isHomeDrawn ? PRELOAD_ORDER.length : 0))
+}
 
 export function MainTabs() {
 	const { t, i18n } = useTranslation()
 	const unreadMessageCount = useUnreadMessageCount()
+	const preloadedTabNames = usePreloadedTabNames()
 
 	return (
 		<Tab.Navigator
@@ -34,10 +59,8 @@ export function MainTabs() {
 			screenLayout={({ children }) => <Fragment key={i18n.language}>{children}</Fragment>}
 			screenOptions={({ route }) => ({
 				headerShown: false,
-				tabBarIcon: ({ focused, color, size }) => {
-					const name = ICONS[route.name]
-					return <Ionicons name={focused ? name : `${name}-outline`} color={color} size={size} />
-				},
+				lazy: !preloadedTabNames.includes(route.name),
+				tabBarIcon: ICONS[route.name],
 			})}
 		>
 			<Tab.Screen

@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native"
-import { compact } from "es-toolkit"
+import { compact, isEqual } from "es-toolkit"
+import { memo } from "react"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 import { Button } from "@/components/ui/Button"
@@ -8,15 +9,17 @@ import { ListItem } from "@/components/ui/ListItem"
 import { formatAudience } from "@/helpers/audience"
 import { formatDeadline, formatEventStart } from "@/helpers/eventDates"
 import type { Invitation } from "@/helpers/events"
+import { useMinuteRefresh } from "@/hooks/useMinuteRefresh"
 import { useOwnChildren } from "@/hooks/useOwnChildren"
 import { useSubmitRsvp } from "@/hooks/useSubmitRsvp"
 
 /** A row for a ListCard, which asks for one child's answer. */
-export function InvitationItem({ event, childId }: Invitation) {
+export const InvitationItem = memo(function InvitationItem({ event, childId }: Invitation) {
 	const { t } = useTranslation()
 	const navigation = useNavigation()
 	const submitRsvp = useSubmitRsvp(event.id, childId)
 	const child = useOwnChildren()?.find(({ id }) => id === childId)
+	useMinuteRefresh()
 	if (!child) return null
 
 	const question = t("events.rsvp.question", { name: child.firstName, title: event.title })
@@ -51,4 +54,4 @@ export function InvitationItem({ event, childId }: Invitation) {
 			</View>
 		</View>
 	)
-}
+}, isEqual)

@@ -1,10 +1,11 @@
 import { useNavigation } from "@react-navigation/native"
+import { memo } from "react"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 import { Card } from "@/components/ui/Card"
 import { TileButton } from "@/components/ui/TileButton"
 
-export function ShortcutCard() {
+export const ShortcutCard = memo(function ShortcutCard() {
 	const { t } = useTranslation()
 	const navigation = useNavigation()
 
@@ -45,4 +46,4 @@ export function ShortcutCard() {
 			</View>
 		</Card>
 	)
-}
+})

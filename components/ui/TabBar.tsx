@@ -10,27 +10,15 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
 			className="flex-row border-t border-border bg-surface px-1.5"
 			style={{ paddingBottom: Math.max(insets.bottom, 6) }}
 		>
-			{state.routes.map((route, index) => {
-				const isFocused = index === state.index
-
-				function handlePress() {
-					const event = navigation.emit({
-						type: "tabPress",
-						target: route.key,
-						canPreventDefault: true,
-					})
-					if (!isFocused && !event.defaultPrevented) navigation.navigate(route.name, route.params)
-				}
-
-				return (
-					<TabBarItem
-						key={route.key}
-						options={descriptors[route.key]?.options ?? {}}
-						focused={isFocused}
-						onPress={handlePress}
-					/>
-				)
-			})}
+			{state.routes.map((route, index) => (
+				<TabBarItem
+					key={route.key}
+					route={route}
+					navigation={navigation}
+					options={descriptors[route.key]?.options ?? {}}
+					focused={index === state.index}
+				/>
+			))}
 		</View>
 	)
 }

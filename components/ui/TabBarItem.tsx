@@ -1,5 +1,8 @@
-import type { BottomTabNavigationOptions } from "@react-navigation/bottom-tabs"
+import type { BottomTabBarProps, BottomTabNavigationOptions } from "@react-navigation/bottom-tabs"
+import type { Route } from "@react-navigation/native"
 import { clsx } from "clsx"
+import { isEqual } from "es-toolkit"
+import { memo } from "react"
 import { useTranslation } from "react-i18next"
 import { Pressable, View } from "react-native"
 import { useColors } from "@/contexts/ThemeContext"
@@ -7,24 +10,35 @@ import { AppText } from "./AppText"
 import { CountBadge } from "./CountBadge"
 
 interface TabBarItemProps {
+	route: Route<string>
+	navigation: BottomTabBarProps["navigation"]
 	options: BottomTabNavigationOptions
 	focused: boolean
-	onPress: () => void
 }
 
-export function TabBarItem({ options, focused, onPress }: TabBarItemProps) {
+export const TabBarItem = memo(function TabBarItem({
+	route,
+	navigation,
+	options,
+	focused,
+}: TabBarItemProps) {
 	const { t } = useTranslation()
 	const colors = useColors()
 	const label = options.title
 	const count = Number(options.tabBarBadge ?? 0)
 	const iconColor = focused ? colors["on-primary"] : colors.muted
 
+	function handlePress() {
+		const event = navigation.emit({ type: "tabPress", target: route.key, canPreventDefault: true })
+		if (!focused && !event.defaultPrevented) navigation.navigate(route.name, route.params)
+	}
+
 	return (
 		<Pressable
 			role="tab"
 			aria-selected={focused}
 			aria-label={count > 0 ? t("common.labelWithCount", { label, count }) : label}
-			onPress={onPress}
+			onPress={handlePress}
 			className="flex-1 items-center pt-1.5 active:opacity-70"
 		>
 			<View
@@ -51,4 +65,4 @@ export function TabBarItem({ options, focused, onPress }: TabBarItemProps) {
 			</AppText>
 		</Pressable>
 	)
-}
+}, isEqual)

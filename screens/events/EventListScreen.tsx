@@ -1,4 +1,3 @@
-import { useIsFocused } from "@react-navigation/native"
 import { FlashList } from "@shopify/flash-list"
 import { useState } from "react"
 import { useTranslation } from "react-i18next"
@@ -15,6 +14,7 @@ import { ScrollContent } from "@/components/ui/ScrollContent"
 import { filterEvents, groupEventsByDate, type EventFilter } from "@/helpers/eventList"
 import { useDefaultAudience } from "@/hooks/useDefaultAudience"
 import { useEvents } from "@/hooks/useEvents"
+import { useMinuteRefresh } from "@/hooks/useMinuteRefresh"
 import { useRefreshControl } from "@/hooks/useRefreshControl"
 import { useSyncStatus } from "@/hooks/useSyncStatus"
 import type { TabScreenProps } from "@/types/navigation"
@@ -27,8 +27,8 @@ export function EventListScreen({ navigation }: TabScreenProps<"EventList">) {
 	const defaultAudience = useDefaultAudience()
 	const { refresh } = useSyncStatus()
 	const refreshControl = useRefreshControl(refresh)
-	// The groups depend on the clock, so the tab renders again whenever it is opened.
-	useIsFocused()
+	// The groups depend on the clock.
+	useMinuteRefresh()
 	const entries = groupEventsByDate(t, filterEvents(events ?? [], filter))
 
 	function handleCreate() {
