@@ -6,9 +6,10 @@ import {
 import { Fragment } from "react"
 import { useTranslation } from "react-i18next"
 import { TabBar } from "@/components/ui/TabBar"
+import { useSession } from "@/contexts/SessionContext"
 import { useActiveClasses } from "@/hooks/useActiveClasses"
 import { useIdlePeriodCount } from "@/hooks/useIdlePeriodCount"
-import { useSyncStatus } from "@/hooks/useSyncStatus"
+import { useStore } from "@/hooks/useStore"
 import { useUnreadMessageCount } from "@/hooks/useUnreadMessageCount"
 import { AnnouncementListScreen } from "@/screens/announcements/AnnouncementListScreen"
 import { ConversationListScreen } from "@/screens/conversations/ConversationListScreen"
@@ -39,7 +40,7 @@ const PRELOAD_ORDER = ["ConversationList", "Announcements", "EventList", "More"]
 
 /** Mounts the tabs one by one once Home is drawn, so that a first visit has nothing to wait for. */
 function usePreloadedTabNames(): string[] {
-	const { isFirstLoad } = useSyncStatus()
+	const isFirstLoad = useStore(useSession().sync.isFirstLoad)
 	const classes = useActiveClasses()
 	const isHomeDrawn = !isFirstLoad && !!classes?.length
 	return PRELOAD_ORDER.slice(0, useIdlePeriodCount(isHomeDrawn ? PRELOAD_ORDER.length : 0))

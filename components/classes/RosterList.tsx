@@ -5,10 +5,10 @@ import { useTranslation } from "react-i18next"
 import { FirstLoadFallback } from "@/components/sync/FirstLoadFallback"
 import { AppText } from "@/components/ui/AppText"
 import { EmptyState } from "@/components/ui/EmptyState"
+import { useSession } from "@/contexts/SessionContext"
 import { filterRoster } from "@/helpers/roster"
 import { useRefreshControl } from "@/hooks/useRefreshControl"
 import { useRoster } from "@/hooks/useRoster"
-import { useSyncStatus } from "@/hooks/useSyncStatus"
 import type { ClassEntity } from "@/types/api"
 import { GuardianSheet } from "./GuardianSheet"
 import { RosterCard } from "./RosterCard"
@@ -23,7 +23,7 @@ export function RosterList({ schoolClass, query }: RosterListProps) {
 	const { t } = useTranslation()
 	const navigation = useNavigation()
 	const roster = useRoster(schoolClass.id)
-	const refreshControl = useRefreshControl(useSyncStatus().refresh)
+	const refreshControl = useRefreshControl(useSession().refresh)
 	const [guardianId, setGuardianId] = useState<string | null>(null)
 
 	return (

@@ -6,7 +6,7 @@ import { EmptyState } from "@/components/ui/EmptyState"
 import { Screen } from "@/components/ui/Screen"
 import { ScreenHeader } from "@/components/ui/ScreenHeader"
 import { ScrollContent } from "@/components/ui/ScrollContent"
-import { useSyncStatus } from "@/hooks/useSyncStatus"
+import { useSession } from "@/contexts/SessionContext"
 
 interface CouncilFallbackProps {
 	isReading: boolean
@@ -18,7 +18,7 @@ interface CouncilFallbackProps {
 /** The whole screen, while its council or matter is being read or is missing. */
 export function CouncilFallback({ isReading, headerVariant, children }: CouncilFallbackProps) {
 	const { t } = useTranslation()
-	const { refresh } = useSyncStatus()
+	const { refresh } = useSession()
 
 	return (
 		<Screen

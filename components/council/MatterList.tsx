@@ -3,9 +3,9 @@ import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 import { FirstLoadFallback } from "@/components/sync/FirstLoadFallback"
 import { EmptyState } from "@/components/ui/EmptyState"
+import { useSession } from "@/contexts/SessionContext"
 import { listMattersByStatus } from "@/helpers/council"
 import { useRefreshControl } from "@/hooks/useRefreshControl"
-import { useSyncStatus } from "@/hooks/useSyncStatus"
 import type { CouncilEntity, CouncilMatterEntity, MatterStatus } from "@/types/api"
 import { MatterListItem } from "./MatterListItem"
 import { PeopleSummaryCard } from "./PeopleSummaryCard"
@@ -18,7 +18,7 @@ interface MatterListProps {
 
 export function MatterList({ council, matters, status }: MatterListProps) {
 	const { t } = useTranslation()
-	const { refresh } = useSyncStatus()
+	const { refresh } = useSession()
 	const refreshControl = useRefreshControl(refresh)
 
 	return (

@@ -12,11 +12,11 @@ import { SyncBanner } from "@/components/sync/SyncBanner"
 import { Screen } from "@/components/ui/Screen"
 import { ScreenHeader } from "@/components/ui/ScreenHeader"
 import { ScrollContent } from "@/components/ui/ScrollContent"
+import { useSession } from "@/contexts/SessionContext"
 import { useAnnouncementReadTracking } from "@/hooks/useAnnouncementReadTracking"
 import { useConfirmedMutation } from "@/hooks/useConfirmedMutation"
 import { useEntity } from "@/hooks/useEntities"
 import { usePinAction } from "@/hooks/usePinAction"
-import { useSyncStatus } from "@/hooks/useSyncStatus"
 import type { RootScreenProps } from "@/types/navigation"
 
 export function AnnouncementDetailScreen({
@@ -26,7 +26,7 @@ export function AnnouncementDetailScreen({
 	const { t } = useTranslation()
 	const { announcementId } = route.params
 	const announcement = useEntity("announcement", announcementId)
-	const { refresh } = useSyncStatus()
+	const { refresh } = useSession()
 	const isMotionReduced = useReducedMotion()
 	const scrollViewRef = useRef<ScrollView>(null)
 	const pinAction = usePinAction(announcementId, !!announcement?.isPinned)

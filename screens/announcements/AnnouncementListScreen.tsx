@@ -12,6 +12,7 @@ import { HeaderButton } from "@/components/ui/HeaderButton"
 import { Screen } from "@/components/ui/Screen"
 import { ScreenHeader } from "@/components/ui/ScreenHeader"
 import { ScrollContent } from "@/components/ui/ScrollContent"
+import { useSession } from "@/contexts/SessionContext"
 import { listAnnouncementFilters } from "@/helpers/announcementFilters"
 import { sortAnnouncements } from "@/helpers/announcementOrder"
 import { useActiveClasses } from "@/hooks/useActiveClasses"
@@ -23,7 +24,6 @@ import {
 } from "@/hooks/useAnnouncements"
 import { useFocusedState } from "@/hooks/useFocusedState"
 import { useRefreshControl } from "@/hooks/useRefreshControl"
-import { useSyncStatus } from "@/hooks/useSyncStatus"
 import type { AnnouncementEntity } from "@/types/api"
 import type { TabScreenProps } from "@/types/navigation"
 
@@ -43,7 +43,7 @@ function renderItem({ item }: ListRenderItemInfo<AnnouncementEntity>) {
 export function AnnouncementListScreen({ navigation }: TabScreenProps<"Announcements">) {
 	const { t } = useTranslation()
 	const classes = useActiveClasses()
-	const { refresh } = useSyncStatus()
+	const { refresh } = useSession()
 	const refreshControl = useRefreshControl(refresh)
 	const [filterId, setFilterId] = useState<string | null>(null)
 	const [requestedCount, setRequestedCount] = useState(ANNOUNCEMENT_PAGE_SIZE)

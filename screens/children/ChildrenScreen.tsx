@@ -10,15 +10,15 @@ import { ListCard } from "@/components/ui/ListCard"
 import { Screen } from "@/components/ui/Screen"
 import { ScreenHeader } from "@/components/ui/ScreenHeader"
 import { ScrollContent } from "@/components/ui/ScrollContent"
+import { useSession } from "@/contexts/SessionContext"
 import { useEntities } from "@/hooks/useEntities"
 import { useReceivedInvites } from "@/hooks/useInvites"
 import { useOwnChildren } from "@/hooks/useOwnChildren"
-import { useSyncStatus } from "@/hooks/useSyncStatus"
 import type { RootScreenProps } from "@/types/navigation"
 
 export function ChildrenScreen({ navigation }: RootScreenProps<"Children">) {
 	const { t } = useTranslation()
-	const { refresh } = useSyncStatus()
+	const { refresh } = useSession()
 	const children = useOwnChildren()
 	const placements = useEntities("placement")
 	const invites = useReceivedInvites() ?? []

@@ -12,17 +12,17 @@ import { Notice } from "@/components/ui/Notice"
 import { Screen } from "@/components/ui/Screen"
 import { ScreenHeader } from "@/components/ui/ScreenHeader"
 import { ScrollContent } from "@/components/ui/ScrollContent"
+import { useSession } from "@/contexts/SessionContext"
 import { getOpenClassInvite } from "@/helpers/invites"
 import { formatClassAndSchool } from "@/helpers/placements"
 import { useActiveClasses } from "@/hooks/useActiveClasses"
 import { usePendingRequests } from "@/hooks/usePendingRequests"
-import { useSyncStatus } from "@/hooks/useSyncStatus"
 import type { RootScreenProps } from "@/types/navigation"
 
 export function ClassInviteScreen({ route }: RootScreenProps<"ClassInvite">) {
 	const { t } = useTranslation()
 	const { classId } = route.params
-	const { refresh } = useSyncStatus()
+	const { refresh } = useSession()
 	const classes = useActiveClasses()
 	const requests = usePendingRequests()?.filter(({ request }) => request.classId === classId) ?? []
 	const schoolClass = classes?.find(({ id }) => id === classId)

@@ -12,14 +12,14 @@ import { Screen } from "@/components/ui/Screen"
 import { ScreenHeader } from "@/components/ui/ScreenHeader"
 import { ScrollContent } from "@/components/ui/ScrollContent"
 import { SearchField } from "@/components/ui/SearchField"
+import { useSession } from "@/contexts/SessionContext"
 import { formatClassAndSchool } from "@/helpers/placements"
 import { useClassMemberships } from "@/hooks/useClassMemberships"
-import { useSyncStatus } from "@/hooks/useSyncStatus"
 import type { RootScreenProps } from "@/types/navigation"
 
 export function ClassListScreen({ navigation, route }: RootScreenProps<"ClassList">) {
 	const { t } = useTranslation()
-	const { refresh } = useSyncStatus()
+	const { refresh } = useSession()
 	const memberships = useClassMemberships()
 	const [query, setQuery] = useState(route.params?.query ?? "")
 	const [isSwitcherOpen, setIsSwitcherOpen] = useState(false)

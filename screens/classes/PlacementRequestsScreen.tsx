@@ -11,12 +11,12 @@ import { Notice } from "@/components/ui/Notice"
 import { Screen } from "@/components/ui/Screen"
 import { ScreenHeader } from "@/components/ui/ScreenHeader"
 import { ScrollContent } from "@/components/ui/ScrollContent"
+import { useSession } from "@/contexts/SessionContext"
 import { usePendingRequests } from "@/hooks/usePendingRequests"
-import { useSyncStatus } from "@/hooks/useSyncStatus"
 
 export function PlacementRequestsScreen() {
 	const { t } = useTranslation()
-	const { refresh } = useSyncStatus()
+	const { refresh } = useSession()
 	const requests = usePendingRequests()
 
 	return (

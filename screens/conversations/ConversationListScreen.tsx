@@ -11,12 +11,12 @@ import { Screen } from "@/components/ui/Screen"
 import { ScreenHeader } from "@/components/ui/ScreenHeader"
 import { ScrollContent } from "@/components/ui/ScrollContent"
 import { SearchField } from "@/components/ui/SearchField"
+import { useSession } from "@/contexts/SessionContext"
 import { buildConversationRows, matchesConversation } from "@/helpers/conversationList"
 import { useActiveClasses } from "@/hooks/useActiveClasses"
 import { useConversationSummaries } from "@/hooks/useConversations"
 import { useDescribeGuardian } from "@/hooks/useDescribeGuardian"
 import { useRefreshControl } from "@/hooks/useRefreshControl"
-import { useSyncStatus } from "@/hooks/useSyncStatus"
 import type { TabScreenProps } from "@/types/navigation"
 
 export function ConversationListScreen({ navigation }: TabScreenProps<"ConversationList">) {
@@ -24,7 +24,7 @@ export function ConversationListScreen({ navigation }: TabScreenProps<"Conversat
 	const conversations = useConversationSummaries()
 	const activeClasses = useActiveClasses() ?? []
 	const describeGuardian = useDescribeGuardian()
-	const { refresh } = useSyncStatus()
+	const { refresh } = useSession()
 	const refreshControl = useRefreshControl(refresh)
 	const [query, setQuery] = useState("")
 

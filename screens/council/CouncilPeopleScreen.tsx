@@ -10,9 +10,9 @@ import { ListItem } from "@/components/ui/ListItem"
 import { Screen } from "@/components/ui/Screen"
 import { ScreenHeader } from "@/components/ui/ScreenHeader"
 import { ScrollContent } from "@/components/ui/ScrollContent"
+import { useSession } from "@/contexts/SessionContext"
 import { useActiveClasses } from "@/hooks/useActiveClasses"
 import { useCouncil, useCouncilRoles } from "@/hooks/useCouncils"
-import { useSyncStatus } from "@/hooks/useSyncStatus"
 import type { RootScreenProps } from "@/types/navigation"
 
 export function CouncilPeopleScreen({ navigation, route }: RootScreenProps<"CouncilPeople">) {
@@ -21,7 +21,7 @@ export function CouncilPeopleScreen({ navigation, route }: RootScreenProps<"Coun
 	const council = useCouncil(schoolId)
 	const roles = useCouncilRoles(schoolId)
 	const classes = useActiveClasses()?.filter((schoolClass) => schoolClass.schoolId === schoolId)
-	const { refresh } = useSyncStatus()
+	const { refresh } = useSession()
 
 	const isReading = council === undefined || !roles || !classes
 	if (isReading || !council) return <CouncilFallback isReading={isReading} />

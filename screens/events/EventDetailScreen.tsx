@@ -12,9 +12,9 @@ import { SyncBanner } from "@/components/sync/SyncBanner"
 import { Screen } from "@/components/ui/Screen"
 import { ScreenHeader } from "@/components/ui/ScreenHeader"
 import { ScrollContent } from "@/components/ui/ScrollContent"
+import { useSession } from "@/contexts/SessionContext"
 import { useConfirmedMutation } from "@/hooks/useConfirmedMutation"
 import { useEntity } from "@/hooks/useEntities"
-import { useSyncStatus } from "@/hooks/useSyncStatus"
 import { showToast } from "@/lib/toast"
 import type { RootScreenProps } from "@/types/navigation"
 
@@ -25,7 +25,7 @@ export function EventDetailScreen({ navigation, route }: RootScreenProps<"EventD
 	const { t } = useTranslation()
 	const { eventId } = route.params
 	const event = useEntity("event", eventId)
-	const { refresh } = useSyncStatus()
+	const { refresh } = useSession()
 	const isMotionReduced = useReducedMotion()
 	const scrollViewRef = useRef<ScrollView>(null)
 	const [isTitleHidden, setIsTitleHidden] = useState(false)

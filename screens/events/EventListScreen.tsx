@@ -11,12 +11,12 @@ import { IconButton } from "@/components/ui/IconButton"
 import { Screen } from "@/components/ui/Screen"
 import { ScreenHeader } from "@/components/ui/ScreenHeader"
 import { ScrollContent } from "@/components/ui/ScrollContent"
+import { useSession } from "@/contexts/SessionContext"
 import { filterEvents, groupEventsByDate, type EventFilter } from "@/helpers/eventList"
 import { useDefaultAudience } from "@/hooks/useDefaultAudience"
 import { useEvents } from "@/hooks/useEvents"
 import { useMinuteRefresh } from "@/hooks/useMinuteRefresh"
 import { useRefreshControl } from "@/hooks/useRefreshControl"
-import { useSyncStatus } from "@/hooks/useSyncStatus"
 import type { TabScreenProps } from "@/types/navigation"
 
 export function EventListScreen({ navigation }: TabScreenProps<"EventList">) {
@@ -25,7 +25,7 @@ export function EventListScreen({ navigation }: TabScreenProps<"EventList">) {
 	const events = useEvents(filter === "past" ? "all" : "current")
 	const currentEvents = useEvents("current")
 	const defaultAudience = useDefaultAudience()
-	const { refresh } = useSyncStatus()
+	const { refresh } = useSession()
 	const refreshControl = useRefreshControl(refresh)
 	// The groups depend on the clock.
 	useMinuteRefresh()

@@ -9,14 +9,14 @@ import { EmptyState } from "@/components/ui/EmptyState"
 import { Screen } from "@/components/ui/Screen"
 import { ScreenHeader } from "@/components/ui/ScreenHeader"
 import { ScrollContent } from "@/components/ui/ScrollContent"
+import { useSession } from "@/contexts/SessionContext"
 import { formatClassAndSchool } from "@/helpers/placements"
 import { useEntities, useEntity } from "@/hooks/useEntities"
-import { useSyncStatus } from "@/hooks/useSyncStatus"
 import type { RootScreenProps } from "@/types/navigation"
 
 export function FriendGroupsScreen({ navigation, route }: RootScreenProps<"FriendGroups">) {
 	const { t } = useTranslation()
-	const { refresh } = useSyncStatus()
+	const { refresh } = useSession()
 	const children = useEntities("child")
 	const allRounds = useEntities("friendGroupRound")
 	const requestedRound = allRounds?.find(({ id }) => id === route.params.roundId)

@@ -15,18 +15,18 @@ import { SyncBanner } from "@/components/sync/SyncBanner"
 import { ListCard } from "@/components/ui/ListCard"
 import { Screen } from "@/components/ui/Screen"
 import { ScrollContent } from "@/components/ui/ScrollContent"
+import { useSession } from "@/contexts/SessionContext"
 import { selectHomeContent } from "@/helpers/home"
 import { useActiveClasses } from "@/hooks/useActiveClasses"
 import { ANNOUNCEMENT_PAGE_SIZE, useAnnouncements } from "@/hooks/useAnnouncements"
 import { useEvents } from "@/hooks/useEvents"
 import { useFamilyAttentionItems } from "@/hooks/useFamilyAttentionItems"
 import { useOwnChildren } from "@/hooks/useOwnChildren"
-import { useSyncStatus } from "@/hooks/useSyncStatus"
 import type { TabScreenProps } from "@/types/navigation"
 
 export function HomeScreen({ navigation }: TabScreenProps<"Home">) {
 	const { t } = useTranslation()
-	const { refresh } = useSyncStatus()
+	const { refresh } = useSession()
 	const children = useOwnChildren()
 	const activeClasses = useActiveClasses()
 	const events = useEvents("current")

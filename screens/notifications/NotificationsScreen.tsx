@@ -12,10 +12,10 @@ import { Screen } from "@/components/ui/Screen"
 import { ScreenHeader } from "@/components/ui/ScreenHeader"
 import { ScrollContent } from "@/components/ui/ScrollContent"
 import { SectionTitle } from "@/components/ui/SectionTitle"
+import { useSession } from "@/contexts/SessionContext"
 import { useEnqueue } from "@/hooks/useEnqueue"
 import { useNotifications } from "@/hooks/useNotifications"
 import { useRefreshControl } from "@/hooks/useRefreshControl"
-import { useSyncStatus } from "@/hooks/useSyncStatus"
 import { openNotificationTarget } from "@/navigation/openNotificationTarget"
 import type { NotificationEntity } from "@/types/api"
 import type { RootScreenProps } from "@/types/navigation"
@@ -24,7 +24,7 @@ export function NotificationsScreen({ navigation }: RootScreenProps<"Notificatio
 	const { t } = useTranslation()
 	const notifications = useNotifications()
 	const enqueue = useEnqueue()
-	const { refresh } = useSyncStatus()
+	const { refresh } = useSession()
 	const refreshControl = useRefreshControl(refresh)
 	const unreadIds = (notifications ?? []).filter(({ isRead }) => !isRead).map(({ id }) => id)
 

@@ -14,9 +14,9 @@ import { ScreenHeader } from "@/components/ui/ScreenHeader"
 import { ScrollContent } from "@/components/ui/ScrollContent"
 import { SectionTitle } from "@/components/ui/SectionTitle"
 import { TileButton } from "@/components/ui/TileButton"
+import { useSession } from "@/contexts/SessionContext"
 import { getFullName } from "@/helpers/names"
 import { useProfile } from "@/hooks/useProfile"
-import { useSyncStatus } from "@/hooks/useSyncStatus"
 import type { TabScreenProps } from "@/types/navigation"
 
 const AREA_TILE_PROPS = { variant: "card", className: "min-w-[30%] grow" } as const
@@ -24,7 +24,7 @@ const AREA_TILE_PROPS = { variant: "card", className: "min-w-[30%] grow" } as co
 export function MoreScreen({ navigation }: TabScreenProps<"More">) {
 	const { t } = useTranslation()
 	const profile = useProfile()
-	const { refresh } = useSyncStatus()
+	const { refresh } = useSession()
 	const name = getFullName(profile)
 
 	const searchButton = (

@@ -9,10 +9,10 @@ import { Screen } from "@/components/ui/Screen"
 import { ScreenHeader } from "@/components/ui/ScreenHeader"
 import { ScrollContent } from "@/components/ui/ScrollContent"
 import { SectionTitle } from "@/components/ui/SectionTitle"
+import { useSession } from "@/contexts/SessionContext"
 import { formatDayMonth } from "@/helpers/dates"
 import { getFullName } from "@/helpers/names"
 import type { OwnChild } from "@/hooks/useOwnChildren"
-import { useSyncStatus } from "@/hooks/useSyncStatus"
 import type { PlacementEntity } from "@/types/api"
 import { MembershipItem } from "../placements/MembershipItem"
 import { ClassSection } from "./ClassSection"
@@ -28,7 +28,7 @@ interface ChildOverviewProps {
 export function ChildOverview({ child, placements }: ChildOverviewProps) {
 	const { t } = useTranslation()
 	const navigation = useNavigation()
-	const { refresh } = useSyncStatus()
+	const { refresh } = useSession()
 	const [pastPlacements, currentPlacements] = partition(
 		placements,
 		({ status }) => status === "past",

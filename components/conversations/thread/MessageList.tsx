@@ -1,4 +1,5 @@
 import { FlashList, type FlashListRef } from "@shopify/flash-list"
+import { memoize } from "es-toolkit"
 import * as Haptics from "expo-haptics"
 import { useCallback, useMemo, useState, type RefObject } from "react"
 import { useTranslation } from "react-i18next"
@@ -68,9 +69,15 @@ export function MessageList({
 		return messages && buildThreadRows(mergeMessages(messages, writes, profile), readSnapshot)
 	}, [messages, pendingWrites, conversation.id, profile, readSnapshot])
 
+	const getChildNames = useMemo(
+		() =>
+			memoize((senderId: string) => describeGuardian(senderId, conversation.classId).childNames),
+		[describeGuardian, conversation.classId],
+	)
+
 	function getSenderLabel({ sender, isOwn }: ThreadMessage): string | undefined {
 		if (isOwn || conversation.kind === "direct") return undefined
-		const { childNames } = describeGuardian(sender.id, conversation.classId)
+		const childNames = getChildNames(sender.id)
 		return childNames ? `${getFirstName(sender)} · ${childNames}` : getFullName(sender)
 	}
 
@@ -119,15 +126,14 @@ export function MessageList({
 					/>
 				}
 				renderItem={({ item }) => (
-					<View className={item === targetRow ? "bg-warning-tint pt-1" : undefined}>
-						<MessageRow
-							row={item}
-							dayLabel={item.isFirstOfDay ? formatDay(item.message.sentAt) : undefined}
-							senderLabel={getSenderLabel(item.message)}
-							isBlocked={blockedUserIds.has(item.message.sender.id)}
-							onLongPress={handleLongPress}
-						/>
-					</View>
+					<MessageRow
+						row={item}
+						dayLabel={item.isFirstOfDay ? formatDay(item.message.sentAt) : undefined}
+						senderLabel={getSenderLabel(item.message)}
+						isBlocked={blockedUserIds.has(item.message.sender.id)}
+						isHighlighted={item === targetRow}
+						onLongPress={handleLongPress}
+					/>
 				)}
 			/>
 			{!isAtBottom && (

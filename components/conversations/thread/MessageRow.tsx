@@ -18,6 +18,7 @@ interface MessageRowProps {
 	/** "Marte · Sofie". Without it the row has no avatar either. */
 	senderLabel: string | undefined
 	isBlocked: boolean
+	isHighlighted: boolean
 	onLongPress: (message: ThreadMessage) => void
 }
 
@@ -27,13 +28,21 @@ export const MessageRow = memo(function MessageRow({
 	dayLabel,
 	senderLabel,
 	isBlocked,
+	isHighlighted,
 	onLongPress,
 }: MessageRowProps) {
 	const { message, isGroupEnd } = row
 	const { sender, pendingWrite } = message
 
 	return (
-		<View testID="message-row" className={clsx("px-4", isGroupEnd ? "pb-2.5" : "pb-0.5")}>
+		<View
+			testID="message-row"
+			className={clsx(
+				"px-4",
+				isGroupEnd ? "pb-2.5" : "pb-0.5",
+				isHighlighted && "bg-warning-tint pt-1",
+			)}
+		>
 			{!!dayLabel && (
 				<AppText
 					role="heading"

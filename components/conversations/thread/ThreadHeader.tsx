@@ -1,4 +1,6 @@
 import { useNavigation } from "@react-navigation/native"
+import { isEqual } from "es-toolkit"
+import { memo } from "react"
 import { useTranslation } from "react-i18next"
 import { IconButton } from "@/components/ui/IconButton"
 import { ScreenHeader } from "@/components/ui/ScreenHeader"
@@ -10,7 +12,7 @@ interface ThreadHeaderProps {
 	conversation: TitledConversation
 }
 
-export function ThreadHeader({ conversation }: ThreadHeaderProps) {
+export const ThreadHeader = memo(function ThreadHeader({ conversation }: ThreadHeaderProps) {
 	const { t } = useTranslation()
 	const navigation = useNavigation()
 	const subtitle = useConversationSubtitle(conversation)
@@ -31,4 +33,4 @@ export function ThreadHeader({ conversation }: ThreadHeaderProps) {
 			}
 		/>
 	)
-}
+}, isEqual)
