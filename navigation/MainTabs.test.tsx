@@ -36,6 +36,11 @@ async function renderAllTabs() {
 	return session
 }
 
+function startIdlePeriod() {
+	const [callback] = jest.mocked(requestIdleCallback).mock.lastCall!
+	return act(async () => callback({ didTimeout: false, timeRemaining: () => 50 }))
+}
+
 /** Returns the tabs that render between the message's arrival and the end of the next sync. */
 async function deliverMessage({ sync }: Session) {
 	await act(sync.syncNow)
@@ -63,4 +68,25 @@ test("reading an incoming message renders no tab but the conversation list", asy
 
 	expect(await deliverMessage(session)).toEqual(["ConversationListScreen"])
 	expect(requests).toHaveLength(1)
+})
+
+test("each idle period mounts one more tab", async () => {
+	await renderScreen("Home", { entities: buildFamily().entities })
+	await screen.findByText("Siste oppslag")
+	renderedNames.clear()
+
+	await startIdlePeriod()
+
+	expect([...renderedNames].filter((name) => name !== "HomeScreen")).toEqual([
+		"ConversationListScreen",
+	])
+})
+
+test("a change of tab renders no screen that is mounted", async () => {
+	await renderAllTabs()
+	renderedNames.clear()
+
+	await act(async () => fireEvent.press(screen.getByRole("tab", { name: "Kalender" })))
+
+	expect([...renderedNames]).toEqual([])
 })

@@ -57,3 +57,7 @@ jest.mock("expo-background-task", () => ({
 	BackgroundTaskResult: { Success: 1, Failed: 2 },
 	registerTaskAsync: jest.fn(async () => {}),
 }))
+
+// Jest's environment lacks these. A test that needs an idle period calls the recorded callback.
+globalThis.requestIdleCallback = jest.fn()
+globalThis.cancelIdleCallback = jest.fn()
