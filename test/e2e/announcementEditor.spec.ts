@@ -1,6 +1,7 @@
 import { API_URL } from "./support/addresses"
 import { castVote, createAnnouncement } from "./support/announcements"
 import { goOffline, goOnline, openScreen, restartApp } from "./support/app"
+import { getVisibleText } from "./support/children"
 import { expect, test } from "./support/fixtures"
 import { createTwoFamilies } from "./support/users"
 
@@ -67,7 +68,7 @@ test("publishing again after a lost response gives one announcement with the lat
 
 	await expect(publishButton).toBeHidden()
 	await expect(page.getByRole("button", { name: "Kommenter" })).toHaveCount(1)
-	await expect(page.getByText("Husk gymtøy i morgen").first()).toBeVisible()
+	await expect(getVisibleText(page, "Husk gymtøy i morgen").first()).toBeVisible()
 })
 
 test("a vote locks the poll in an open editor, and the text can still be saved", async ({

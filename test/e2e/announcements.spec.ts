@@ -1,6 +1,7 @@
 import type { Page } from "@playwright/test"
 import { castVote, createAnnouncement, createComment } from "./support/announcements"
 import { goOffline, goOnline, openScreen, restartApp } from "./support/app"
+import { getVisibleText } from "./support/children"
 import { expect, test } from "./support/fixtures"
 import { createTwoFamilies, getData } from "./support/users"
 
@@ -144,7 +145,7 @@ test("a pinned announcement comes before a newer one", async ({ openApp }) => {
 	await authorPage.getByRole("button", { name: "Flere valg" }).click()
 	await authorPage.getByRole("button", { name: "Fest øverst" }).click()
 
-	await expect(readerPage.getByText(/^Husk/)).toHaveText(["Husk skøyter", "Husk matpakke"])
+	await expect(getVisibleText(readerPage, /^Husk/)).toHaveText(["Husk skøyter", "Husk matpakke"])
 })
 
 test("the author sees how many have read an announcement in the list", async ({ openApp }) => {
@@ -153,5 +154,5 @@ test("the author sees how many have read an announcement in the list", async ({ 
 
 	await openScreen(readerPage, "Announcements")
 
-	await expect(authorPage.getByText("Sett av 1 foresatt")).toBeVisible()
+	await expect(getVisibleText(authorPage, "Sett av 1 foresatt")).toBeVisible()
 })

@@ -1,4 +1,5 @@
 import { goOffline, goOnline, openScreen } from "./support/app"
+import { getVisibleText } from "./support/children"
 import { expect, test } from "./support/fixtures"
 import { createTwoFamilies } from "./support/users"
 
@@ -14,8 +15,8 @@ test("a payment that is marked offline reaches the collector, and can be undone"
 	await collectorPage.getByRole("textbox", { name: "Vipps-nummer" }).fill("+47 912 34 567")
 	await collectorPage.getByRole("button", { name: "Publiser" }).click()
 
-	await expect(payerPage.getByText("Frivillig innsamling")).toBeVisible()
-	await expect(payerPage.getByText("Forslag til beløp: 150 kr")).toBeVisible()
+	await expect(getVisibleText(payerPage, "Frivillig innsamling")).toBeVisible()
+	await expect(getVisibleText(payerPage, "Forslag til beløp: 150 kr")).toBeVisible()
 	await payerPage.context().grantPermissions(["clipboard-read", "clipboard-write"])
 	await payerPage.getByRole("button", { name: "Kopier Vipps-nummeret" }).click()
 	await expect.poll(() => payerPage.evaluate(() => navigator.clipboard.readText())).toBe("91234567")
@@ -25,7 +26,7 @@ test("a payment that is marked offline reaches the collector, and can be undone"
 	await checkbox.click()
 	await expect(checkbox).toBeChecked()
 	await goOnline(payerPage)
-	await collectorPage.getByText("1 har betalt").click()
+	await getVisibleText(collectorPage, "1 har betalt").click()
 	await expect(collectorPage.getByText("Foresatt til Jakob")).toBeVisible()
 
 	await checkbox.click()

@@ -2,6 +2,7 @@ import type { Page } from "@playwright/test"
 import type { Write } from "@/types/writes"
 import { API_URL } from "./support/addresses"
 import { goOffline, goOnline, openScreen, restartApp } from "./support/app"
+import { getVisibleText } from "./support/children"
 import {
 	buildNumberedTexts,
 	fetchMessageTexts,
@@ -224,7 +225,7 @@ test("200 queued messages arrive once and in order across a restart and an outag
 		.poll(() => fetchMessageTexts(kari, conversationId), DRAIN_OPTIONS)
 		.toEqual(texts.slice(0, 100))
 	await restartApp(page)
-	await expect(page.getByText("Du er frakoblet.")).toBeVisible()
+	await expect(getVisibleText(page, "Du er frakoblet.")).toBeVisible()
 	await goOnline(page)
 
 	await expect.poll(() => fetchMessageTexts(per, conversationId), DRAIN_OPTIONS).toEqual(texts)

@@ -3,6 +3,7 @@ import type { Page } from "@playwright/test"
 import en from "@/locales/en.json"
 import nb from "@/locales/nb.json"
 import { goOffline, goOnline, restartApp } from "./support/app"
+import { getVisibleText } from "./support/children"
 import { expect, test } from "./support/fixtures"
 import { openProviderPage, submitLogin } from "./support/signIn"
 import { createTwoFamilies, createUser, getData } from "./support/users"
@@ -77,10 +78,10 @@ test("starts signed in without a connection, and reconnects by itself", async ({
 
 	await goOffline(page)
 	await restartApp(page)
-	await expect(page.getByText(nb.sync.offlineMessage)).toBeVisible()
+	await expect(getVisibleText(page, nb.sync.offlineMessage)).toBeVisible()
 
 	await goOnline(page)
-	await expect(page.getByText(nb.sync.offlineMessage)).toBeHidden()
+	await expect(getVisibleText(page, nb.sync.offlineMessage)).toBeHidden()
 })
 
 test("returns to sign-in when the session is revoked", async ({ openApp }) => {

@@ -2,6 +2,7 @@ import { readFile } from "node:fs/promises"
 import en from "@/locales/en.json"
 import nb from "@/locales/nb.json"
 import { goOffline, goOnline, openScreen } from "./support/app"
+import { getVisibleText } from "./support/children"
 import { expect, test } from "./support/fixtures"
 import { openPopup, openProviderPage, submitLogin } from "./support/signIn"
 import { createTwoFamilies, createUser, getData, getUser } from "./support/users"
@@ -52,7 +53,7 @@ test("a linked provider opens the same account", async ({ openApp }) => {
 	const secondPage = await openApp()
 	await submitLogin(await openProviderPage(secondPage, "BankID"), user.profile.verifiedName)
 	await secondPage.getByRole("tab", { name: nb.tabs.more }).click()
-	await expect(secondPage.getByText("Kari Hansen")).toBeVisible()
+	await expect(getVisibleText(secondPage, "Kari Hansen")).toBeVisible()
 })
 
 test("signing out another device returns it to sign-in", async ({ openApp }) => {

@@ -1,3 +1,4 @@
+import { getVisibleText } from "@/test/e2e/support/children"
 import { createAnnouncement } from "../e2e/support/announcements"
 import { openScreen } from "../e2e/support/app"
 import { expect, test } from "../e2e/support/fixtures"
@@ -6,7 +7,7 @@ import { createTwoFamilies, getUser } from "../e2e/support/users"
 
 test("collection for the collector", async ({ openApp }) => {
 	const page = await openApp(await getUser("Ingrid Solheim"))
-	await page.getByText("5 har betalt").click()
+	await getVisibleText(page, "5 har betalt").click()
 	await expect(page.getByRole("heading", { name: "5 har betalt" })).toBeVisible()
 	await captureState(page, "collections/collector")
 
