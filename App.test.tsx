@@ -1,7 +1,10 @@
 import { act, render, screen } from "@testing-library/react-native"
 import { Image } from "expo-image"
+import { navigationRef } from "@/navigation/stack"
 import { buildProfile } from "@/test/factories/people"
+import { receiveLink } from "@/test/support/expoLinking"
 import { buildErrorResponse, mockRoute } from "@/test/support/mockApi"
+import { waitForConnection } from "@/test/support/render"
 import { renderScreen } from "@/test/support/renderScreen"
 import { TestDevice } from "@/test/support/session"
 import { App } from "./App"
@@ -26,6 +29,20 @@ test("shows the five tabs to a signed-in user", async () => {
 
 	expect(screen.getAllByRole("tab")).toHaveLength(5)
 	expect(screen.getByRole("tab", { name: "Mer" })).toBeSelected()
+})
+
+test("opens the link that started the app, but not again after a reload", async () => {
+	const device = new TestDevice()
+	const session = await device.signIn()
+	receiveLink("ransel://notifications")
+	const { unmount } = render(<App services={device.services} />)
+	await waitForConnection(session)
+	expect(navigationRef.getCurrentRoute()?.name).toBe("Notifications")
+	unmount()
+
+	render(<App services={device.services} />)
+
+	expect(await screen.findByRole("tab", { name: "Hjem" })).toBeSelected()
 })
 
 test("withholds the tabs until the profile is complete", async () => {

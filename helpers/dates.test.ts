@@ -56,6 +56,12 @@ test("follows the app's language", async () => {
 	expect(formatWeekdayTime("2027-01-13T18:00")).toBe("Wednesday at 18:00")
 })
 
+test.each(["ru", "uk"] as const)("abbreviates the weekday to two letters in %s", async (code) => {
+	await setLanguage(code)
+
+	expect(formatShortDate("2027-01-16")).toMatch(/^сб, 16 /)
+})
+
 test("keeps the local day of a date picked just after midnight", () => {
 	expect(formatIsoDate(new Date("2019-08-27T00:15:00+02:00"))).toBe("2019-08-27")
 })

@@ -1,6 +1,8 @@
+import { clearInitialURL } from "expo-linking"
 import { useEffect, useState } from "react"
 import { useServices } from "@/contexts/ServicesContext"
 import { useProfile } from "@/hooks/useProfile"
+import { subscribeToLinks } from "@/services/device/links"
 import { announcementRoutes } from "./announcementRoutes"
 import { childRoutes } from "./childRoutes"
 import { classRoutes } from "./classRoutes"
@@ -42,6 +44,11 @@ export function SignedInNavigator() {
 		openFirstScreen(consumeInviteCode(secureStorage), isNewUser)
 		return pendingInviteCode.subscribe(() => openInvite(consumeInviteCode(secureStorage)))
 	}, [isNewUser, isProfileComplete, isReady, secureStorage])
+
+	useEffect(() => {
+		// The native module keeps the last link, which the next navigator would open again.
+		if (isReady) return subscribeToLinks(clearInitialURL)
+	}, [isReady])
 
 	if (!isProfileComplete) return <RootStack {...stackProps}>{profileSetupRoutes}</RootStack>
 

@@ -1,5 +1,4 @@
 import { noop } from "es-toolkit"
-import { clearInitialURL } from "expo-linking"
 import { parseInviteLink } from "@/helpers/inviteCodes"
 import { Store } from "@/helpers/observable"
 import { subscribeToLinks } from "@/services/device/links"
@@ -28,8 +27,6 @@ async function restoreInviteCode(storage: SecureStorage): Promise<void> {
 async function storeInviteCode(storage: SecureStorage, url: string): Promise<void> {
 	const code = parseInviteLink(url)
 	if (!code) return
-	// Otherwise a reload of the app would open the link again.
-	clearInitialURL()
 	await storage.setItem(STORAGE_KEY, code).catch(noop)
 	pendingInviteCode.setValue(code)
 }
