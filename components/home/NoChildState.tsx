@@ -13,7 +13,7 @@ export function NoChildState() {
 			title={t("home.noChildTitle")}
 			message={t("home.noChildMessage")}
 			action={{
-				label: t("posts.addChild"),
+				label: t("children.add"),
 				icon: "add",
 				onPress: () => navigation.navigate("AddChild"),
 			}}

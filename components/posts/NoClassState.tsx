@@ -23,7 +23,7 @@ export function NoClassState({ illustration = "satchel" }: NoClassStateProps) {
 				hasChild
 					? { label: t("posts.seeChildren"), onPress: () => navigation.navigate("Children") }
 					: {
-							label: t("posts.addChild"),
+							label: t("children.add"),
 							icon: "add",
 							onPress: () => navigation.navigate("AddChild"),
 						}
