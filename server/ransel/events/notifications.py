@@ -10,7 +10,7 @@ from ransel.events.models import Event
 from ransel.notifications.kinds import NotificationKind
 from ransel.notifications.scopes import SharedScopes
 from ransel.notifications.service import delete_notifications, notify_users
-from ransel.posts.recipients import list_sibling_guardians, load_audience_scopes
+from ransel.posts.recipients import load_audience_scopes, load_sibling_guardian_scopes
 from ransel.users.models import User
 
 
@@ -26,7 +26,7 @@ class InvitedUsers:
 
 def load_invited_users(session: Session, event: Event) -> InvitedUsers:
     audience_scopes = load_audience_scopes(session, event)
-    added_ids = {guardian.user_id for guardian in list_sibling_guardians(session, [event])} - audience_scopes.reader_ids
+    added_ids = load_sibling_guardian_scopes(session, event).keys() - audience_scopes.reader_ids
     return InvitedUsers(audience_scopes, added_ids - {event.author_id}, audience_scopes.reader_ids | added_ids)
 
 

@@ -1,17 +1,14 @@
 """Who receives a post now. The results include hidden families, so they never go into a response."""
 
-from collections.abc import Collection
-from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import and_, bindparam, except_, func, or_, select, tuple_
+from sqlalchemy import and_, any_, bindparam, func, or_, select, tuple_
 from sqlalchemy.orm import Session
 
 from ransel.access.members import select_active_guardian_ids
 from ransel.access.siblings import Sibling, select_sibling_ids
 from ransel.children.models import Child, Guardianship
 from ransel.classes.models import Placement, SchoolClass
-from ransel.core.statements import match_any
 from ransel.friend_groups.models import FriendGroupMember
 from ransel.notifications.scopes import SharedScopes
 from ransel.posts.models import AudienceClass, AudienceGrade, Post
@@ -62,21 +59,30 @@ _GUARDIAN_ID_QUERY = AUDIENCE_GUARDIANS.with_only_columns(func.array_agg(Guardia
     Post.id == bindparam("post_id")
 )
 
-_SIBLING_ONLY_GUARDIANS = except_(
-    SIBLING_GUARDIANS.where(match_any(Post.id, "post_ids")),
-    AUDIENCE_GUARDIANS.join(Child, Child.id == Placement.child_id).where(
-        match_any(Post.id, "post_ids"), ~Child.is_hidden
-    ),
-).subquery()
-_SIBLING_GUARDIAN_QUERY = select(_SIBLING_ONLY_GUARDIANS.c.post_id, User.id, User.scope_id).join_from(
-    _SIBLING_ONLY_GUARDIANS, User, User.id == _SIBLING_ONLY_GUARDIANS.c.user_id
+# SIBLING_GUARDIANS without the guardians of visible invited children. Skipping the siblings who are invited themselves
+# saves most of the work for a whole school.
+_INVITED = (
+    AUDIENCE_GUARDIANS.join(Child, Child.id == Placement.child_id)
+    .add_columns(Placement.child_id)
+    .where(Post.id == bindparam("post_id"), ~Child.is_hidden)
+    .cte("invited")
 )
-
-
-class SiblingGuardian(NamedTuple):
-    post_id: UUID
-    user_id: UUID
-    scope_id: int
+_OTHER_CHILD_IDS = (
+    select(Guardianship.child_id)
+    .where(Guardianship.user_id.in_(select(_INVITED.c.user_id)))
+    .except_(select(_INVITED.c.child_id))
+)
+# With IN instead of an array, PostgreSQL overestimates the children and scans the guardianships of every school.
+_SIBLING_GUARDIAN_QUERY = (
+    select(User.id, User.scope_id)
+    .join_from(Child, Guardianship)
+    .join(User, User.id == Guardianship.user_id)
+    .where(
+        Child.id == any_(func.array(_OTHER_CHILD_IDS.scalar_subquery())),
+        ~Child.is_hidden,
+        Guardianship.user_id.not_in(select(_INVITED.c.user_id)),
+    )
+)
 
 
 def load_audience_scopes(session: Session, post: Post) -> SharedScopes:
@@ -94,9 +100,8 @@ def list_post_scope_ids(post: Post) -> set[int]:
     return scope_ids | {post.school.scope_id} if post.is_for_grade_or_school else scope_ids
 
 
-def list_sibling_guardians(session: Session, posts: Collection[Post]) -> list[SiblingGuardian]:
-    """Return each guardian of an invited sibling who has no visible child in the audience."""
-    post_ids = [post.id for post in posts if post.include_siblings]
-    if not post_ids:
-        return []
-    return [SiblingGuardian(*row) for row in session.execute(_SIBLING_GUARDIAN_QUERY, {"post_ids": post_ids})]
+def load_sibling_guardian_scopes(session: Session, post: Post) -> dict[UUID, int]:
+    """Return the scope id by user id, for each guardian of an invited sibling with no visible child in the audience."""
+    if not post.include_siblings:
+        return {}
+    return dict(session.execute(_SIBLING_GUARDIAN_QUERY, {"post_id": post.id}).all())
