@@ -16,7 +16,6 @@ from ransel.core.application import Application
 from ransel.core.error_handlers import register_error_handlers
 from ransel.core.jobs import celery_app
 from ransel.core.limits import MAX_JSON_BODY_BYTES
-from ransel.core.migrations import upgrade_database
 from ransel.core.request import close_session
 from ransel.core.settings import get_settings
 from ransel.council import routes as council
@@ -62,6 +61,14 @@ ROUTE_MODULES = (
 )
 
 
+def migrate_database() -> None:
+    """Migrate the database at DATABASE_URL to the latest schema."""
+    # Imported here, because Alembic would take about 5 MiB in every worker.
+    from ransel.core.migrations import upgrade_database
+
+    upgrade_database()
+
+
 def create_app() -> Application:
     settings = get_settings()
     app = Application("ransel", title="Ransel", version="1", docs_path=None, spec_path=None)
@@ -80,7 +87,7 @@ def create_app() -> Application:
     register_error_handlers(app)
     app.before_request(guard_request)
     app.teardown_request(close_session)
-    app.cli.command("migrate")(upgrade_database)
+    app.cli.command("migrate")(migrate_database)
     for module in ROUTE_MODULES:
         app.register_blueprint(module.blueprint)
     return app

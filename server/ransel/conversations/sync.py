@@ -1,7 +1,7 @@
 from collections.abc import Collection, Sequence
 from uuid import UUID
 
-from sqlalchemy import bindparam, or_, select, union
+from sqlalchemy import bindparam, func, or_, select, union
 from sqlalchemy.orm import Session
 
 from ransel.access.messages import HISTORIES, IS_IN_HISTORY
@@ -31,18 +31,18 @@ _LATEST_MESSAGE_IDS = select_latest_message_ids(MESSAGES_PER_PAGE).where(
 )
 
 # The app counts each message after the read position as unread, unless it has stored it as one of these.
-_UNCOUNTED_MESSAGE_IDS = (
-    select(Message.id)
-    .join(HISTORIES, IS_IN_HISTORY)
-    .join(_READ_POSITIONS, _READ_POSITIONS.c.id == Message.conversation_id)
-    .where(
-        Message.sequence_number > _READ_POSITIONS.c.read_position,
-        or_(
-            Message.sender_id == bindparam("viewer_id"),
-            Message.sender_id.in_(select(Block.blocked_id).where(Block.blocker_id == bindparam("viewer_id"))),
-            Message.deleted_at.is_not(None),
-        ),
-    )
+_UNCOUNTED_MESSAGES = select(Message.id).where(
+    IS_IN_HISTORY,
+    Message.sequence_number > _READ_POSITIONS.c.read_position,
+    or_(
+        Message.sender_id == bindparam("viewer_id"),
+        Message.sender_id.in_(select(Block.blocked_id).where(Block.blocker_id == bindparam("viewer_id"))),
+        Message.deleted_at.is_not(None),
+    ),
+)
+# As a plain join, the index scan would start at the history's first message rather than at the read position.
+_UNCOUNTED_MESSAGE_IDS = select(func.unnest(func.array(_UNCOUNTED_MESSAGES.scalar_subquery()))).join_from(
+    HISTORIES, _READ_POSITIONS, _READ_POSITIONS.c.id == HISTORIES.c.conversation_id
 )
 
 _SNAPSHOT_QUERY = union(_LATEST_MESSAGE_IDS, _UNCOUNTED_MESSAGE_IDS)

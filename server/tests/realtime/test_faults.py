@@ -1,5 +1,6 @@
 import socket
 
+from ransel.core.database import POOL_SIZE
 from ransel.core.limits import MAX_MESSAGE_LENGTH
 from ransel.realtime.connection import SEND_BUFFER_BYTES
 from ransel.realtime.publisher import publish_frame
@@ -28,12 +29,11 @@ def test_client_that_stops_reading_is_disconnected_and_blocks_no_other(
 
 
 def test_open_sockets_hold_no_database_connection(connect, guardian, conversation):
-    # The pool has 20 connections.
-    clients = [connect(guardian) for _ in range(30)]
+    clients = [connect(guardian) for _ in range(POOL_SIZE + 1)]
 
     message = send_message(guardian, conversation)
 
-    assert [client.receive_message() for client in clients] == [message] * 30
+    assert [client.receive_message() for client in clients] == [message] * len(clients)
 
 
 def test_queued_messages_arrive_once_and_in_order_across_server_restart(connect, guardian, classmate, conversation):
