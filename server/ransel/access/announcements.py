@@ -2,27 +2,22 @@
 
 from uuid import UUID
 
-from sqlalchemy import Select, bindparam, select
+from sqlalchemy import Select, select
 from sqlalchemy.orm import Session
 
-from ransel.access.council import select_listed_roles
+from ransel.access.council import CONTACT_CLASS_IDS
 from ransel.access.posts import PostAccess, PostLock, get_readable_post
 from ransel.announcements.models import Announcement, AnnouncementRead
 from ransel.children.models import Child, Guardianship
 from ransel.classes.models import MEMBER_STATUSES, Placement
 from ransel.core.errors import ForbiddenError
-from ransel.council.models import CouncilRole
 from ransel.posts.models import Post
 from ransel.posts.recipients import IS_CLASS_IN_AUDIENCE
 from ransel.users.models import User
 
-_CONTACT_CLASS_QUERY = (
-    select_listed_roles().with_only_columns(CouncilRole.class_id).where(CouncilRole.user_id == bindparam("user_id"))
-)
-
 
 def load_contact_class_ids(session: Session, user: User) -> set[UUID]:
-    return {class_id for class_id in session.scalars(_CONTACT_CLASS_QUERY, {"user_id": user.id}) if class_id}
+    return {class_id for class_id in session.scalars(CONTACT_CLASS_IDS, {"user_id": user.id}) if class_id}
 
 
 def can_pin_announcement(announcement: Announcement, access: PostAccess, contact_class_ids: set[UUID]) -> bool:

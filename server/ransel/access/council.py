@@ -5,15 +5,15 @@ contact. An unlisted role is shown to nobody and gives no permission, so a hidde
 """
 
 from collections import defaultdict
-from collections.abc import Collection
+from collections.abc import Collection, Sequence
 from dataclasses import dataclass
 from uuid import UUID
 
 from sqlalchemy import Select, bindparam, select
-from sqlalchemy.orm import Session
+from sqlalchemy.orm import Session, joinedload
 
 from ransel.access.members import select_active_guardian_ids
-from ransel.access.viewer import Viewer, load_viewer
+from ransel.access.viewer import Viewer, build_viewer_parameters, load_viewer
 from ransel.children.models import Child, Guardianship
 from ransel.classes.models import Placement, SchoolClass
 from ransel.core.errors import ForbiddenError
@@ -37,8 +37,24 @@ IS_ROLE_LISTED = (
     .exists()
 )
 
+CONTACT_CLASS_IDS = select(CouncilRole.class_id).where(
+    CouncilRole.user_id == bindparam("user_id"), CouncilRole.class_id.is_not(None), IS_ROLE_LISTED
+)
+
 _BOARD_QUERY = select(CouncilRole.school_id, CouncilRole.user_id).where(
     match_any(CouncilRole.school_id, "school_ids"), CouncilRole.kind == CouncilRoleKind.BOARD, IS_ROLE_LISTED
+)
+
+# Takes the values of build_viewer_parameters.
+IS_ROLE_VISIBLE = (
+    IS_ROLE_LISTED
+    & match_any(CouncilRole.school_id, "active_school_ids")
+    & (CouncilRole.class_id.is_(None) | match_any(CouncilRole.class_id, "active_class_ids"))
+)
+_VISIBLE_ROLE_QUERY = (
+    select(CouncilRole)
+    .where(match_any(CouncilRole.id, "role_ids"), IS_ROLE_VISIBLE)
+    .options(joinedload(CouncilRole.user, innerjoin=True))
 )
 
 _SEAT_HOLDER_IDS = select(CouncilRole.user_id).where(
@@ -58,15 +74,8 @@ _CANDIDATE_QUERY = (
 )
 
 
-def select_listed_roles() -> Select[CouncilRole]:
-    return select(CouncilRole).where(IS_ROLE_LISTED)
-
-
-def select_visible_roles(viewer: Viewer) -> Select[CouncilRole]:
-    return select_listed_roles().where(
-        CouncilRole.school_id.in_(viewer.active_school_ids),
-        CouncilRole.class_id.is_(None) | CouncilRole.class_id.in_(viewer.active_class_ids),
-    )
+def list_visible_roles(session: Session, viewer: Viewer, role_ids: Collection[UUID]) -> Sequence[CouncilRole]:
+    return session.scalars(_VISIBLE_ROLE_QUERY, {"role_ids": role_ids, **build_viewer_parameters(viewer)}).all()
 
 
 def load_board_member_ids(session: Session, school_ids: Collection[str]) -> defaultdict[str, set[UUID]]:
@@ -141,8 +150,10 @@ def can_edit_matter(user: User, matter: CouncilMatter) -> bool:
 
 def get_removable_role(session: Session, user: User, role_id: UUID) -> CouncilRole:
     viewer = load_viewer(session, user)
-    role = session.scalar(select_visible_roles(viewer).where(CouncilRole.id == role_id).with_for_update())
-    if role is None or not load_council_permissions(session, viewer).can_remove_role(role):
+    role = session.get(CouncilRole, role_id, with_for_update=True)
+    if role is None or not list_visible_roles(session, viewer, [role_id]):
+        raise ForbiddenError
+    if not load_council_permissions(session, viewer).can_remove_role(role):
         raise ForbiddenError
     return role
 

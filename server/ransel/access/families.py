@@ -8,7 +8,7 @@ from collections.abc import Sequence
 from uuid import UUID
 
 from sqlalchemy import Select, bindparam, select, union
-from sqlalchemy.orm import Session, joinedload
+from sqlalchemy.orm import Session, aliased, joinedload
 
 from ransel.access.members import select_active_class_ids, select_own_child_ids
 from ransel.access.viewer import load_viewer
@@ -23,6 +23,14 @@ _LOCK_STATEMENT = select(Child.id).order_by(Child.id).with_for_update(key_share=
 _LOCK_CHILD = _LOCK_STATEMENT.where(Child.id == bindparam("child_id"))
 _LOCK_PLACED_CHILD = _LOCK_STATEMENT.where(
     Child.id == select(Placement.child_id).where(Placement.id == bindparam("placement_id")).scalar_subquery()
+)
+_Request = aliased(Placement)
+_LOCK_REQUESTED_CHILDREN = _LOCK_STATEMENT.where(
+    Child.id.in_(
+        select(Placement.child_id)
+        .join(_Request, (_Request.class_id == Placement.class_id) & (_Request.requester_id == Placement.requester_id))
+        .where(_Request.id == bindparam("placement_id"))
+    )
 )
 _LOCK_OWN_CHILDREN = _LOCK_STATEMENT.where(Child.id.in_(select_own_child_ids()))
 
@@ -71,7 +79,11 @@ def lock_own_children(session: Session, user: User) -> list[Child]:
 
 def lock_placement(session: Session, placement_id: UUID) -> Placement:
     """Lock and reload the placement's child, without authorization."""
-    for child in _lock_children(session, _LOCK_PLACED_CHILD, placement_id=placement_id):
+    return _get_placement(_lock_children(session, _LOCK_PLACED_CHILD, placement_id=placement_id), placement_id)
+
+
+def _get_placement(children: Sequence[Child], placement_id: UUID) -> Placement:
+    for child in children:
         for placement in child.placements:
             if placement.id == placement_id:
                 return placement
@@ -92,17 +104,25 @@ def get_own_placement(session: Session, user: User, placement_id: UUID) -> Place
     return placement
 
 
-def get_decidable_placement(session: Session, user: User, placement_id: UUID) -> Placement:
-    """Return another family's request to join a class in which `user` is active."""
-    placement = lock_placement(session, placement_id)
-    viewer = load_viewer(session, user)
+def get_decidable_placement(session: Session, user: User, placement_id: UUID) -> tuple[Placement, list[Placement]]:
+    """Return another family's request to join a class in which `user` is active, and its requester's other ones."""
+    children = _lock_children(session, _LOCK_REQUESTED_CHILDREN, placement_id=placement_id)
+    placement = _get_placement(children, placement_id)
     if (
         placement.origin != PlacementOrigin.REQUEST
-        or placement.class_id not in viewer.active_class_ids
-        or placement.child_id in viewer.child_ids
+        or user.id in placement.child.guardian_ids
+        or placement.class_id not in load_viewer(session, user).active_class_ids
     ):
         raise ForbiddenError
-    return placement
+    twin_requests = [
+        other
+        for child in children
+        for other in child.placements
+        if other is not placement
+        and other.is_pending_request
+        and (other.class_id, other.requester_id) == (placement.class_id, placement.requester_id)
+    ]
+    return placement, twin_requests
 
 
 def get_approved_placement(session: Session, user: User, placement_id: UUID) -> Placement:

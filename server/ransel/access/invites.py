@@ -2,27 +2,24 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, bindparam, exists, select
+from sqlalchemy import bindparam, exists, select
 from sqlalchemy.orm import Session
 
 from ransel.access.families import lock_child
 from ransel.access.people import list_visible_guardians
-from ransel.access.viewer import Viewer, load_viewer
+from ransel.access.viewer import load_viewer
 from ransel.core.errors import ForbiddenError
+from ransel.core.statements import match_any
 from ransel.invites.models import Invite, InviteDecline
 from ransel.users.models import User
 
+_IS_RECIPIENT = (Invite.invitee_id == bindparam("user_id")) | (Invite.phone == bindparam("user_phone"))
+_IS_DECLINED = exists().where(InviteDecline.invite_id == Invite.id, InviteDecline.user_id == bindparam("user_id"))
+# Takes the values of build_viewer_parameters.
+IS_INVITE_VISIBLE = Invite.is_open & (match_any(Invite.child_id, "own_child_ids") | (_IS_RECIPIENT & ~_IS_DECLINED))
+
+_RECEIVED_INVITE_QUERY = select(Invite.id).where(Invite.id == bindparam("invite_id"), _IS_RECIPIENT)
 _CHILD_ID_QUERY = select(Invite.child_id).where(Invite.id == bindparam("invite_id"))
-
-
-def _build_recipient_condition(user: User) -> ColumnElement[bool]:
-    return (Invite.invitee_id == user.id) | (Invite.phone.is_not(None) & (Invite.phone == user.phone))
-
-
-def build_visible_invite_condition(viewer: Viewer) -> ColumnElement[bool]:
-    is_declined = exists().where(InviteDecline.invite_id == Invite.id, InviteDecline.user_id == viewer.user.id)
-    is_received = _build_recipient_condition(viewer.user) & ~is_declined
-    return Invite.is_open & (Invite.child_id.in_(viewer.child_ids) | is_received)
 
 
 def is_code_required(invite: Invite, user: User) -> bool:
@@ -39,7 +36,9 @@ def get_sent_invite(session: Session, user: User, invite_id: UUID) -> Invite:
 
 def get_received_invite(session: Session, user: User, invite_id: UUID) -> Invite:
     invite = _lock_invite(session, invite_id)
-    if invite.invitee_id != user.id and (invite.phone is None or invite.phone != user.phone):
+    if not session.scalar(
+        _RECEIVED_INVITE_QUERY, {"invite_id": invite_id, "user_id": user.id, "user_phone": user.phone}
+    ):
         raise ForbiddenError
     return invite
 
@@ -56,8 +55,8 @@ def _lock_invite(session: Session, invite_id: UUID) -> Invite:
     child_id = session.scalar(_CHILD_ID_QUERY, {"invite_id": invite_id})
     if child_id is None:
         raise ForbiddenError
-    child = lock_child(session, child_id)
+    lock_child(session, child_id)
     invite = session.get(Invite, invite_id)
-    if invite is None or invite.child is not child:
+    if invite is None:
         raise ForbiddenError
     return invite

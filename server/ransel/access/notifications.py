@@ -7,18 +7,31 @@ from uuid import UUID
 from sqlalchemy import select, union_all
 from sqlalchemy.orm import Session
 
-from ransel.access.council import select_visible_roles
-from ransel.access.friend_groups import build_readable_round_condition
-from ransel.access.invites import build_visible_invite_condition
+from ransel.access.council import IS_ROLE_VISIBLE
+from ransel.access.friend_groups import IS_ROUND_READABLE
+from ransel.access.invites import IS_INVITE_VISIBLE
 from ransel.access.posts import PostAccess, list_readable_posts
-from ransel.access.viewer import Viewer
+from ransel.access.viewer import Viewer, build_viewer_parameters
 from ransel.classes.models import Placement, PlacementStatus
+from ransel.core.statements import match_any
 from ransel.council.models import CouncilMatter, CouncilRole
 from ransel.friend_groups.models import FriendGroupRound
 from ransel.invites.models import Invite
 from ransel.notifications.kinds import POST_KINDS, NotificationKind
 from ransel.notifications.models import Notification
 from ransel.posts.models import Post
+
+_IS_OPEN_REQUEST = (Placement.status == PlacementStatus.PENDING) & match_any(Placement.class_id, "active_class_ids")
+_TARGET_CONDITIONS = [
+    (Placement.id, match_any(Placement.child_id, "own_child_ids") | _IS_OPEN_REQUEST),
+    (Invite.id, IS_INVITE_VISIBLE),
+    (FriendGroupRound.id, IS_ROUND_READABLE),
+    (CouncilMatter.id, match_any(CouncilMatter.school_id, "active_school_ids")),
+    (CouncilRole.id, IS_ROLE_VISIBLE),
+]
+_READABLE_TARGET_QUERY = union_all(
+    *(select(column).where(match_any(column, "target_ids"), condition) for column, condition in _TARGET_CONDITIONS)
+)
 
 
 @dataclass(frozen=True)
@@ -59,13 +72,7 @@ def load_notification_access(
 
 
 def _filter_readable_targets(session: Session, viewer: Viewer, target_ids: set[UUID]) -> set[UUID]:
-    is_open_request = (Placement.status == PlacementStatus.PENDING) & Placement.class_id.in_(viewer.active_class_ids)
-    conditions = [
-        (Placement.id, Placement.child_id.in_(viewer.child_ids) | is_open_request),
-        (Invite.id, build_visible_invite_condition(viewer)),
-        (FriendGroupRound.id, build_readable_round_condition(viewer)),
-        (CouncilMatter.id, CouncilMatter.school_id.in_(viewer.active_school_ids)),
-        (CouncilRole.id, CouncilRole.id.in_(select_visible_roles(viewer).with_only_columns(CouncilRole.id))),
-    ]
-    query = union_all(*(select(column).where(column.in_(target_ids), condition) for column, condition in conditions))
-    return {*session.scalars(query), *(target_ids & (viewer.child_ids | viewer.class_ids))}
+    readable_ids = session.scalars(
+        _READABLE_TARGET_QUERY, {"target_ids": target_ids, **build_viewer_parameters(viewer)}
+    )
+    return {*readable_ids, *(target_ids & (viewer.child_ids | viewer.class_ids))}

@@ -123,3 +123,14 @@ def load_viewer(session: Session, user: User) -> Viewer:
         child_ids=frozenset(row.child_id for row in rows),
         memberships=tuple(Membership(**row._asdict()) for row in rows if row.class_id),
     )
+
+
+def build_viewer_parameters(viewer: Viewer) -> dict[str, object]:
+    """Return the values for a prebuilt statement with a condition on the viewer."""
+    return {
+        "user_id": viewer.user.id,
+        "user_phone": viewer.user.phone,
+        "own_child_ids": viewer.child_ids,
+        "active_class_ids": viewer.active_class_ids,
+        "active_school_ids": viewer.active_school_ids,
+    }

@@ -1,15 +1,14 @@
-from sqlalchemy import delete, select, update
+from sqlalchemy import Uuid, bindparam, delete, select, update
 from sqlalchemy.orm import Session
 
-from ransel.announcements.models import Announcement, AnnouncementRead, Payment, Vote
-from ransel.announcements.service import remove_announcement
+from ransel.announcements.models import AnnouncementRead, Payment, Vote
 from ransel.auth.identities import delete_user_credentials
 from ransel.calendar_feed.models import CalendarFeed
 from ransel.children.guardians import remove_user_from_families
 from ransel.comments.models import Comment, Reaction
-from ransel.conversations.messages import erase_message
 from ransel.conversations.models import Conversation, ConversationKind, ConversationMember, ConversationState, Message
 from ransel.conversations.service import leave_group
+from ransel.core.clock import get_now
 from ransel.core.database import acquire_lock
 from ransel.council.matters import remove_matter
 from ransel.council.models import CouncilMatter, MatterStatus
@@ -19,8 +18,9 @@ from ransel.feedback.models import Feedback
 from ransel.invites.models import InviteDecline
 from ransel.mail.models import DigestState
 from ransel.moderation.models import Block, Report
-from ransel.notifications.service import erase_user_notifications
+from ransel.notifications.service import delete_notifications, erase_user_notifications
 from ransel.photos.deletion import delete_user_photos
+from ransel.posts.models import Post, PostKind
 from ransel.schools.models import SchoolAffiliation
 from ransel.sync.changes import record_change
 from ransel.sync.models import EntityType
@@ -46,6 +46,25 @@ _OWNER_COLUMNS = (
     DigestState.user_id,
     SchoolAffiliation.user_id,
 )
+_USER_ID = bindparam("deleted_user_id", type_=Uuid)
+_ERASURE_STATEMENTS = [
+    statement.execution_options(synchronize_session=False)
+    for statement in (
+        *(delete(column.class_).where(column == _USER_ID) for column in _OWNER_COLUMNS),
+        # A message keeps its row, because the app treats a missing sequence number as a gap to fetch.
+        update(Message)
+        .where(Message.sender_id == _USER_ID, Message.deleted_at.is_(None))
+        .values(text="", photo_id=None, deleted_at=bindparam("now")),
+        # The operator still has to act on what the user reported.
+        update(Report).where(Report.reporter_id == _USER_ID).values(reason=""),
+    )
+]
+_DELETE_ANNOUNCEMENTS = (
+    delete(Post)
+    .where(Post.author_id == _USER_ID, Post.kind == PostKind.ANNOUNCEMENT)
+    .returning(Post.id)
+    .execution_options(synchronize_session=False)
+)
 
 
 def delete_account(session: Session, user: User) -> None:
@@ -59,20 +78,16 @@ def delete_account(session: Session, user: User) -> None:
     _erase_content(session, user)
     _leave_groups(session, user)
     remove_user_from_families(session, user)
-    for column in _OWNER_COLUMNS:
-        session.execute(delete(column.class_).where(column == user.id))
-    # The operator still has to act on what the user reported.
-    session.execute(update(Report).where(Report.reporter_id == user.id).values(reason=""))
+    for statement in _ERASURE_STATEMENTS:
+        session.execute(statement, {"deleted_user_id": user.id, "now": get_now()})
     erase_user_notifications(session, user)
     delete_user_credentials(session, user)
     erase_personal_data(user)
 
 
 def _erase_content(session: Session, user: User) -> None:
-    for message in session.scalars(select(Message).filter_by(sender_id=user.id)).all():
-        erase_message(session, message)
-    for announcement in session.scalars(select(Announcement).filter_by(author_id=user.id)).all():
-        remove_announcement(session, announcement)
+    for announcement_id in session.scalars(_DELETE_ANNOUNCEMENTS, {"deleted_user_id": user.id}).all():
+        delete_notifications(session, announcement_id)
     for matter in session.scalars(select(CouncilMatter).filter_by(proposer=user, status=MatterStatus.PROPOSED)).all():
         remove_matter(session, matter)
     erase_user_events(session, user)
@@ -83,7 +98,11 @@ def _leave_groups(session: Session, user: User) -> None:
     query = (
         select(Conversation.id)
         .join(ConversationMember)
-        .where(ConversationMember.user_id == user.id, Conversation.kind == ConversationKind.GROUP)
+        .where(
+            ConversationMember.user_id == user.id,
+            ConversationMember.left_at.is_(None),
+            Conversation.kind == ConversationKind.GROUP,
+        )
         .order_by(Conversation.id)
     )
     for conversation_id in session.scalars(query).all():

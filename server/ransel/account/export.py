@@ -30,6 +30,7 @@ def build_archive(session: Session, user: User) -> IO[bytes]:
 def _collect_data(session: Session, user: User) -> dict[str, object]:
     data: dict[str, object] = {"profile": serialize_profile(user)}
     for name, query in EXPORT_QUERIES.items():
-        rows = session.execute(query, {"user_id": user.id}).mappings()
-        data[name] = [{to_camel(column): value for column, value in row.items()} for row in rows]
+        result = session.execute(query, {"user_id": user.id})
+        keys = list(map(to_camel, result.keys()))
+        data[name] = [dict(zip(keys, row, strict=True)) for row in result.all()]
     return data

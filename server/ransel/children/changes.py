@@ -7,8 +7,9 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
 from ransel.access.members import select_active_guardian_ids
-from ransel.children.dependents import record_dependents
+from ransel.children.dependents import list_dependents
 from ransel.children.models import Child, Guardianship
+from ransel.children.sibling_invitations import record_sibling_invitations
 from ransel.classes.changes import record_placement
 from ransel.classes.models import Placement, PlacementStatus, SchoolClass
 from ransel.conversations.changes import record_membership_change
@@ -53,7 +54,9 @@ def track_family_change(session: Session, child: Child) -> Iterator[None]:
     previous_guardian_ids = child.guardian_ids
     previous_class_ids = _list_listing_class_ids(child)
     previous_roles = load_role_listings(session, previous_guardian_ids)
+    previous_link_ids = _list_link_ids(child)
     _record_family(session, child)
+    dependents = list_dependents(session, child) if previous_link_ids else []
 
     member_placement_ids = [placement.id for placement in child.member_placements]
     with track_friend_groups(session, list_placement_group_ids(session, member_placement_ids)):
@@ -61,6 +64,12 @@ def track_family_change(session: Session, child: Child) -> Iterator[None]:
         session.flush()
 
     _record_family(session, child)
+    if _list_link_ids(child) - previous_link_ids:
+        dependents += list_dependents(session, child)
+    # A new count can wait for the next sync of a whole school's phones, but a hidden or deleted child must not.
+    is_urgent = not _list_link_ids(child)
+    for dependent in dependents:
+        record_change(session, *dependent, signal=is_urgent)
     _record_class_conversations(session, previous_class_ids | _list_listing_class_ids(child))
     reconcile_roles(session, previous_guardian_ids | child.guardian_ids, previous_roles)
     release_family_tasks(session, previous_guardian_ids)
@@ -85,7 +94,12 @@ def _record_family(session: Session, child: Child) -> None:
         record_guardian(session, guardian, [child])
     # A hidden child is in no other family's data, and its own family gets a fresh snapshot.
     if not child.is_hidden:
-        record_dependents(session, child)
+        record_sibling_invitations(session, child)
+
+
+def _list_link_ids(child: Child) -> set[UUID]:
+    """Return the ids of the guardians and placements through which other entities depend on the child."""
+    return set() if child.is_hidden else child.guardian_ids | {placement.id for placement in child.member_placements}
 
 
 def _list_listing_class_ids(child: Child) -> set[UUID]:

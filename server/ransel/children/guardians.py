@@ -7,7 +7,6 @@ from sqlalchemy.orm import Session
 from ransel.access.families import get_own_child, lock_own_children
 from ransel.children.changes import track_family_change
 from ransel.children.models import Child
-from ransel.classes.models import PlacementOrigin, PlacementStatus
 from ransel.classes.placements import delete_placement
 from ransel.classes.removal import transfer_approval
 from ransel.core.database import acquire_lock
@@ -56,8 +55,7 @@ def remove_guardianship(session: Session, child: Child, user: User) -> None:
 def _withdraw_requests(session: Session, child: Child, user: User) -> None:
     """A class approves the adult who is named on a request, so it must not admit the other guardians alone."""
     for placement in list(child.placements):
-        is_request = placement.status == PlacementStatus.PENDING and placement.origin == PlacementOrigin.REQUEST
-        if is_request and placement.requester_id == user.id:
+        if placement.is_pending_request and placement.requester_id == user.id:
             delete_placement(session, placement)
 
 

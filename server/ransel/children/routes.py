@@ -2,6 +2,7 @@ from uuid import UUID
 
 from apiflask import APIBlueprint, EmptySchema
 
+from ransel.access.viewer import load_viewer
 from ransel.auth.guard import get_current_user
 from ransel.children import guardians, service
 from ransel.children.schemas import ChildEntity, ChildInput, ChildUpdate, ChildWithPlacement
@@ -18,11 +19,12 @@ blueprint = APIBlueprint("children", __name__)
 @blueprint.input(ChildInput)
 @blueprint.output(ChildWithPlacement, status_code=201)
 def add_child(json_data: ChildInput) -> ChildWithPlacement:
-    placement = service.add_child(get_session(), get_current_user(), json_data)
-    return ChildWithPlacement(
-        child=serialize_entity(serialize_children, placement.child_id),
-        placement=serialize_entity(serialize_placements, placement.id),
-    )
+    session, user = get_session(), get_current_user()
+    placement = service.add_child(session, user, json_data)
+    viewer = load_viewer(session, user)
+    (child_entity,) = serialize_children(session, viewer, [placement.child_id])
+    (placement_entity,) = serialize_placements(session, viewer, [placement.id])
+    return ChildWithPlacement(child=child_entity, placement=placement_entity)
 
 
 @blueprint.patch("/children/<uuid:child_id>")

@@ -28,7 +28,7 @@ def add_child(session: Session, user: User, data: ChildInput) -> Placement:
     acquire_lock(session, "children", user.id)
     if child := session.scalar(_REPEATED_CHILD_QUERY, {"user_id": user.id, "client_id": data.client_id}):
         placement = _find_placement(child, data.client_id)
-        if placement is None:
+        if placement is None or user.id not in child.guardian_ids:
             raise ForbiddenError
         return placement
     check_child_limit(session, user)

@@ -5,7 +5,8 @@ from sqlalchemy import delete
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
-from ransel.access.class_invites import find_valid_invite, get_active_class
+from ransel.access.class_invites import find_valid_invite
+from ransel.access.classes import get_active_class
 from ransel.class_invites.codes import generate_code, normalize_code
 from ransel.class_invites.models import ClassInvite
 from ransel.classes.models import SchoolClass

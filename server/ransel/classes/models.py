@@ -34,9 +34,11 @@ class SchoolClass(Record, ScopeOwner):
 
     @property
     def label(self) -> str:
-        """The name that parents use: "3A", "3 Rød", "3" or "Blåbær"."""
+        """The name that parents use: "3A", "3 Rød", "3. trinn" or "Blåbær"."""
         if self.grade is None:
             return self.name
+        if not self.name:
+            return f"{self.grade}. trinn"
         return f"{self.grade} {self.name}" if len(self.name) > 1 or self.name.isdigit() else f"{self.grade}{self.name}"
 
 
@@ -97,6 +99,10 @@ class Placement(Record):
     @property
     def is_member(self) -> bool:
         return self.status in MEMBER_STATUSES
+
+    @hybrid_property
+    def is_pending_request(self) -> bool:
+        return (self.origin == PlacementOrigin.REQUEST) & (self.status == PlacementStatus.PENDING)
 
     @hybrid_property
     def is_unanswered_rollover(self) -> bool:

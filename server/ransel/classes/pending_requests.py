@@ -7,13 +7,11 @@ from sqlalchemy import ColumnElement, select
 from sqlalchemy.orm import Session
 
 from ransel.access.families import lock_placement
-from ransel.children.changes import track_family_change
 from ransel.classes.admission import build_occupancy_condition, is_approval_required
-from ransel.classes.models import Placement, PlacementOrigin, PlacementStatus, SchoolClass
-from ransel.classes.placements import activate_placement, notify_family
+from ransel.classes.models import Placement, PlacementStatus, SchoolClass
+from ransel.classes.placements import admit_request, reject_request
 from ransel.classes.service import lock_class
 from ransel.core.errors import ForbiddenError
-from ransel.notifications.kinds import NotificationKind
 
 
 def admit_first_families(session: Session, class_filter: ColumnElement[bool]) -> None:
@@ -21,16 +19,12 @@ def admit_first_families(session: Session, class_filter: ColumnElement[bool]) ->
     for placement in _iterate_requests(session, class_filter & ~build_occupancy_condition()):
         lock_class(session, placement.school_class)
         if not is_approval_required(session, placement.requester, placement.school_class):
-            with track_family_change(session, placement.child):
-                activate_placement(session, placement)
-            notify_family(session, placement, NotificationKind.PLACEMENT_APPROVAL)
+            admit_request(session, placement)
 
 
 def reject_outdated_requests(session: Session, class_filter: ColumnElement[bool]) -> None:
     for placement in _iterate_requests(session, class_filter):
-        with track_family_change(session, placement.child):
-            placement.status = PlacementStatus.REJECTED
-        notify_family(session, placement, NotificationKind.PLACEMENT_REJECTION)
+        reject_request(session, placement)
 
 
 def _iterate_requests(session: Session, class_filter: ColumnElement[bool]) -> Iterator[Placement]:
@@ -38,7 +32,7 @@ def _iterate_requests(session: Session, class_filter: ColumnElement[bool]) -> It
     query = (
         select(Placement.id)
         .join(SchoolClass)
-        .where(Placement.status == PlacementStatus.PENDING, Placement.origin == PlacementOrigin.REQUEST, class_filter)
+        .where(Placement.is_pending_request, class_filter)
         .order_by(Placement.created_at)
     )
     for placement_id in session.scalars(query).all():

@@ -67,7 +67,7 @@ def _submit_placement(session: Session, placement: Placement) -> None:
     if not is_approval_required(session, placement.requester, placement.school_class):
         if admission_id := find_admission_id(session, placement.requester, placement.school_class):
             placement.admission_id = admission_id
-        activate_placement(session, placement)
+        _activate_placement(session, placement)
         return
     placement.origin = PlacementOrigin.REQUEST
     notify_users(
@@ -82,27 +82,41 @@ def _submit_placement(session: Session, placement: Placement) -> None:
 
 def decide_placement(session: Session, user: User, placement_id: UUID, *, is_approved: bool) -> Placement:
     # The lock on the child makes the first of two concurrent decisions win.
-    placement = get_decidable_placement(session, user, placement_id)
+    placement, twin_requests = get_decidable_placement(session, user, placement_id)
     new_status = PlacementStatus.ACTIVE if is_approved else PlacementStatus.REJECTED
     if placement.status == new_status and placement.decider_id == user.id:
         return placement
     if placement.status != PlacementStatus.PENDING:
         raise BusinessRuleError("placement_already_decided", f"Placement {placement_id} is no longer pending.")
 
-    with track_family_change(session, placement.child):
-        placement.decider = user
-        if is_approved:
-            lock_class(session, placement.school_class)
-            placement.undo_deadline = get_now() + UNDO_PERIOD
-            activate_placement(session, placement)
-        else:
-            placement.status = PlacementStatus.REJECTED
-
     if is_approved:
-        notify_family(session, placement, NotificationKind.PLACEMENT_APPROVAL, actor=user)
+        _approve_requests(session, user, placement, twin_requests)
     else:
-        notify_family(session, placement, NotificationKind.PLACEMENT_REJECTION)
+        reject_request(session, placement, user)
     return placement
+
+
+def _approve_requests(session: Session, approver: User, placement: Placement, twin_requests: list[Placement]) -> None:
+    """The approval admits the requester, whose other children then need none."""
+    placement.decider = approver
+    placement.undo_deadline = get_now() + UNDO_PERIOD
+    for request in [placement, *twin_requests]:
+        request.admission_id = placement.admission_id
+        admit_request(session, request, approver)
+
+
+def admit_request(session: Session, placement: Placement, approver: User | None = None) -> None:
+    with track_family_change(session, placement.child):
+        lock_class(session, placement.school_class)
+        _activate_placement(session, placement)
+    notify_family(session, placement, NotificationKind.PLACEMENT_APPROVAL, actor=approver)
+
+
+def reject_request(session: Session, placement: Placement, decider: User | None = None) -> None:
+    with track_family_change(session, placement.child):
+        placement.decider = decider
+        placement.status = PlacementStatus.REJECTED
+    notify_family(session, placement, NotificationKind.PLACEMENT_REJECTION)
 
 
 def leave_class(session: Session, user: User, placement_id: UUID) -> Placement:
@@ -112,18 +126,18 @@ def leave_class(session: Session, user: User, placement_id: UUID) -> Placement:
     if placement.status != PlacementStatus.ACTIVE:
         raise BusinessRuleError("placement_not_active", f"Placement {placement_id} has status {placement.status}.")
     with track_family_change(session, placement.child):
-        end_placement(placement)
+        _end_placement(placement)
         cancel_rollover(session, placement)
     return placement
 
 
-def activate_placement(session: Session, placement: Placement) -> None:
+def _activate_placement(session: Session, placement: Placement) -> None:
     """Activate `placement`, and end those that it replaces. The caller locks the class and records the family."""
     placement.status = PlacementStatus.ACTIVE
     placement.activated_at = get_now()
     for other_placement in list(placement.child.placements):
         if _is_replaced(other_placement, placement):
-            end_placement(other_placement)
+            _end_placement(other_placement)
             cancel_rollover(session, other_placement)
     verify_class_if_eligible(session, placement.school_class)
 
@@ -137,7 +151,7 @@ def _is_replaced(placement: Placement, new_placement: Placement) -> bool:
     return year == new_year or (year < new_year and is_year_over)
 
 
-def end_placement(placement: Placement) -> None:
+def _end_placement(placement: Placement) -> None:
     """The caller records the family."""
     placement.status = PlacementStatus.PAST
     placement.ended_at = get_now()

@@ -1,20 +1,21 @@
 """The daily school-year job. It selects what is due and not done, so a missed or repeated run is harmless."""
 
 from collections import defaultdict
-from collections.abc import Collection, Sequence
+from collections.abc import Collection, Mapping, Sequence
 from datetime import date
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, extract, func, insert, literal, select, true, update
+from sqlalchemy import ColumnElement, Integer, bindparam, extract, func, insert, literal, select, true, update
 from sqlalchemy.orm import Session, aliased
 
 from ransel.children.models import Child, Guardianship
-from ransel.classes.bulk_end import build_id_condition, end_placements
-from ransel.classes.models import OPEN_STATUSES, Placement, PlacementOrigin, PlacementStatus, SchoolClass
+from ransel.classes.bulk_end import end_placements
+from ransel.classes.models import Placement, PlacementOrigin, PlacementStatus, SchoolClass
 from ransel.classes.pending_requests import admit_first_families, reject_outdated_requests
 from ransel.classes.service import build_class_row, create_missing_classes
 from ransel.classes.succession import PreviousClass, build_later_placement_condition, build_successor_condition
 from ransel.core.clock import get_school_year
+from ransel.core.statements import match_any
 from ransel.events.rollover import add_successor_classes
 from ransel.notifications.kinds import NotificationKind
 from ransel.notifications.service import notify_users
@@ -28,6 +29,74 @@ FINAL_GRADE = 10
 SCHOOL_STARTING_AGE = 6
 
 _IS_ACTIVE = Placement.status == PlacementStatus.ACTIVE
+_IS_IN_BATCH = match_any(Placement.id, "placement_ids")
+
+_LOCK_PLACEMENTS = (
+    select(Placement.id)
+    .join(Child)
+    .where(match_any(Placement.class_id, "class_ids"), _IS_ACTIVE)
+    .order_by(Child.id)
+    .with_for_update(of=Child, key_share=True)
+)
+
+_MARK_PLACEMENTS = (
+    update(Placement)
+    .where(_IS_IN_BATCH, _IS_ACTIVE, ~Placement.is_rolled_over)
+    .values(is_rolled_over=True)
+    .execution_options(synchronize_session=False)
+)
+
+_DUE_PLACEMENT_QUERY = (
+    select(
+        Placement.id,
+        Placement.class_id,
+        ((SchoolClass.grade == FINAL_GRADE) | build_later_placement_condition([PlacementStatus.ACTIVE])).label(
+            "is_ending"
+        ),
+        build_later_placement_condition([PlacementStatus.PENDING]).label("has_pending_request"),
+        func.coalesce(
+            SchoolClass.grade < func.coalesce(School.max_grade, FINAL_GRADE),
+            extract("year", Child.birth_date) + SCHOOL_STARTING_AGE > bindparam("school_year", type_=Integer),
+        ).label("can_move_up"),
+    )
+    .join_from(Placement, Child)
+    .join(SchoolClass)
+    .join(School)
+    .where(_IS_IN_BATCH, _IS_ACTIVE, ~Placement.is_rolled_over)
+)
+
+_CREATE_ROLLOVERS = (
+    insert(Placement)
+    .from_select(
+        [Placement.id, Placement.child_id, Placement.class_id, Placement.requester_id, Placement.origin],
+        select(
+            func.gen_random_uuid(),
+            Placement.child_id,
+            SchoolClass.id,
+            Placement.requester_id,
+            literal(PlacementOrigin.ROLLOVER, Placement.origin.type),
+        )
+        .join_from(Placement, PreviousClass, PreviousClass.id == Placement.class_id)
+        .join(SchoolClass, build_successor_condition())
+        .where(_IS_IN_BATCH),
+    )
+    .execution_options(dml_strategy="raw")
+)
+
+_Rollover = aliased(Placement)
+# The family answers on the rollover. Without one, it is the old placement that asks for a new school.
+_GUARDIAN_QUERY = (
+    select(Placement.class_id, func.coalesce(_Rollover.id, Placement.id), User.id, User.scope_id)
+    .outerjoin_from(Placement, _Rollover, (_Rollover.child_id == Placement.child_id) & _Rollover.is_unanswered_rollover)
+    .join(Guardianship, Guardianship.child_id == Placement.child_id)
+    .join(User, User.id == Guardianship.user_id)
+    .where(_IS_IN_BATCH)
+)
+
+_CLASS_QUERY = select(SchoolClass).where(match_any(SchoolClass.id, "class_ids"))
+_SUCCESSOR_QUERY = select(PreviousClass.id, SchoolClass.id).where(
+    match_any(PreviousClass.id, "class_ids"), build_successor_condition()
+)
 
 
 def roll_over(session: Session, today: date, school_id: str | None = None) -> None:
@@ -56,96 +125,46 @@ def _list_class_batches(session: Session, condition: ColumnElement[bool]) -> lis
 
 
 def _lock_active_placements(session: Session, class_ids: Collection[UUID]) -> Sequence[UUID]:
-    query = select(Placement.id).join(Child).where(Placement.class_id.in_(class_ids), _IS_ACTIVE).order_by(Child.id)
-    return session.scalars(query.with_for_update(of=Child, key_share=True)).all()
+    return session.scalars(_LOCK_PLACEMENTS, {"class_ids": class_ids}).all()
 
 
 def _roll_over_classes(session: Session, class_ids: Collection[UUID], school_year: int) -> None:
-    has_next_class = func.coalesce(
-        SchoolClass.grade < func.coalesce(School.max_grade, FINAL_GRADE),
-        extract("year", Child.birth_date) + SCHOOL_STARTING_AGE > school_year,
-    )
-    query = (
-        select(
-            Placement.id,
-            (SchoolClass.grade == FINAL_GRADE) | build_later_placement_condition([PlacementStatus.ACTIVE]),
-            build_later_placement_condition([PlacementStatus.PENDING]),
-            has_next_class,
-        )
-        .join_from(Placement, Child)
-        .join(SchoolClass)
-        .join(School)
-        .where(build_id_condition(_lock_active_placements(session, class_ids)), _IS_ACTIVE, ~Placement.is_rolled_over)
-    )
-    due_ids, ending_ids, undecided_ids, moving_ids = [], [], [], []
-    for placement_id, is_ending, has_pending_request, can_move_up in session.execute(query):
-        due_ids.append(placement_id)
-        if is_ending:
-            ending_ids.append(placement_id)
-        elif not has_pending_request:
-            undecided_ids.append(placement_id)
-            if can_move_up:
-                moving_ids.append(placement_id)
+    batch = {"placement_ids": _lock_active_placements(session, class_ids)}
+    due_placements = session.execute(_DUE_PLACEMENT_QUERY, {**batch, "school_year": school_year}).all()
+    session.execute(_MARK_PLACEMENTS, batch)
+    undecided_placements = [row for row in due_placements if not row.is_ending and not row.has_pending_request]
+    classes = {
+        school_class.id: school_class for school_class in session.scalars(_CLASS_QUERY, {"class_ids": class_ids})
+    }
 
-    session.execute(update(Placement).where(build_id_condition(due_ids)).values(is_rolled_over=True))
-    if moving_ids:
-        _create_successor_classes(session, moving_ids)
-        _create_rollovers(session, moving_ids)
-    _extend_event_audiences(session, class_ids)
-    _notify_families(session, undecided_ids)
-    if ending_ids:
+    if moving_placements := [row for row in undecided_placements if row.can_move_up]:
+        _create_successor_classes(session, {classes[row.class_id] for row in moving_placements})
+        session.execute(_CREATE_ROLLOVERS, {"placement_ids": [row.id for row in moving_placements]})
+    add_successor_classes(session, dict(session.execute(_SUCCESSOR_QUERY, {"class_ids": class_ids}).all()))
+    _notify_families(session, classes, [row.id for row in undecided_placements])
+    if ending_ids := [row.id for row in due_placements if row.is_ending]:
         end_placements(session, ending_ids)
 
 
-def _create_successor_classes(session: Session, placement_ids: Collection[UUID]) -> None:
-    class_ids = select(Placement.class_id).where(build_id_condition(placement_ids))
+def _create_successor_classes(session: Session, classes: Collection[SchoolClass]) -> None:
     rows = [
         build_class_row(
             previous.school_id, previous.school_year + 1, previous.grade and previous.grade + 1, previous.name
         )
-        for previous in session.scalars(select(SchoolClass).where(SchoolClass.id.in_(class_ids)))
+        for previous in classes
     ]
     create_missing_classes(session, rows)
 
 
-def _create_rollovers(session: Session, placement_ids: Collection[UUID]) -> None:
-    rows = (
-        select(
-            func.gen_random_uuid(),
-            Placement.child_id,
-            SchoolClass.id,
-            Placement.requester_id,
-            literal(PlacementOrigin.ROLLOVER, Placement.origin.type),
-        )
-        .join_from(Placement, PreviousClass, PreviousClass.id == Placement.class_id)
-        .join(SchoolClass, build_successor_condition())
-        .where(build_id_condition(placement_ids))
-    )
-    session.execute(insert(Placement).from_select(["id", "child_id", "class_id", "requester_id", "origin"], rows))
-
-
-def _extend_event_audiences(session: Session, class_ids: Collection[UUID]) -> None:
-    query = select(PreviousClass.id, SchoolClass.id).where(PreviousClass.id.in_(class_ids), build_successor_condition())
-    add_successor_classes(session, dict(session.execute(query).all()))
-
-
-def _notify_families(session: Session, placement_ids: Collection[UUID]) -> None:
-    """Record the open placements of the children who need an answer, and notify their guardians once per class."""
-    open_placement = aliased(Placement)
-    query = (
-        select(Placement.class_id, open_placement.id, User.id, User.scope_id)
-        .join_from(Placement, open_placement, open_placement.child_id == Placement.child_id)
-        .join(Guardianship, Guardianship.child_id == Placement.child_id)
-        .join(User, User.id == Guardianship.user_id)
-        .where(build_id_condition(placement_ids), open_placement.status.in_(OPEN_STATUSES))
-    )
+def _notify_families(session: Session, classes: Mapping[UUID, SchoolClass], placement_ids: Collection[UUID]) -> None:
+    """Record the placements that need an answer, and notify their guardians once per class."""
     user_ids_by_class_id = defaultdict(set)
-    for class_id, placement_id, user_id, scope_id in session.execute(query):
+    rows = session.execute(_GUARDIAN_QUERY, {"placement_ids": placement_ids}).all()
+    for class_id, placement_id, user_id, scope_id in rows:
         record_change(session, EntityType.PLACEMENT, placement_id, [scope_id])
         user_ids_by_class_id[class_id].add(user_id)
 
-    for school_class in session.scalars(select(SchoolClass).where(SchoolClass.id.in_(user_ids_by_class_id))).all():
-        user_ids = user_ids_by_class_id[school_class.id]
+    for class_id, user_ids in user_ids_by_class_id.items():
         notify_users(
-            session, user_ids, NotificationKind.SCHOOL_YEAR, target_id=school_class.id, subject=school_class.label
+            session, user_ids, NotificationKind.SCHOOL_YEAR, target_id=class_id, subject=classes[class_id].label
         )

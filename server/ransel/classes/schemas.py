@@ -19,7 +19,7 @@ class ClassSummary(Schema):
     school_year: int
     grade: int | None
     name: str
-    label: str = Field(description='Grade and name as parents write them: "3A", "3" or "Blåbær".')
+    label: str = Field(description='Grade and name as parents write them: "3A", "3. trinn" or "Blåbær".')
 
     @staticmethod
     def from_class(school_class: SchoolClass) -> "ClassSummary":

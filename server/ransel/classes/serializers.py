@@ -12,7 +12,6 @@ from ransel.class_invites.serializers import serialize_class_invite
 from ransel.classes.models import (
     OPEN_STATUSES,
     Placement,
-    PlacementOrigin,
     PlacementStatus,
     SchoolClass,
 )
@@ -37,9 +36,8 @@ _PLACEMENT_QUERY = (
 # This includes a hidden child's adult and a family that has left, or an intruder could escape the undo.
 _IS_UNDOABLE = IS_APPROVER & Placement.undo_deadline.is_not(None)
 _IS_DECIDABLE = (
-    (Placement.status == PlacementStatus.PENDING)
-    & (Placement.origin == PlacementOrigin.REQUEST)
-    & Placement.class_id.in_(select_active_class_ids())
+    Placement.class_id.in_(select_active_class_ids())
+    & Placement.is_pending_request
     & Placement.child_id.not_in(select_own_child_ids())
 )
 _REQUEST_QUERY = (

@@ -27,6 +27,13 @@ _CLASS_QUERY = select(SchoolClass).where(
     SchoolClass.name_key == bindparam("name_key"),
 )
 
+_CREATE_CLASSES = (
+    insert(SchoolClass)
+    .on_conflict_do_nothing()
+    .returning(SchoolClass.id, SchoolClass.scope_id)
+    .execution_options(render_nulls=True)
+)
+
 _LOCK_CLASS = (
     select(SchoolClass)
     .where(SchoolClass.id == bindparam("class_id"))
@@ -76,9 +83,8 @@ def build_class_row(school_id: str, school_year: int, grade: int | None, name: s
 
 
 def create_missing_classes(session: Session, rows: Sequence[dict[str, object]]) -> None:
-    statement = insert(SchoolClass).on_conflict_do_nothing().returning(SchoolClass.id, SchoolClass.scope_id)
     conversations = []
-    for class_id, scope_id in session.execute(statement.values(rows)):
+    for class_id, scope_id in session.execute(_CREATE_CLASSES, rows):
         record_change(session, EntityType.CLASS, class_id, [scope_id])
         conversations.append(Conversation(kind=ConversationKind.CLASS, class_id=class_id))
     session.add_all(conversations)

@@ -75,7 +75,7 @@ class ConversationState(Base):
     __tablename__ = "conversation_states"
 
     conversation_id: Mapped[UUID] = mapped_column(ForeignKey("conversations.id"), primary_key=True)
-    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), primary_key=True)
+    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), primary_key=True, index=True)
     last_read_sequence_number: Mapped[int] = mapped_column(default=0)
     is_muted: Mapped[bool] = mapped_column(default=False)
 

@@ -11,6 +11,7 @@ from ransel.children.models import Guardianship
 from ransel.classes.models import OPEN_STATUSES, Placement, SchoolClass
 from ransel.core.statements import match_any
 from ransel.council.models import CouncilMatter, CouncilRole, build_council_id
+from ransel.notifications.scopes import NO_SHARED_SCOPES, SharedScopes
 from ransel.notifications.service import delete_notifications, record_notifications
 from ransel.schools.models import School
 from ransel.sync.changes import record_change, reset_scopes
@@ -23,6 +24,9 @@ _LISTING_QUERY = (
     .join(School, School.id == CouncilRole.school_id)
     .outerjoin(SchoolClass, SchoolClass.id == CouncilRole.class_id)
     .where(match_any(CouncilRole.user_id, "user_ids"), IS_ROLE_LISTED)
+    # Without the lock, concurrent changes to two children of a holder could each see the other as still listed.
+    .order_by(CouncilRole.id)
+    .with_for_update(of=CouncilRole, key_share=True)
 )
 _ROLE_QUERY = (
     select(CouncilRole).where(match_any(CouncilRole.user_id, "user_ids")).options(joinedload(CouncilRole.school_class))
@@ -54,9 +58,9 @@ def record_role(session: Session, role: CouncilRole) -> None:
     _record_listings(session, [listing for listing in listings if listing.role_id == role.id])
 
 
-def end_role(session: Session, role: CouncilRole) -> None:
+def end_role(session: Session, role: CouncilRole, notification_scopes: SharedScopes = NO_SHARED_SCOPES) -> None:
     record_role(session, role)
-    delete_notifications(session, role.id)
+    delete_notifications(session, role.id, notification_scopes)
     session.delete(role)
 
 

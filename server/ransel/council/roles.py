@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.orm import Session
 
 from ransel.access.council import (
@@ -20,9 +20,13 @@ from ransel.council.changes import end_role, record_role
 from ransel.council.models import CouncilRole, CouncilRoleKind
 from ransel.council.schemas import CouncilRoleInput, RoleCandidate
 from ransel.notifications.kinds import NotificationKind
+from ransel.notifications.scopes import NO_SHARED_SCOPES, SharedScopes
 from ransel.notifications.service import notify_users
+from ransel.schools.models import School
 from ransel.users.models import User
 from ransel.users.schemas import Person
+
+_SCHOOL_GUARDIAN_QUERY = select_active_guardian_ids().where(SchoolClass.school_id == bindparam("school_id")).distinct()
 
 
 class HiddenFamilyError(BusinessRuleError):
@@ -42,13 +46,15 @@ def claim_board_seat(session: Session, user: User, school_id: str) -> CouncilRol
     consume_daily_limit("board seat claims", user.id)
 
     role = store_role(session, school_id, user.id, CouncilRoleKind.BOARD)
+    school_scopes = _load_school_scopes(session, role.school)
     notify_users(
         session,
-        set(session.scalars(select_active_guardian_ids().where(SchoolClass.school_id == school_id))),
+        school_scopes.reader_ids,
         NotificationKind.BOARD_SEAT_CLAIM,
         target_id=role.id,
         actor=user,
         subject=user.verified_name,
+        shared_scopes=school_scopes,
     )
     return role
 
@@ -67,7 +73,10 @@ def grant_role(session: Session, user: User, data: CouncilRoleInput) -> CouncilR
 
 
 def clear_role(session: Session, user: User, role_id: UUID) -> None:
-    end_role(session, get_removable_role(session, user, role_id))
+    role = get_removable_role(session, user, role_id)
+    # Only a board seat can have been announced to the school.
+    is_board_seat = role.kind == CouncilRoleKind.BOARD
+    end_role(session, role, _load_school_scopes(session, role.school) if is_board_seat else NO_SHARED_SCOPES)
 
 
 def list_role_candidates(session: Session, user: User, school_id: str) -> list[RoleCandidate]:
@@ -104,3 +113,8 @@ def _can_grant_as_board(session: Session, permissions: CouncilPermissions, data:
         candidate.id == data.user_id and (data.class_id is None or data.class_id in class_ids)
         for candidate, class_ids in load_role_candidates(session, permissions.viewer, data.school_id).items()
     )
+
+
+def _load_school_scopes(session: Session, school: School) -> SharedScopes:
+    """Return the school's scope, and as its readers the school's current guardians."""
+    return SharedScopes({school.scope_id}, set(session.scalars(_SCHOOL_GUARDIAN_QUERY, {"school_id": school.id})))

@@ -21,7 +21,7 @@ class Rsvp(Base):
 
     event_id: Mapped[UUID] = mapped_column(ForeignKey("events.id", ondelete="CASCADE"), primary_key=True)
     child_id: Mapped[UUID] = mapped_column(ForeignKey("children.id", ondelete="CASCADE"), primary_key=True, index=True)
-    responder_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
+    responder_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), index=True)
     answer: Mapped[RsvpAnswer]
     answered_at: Mapped[datetime]
 

@@ -1,7 +1,7 @@
 from collections.abc import Mapping
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, exists, select
+from sqlalchemy import ColumnElement, bindparam, exists, select
 from sqlalchemy.orm import Session
 
 from ransel.classes.models import Placement, SchoolClass
@@ -12,14 +12,16 @@ from ransel.posts.changes import record_posts_with_comments
 from ransel.posts.models import AudienceClass
 from ransel.posts.recipients import IS_CLASS_IN_AUDIENCE
 
+_COMPLETED_ROLLOVER_QUERY = select(PreviousClass.id, SchoolClass.id).where(
+    PreviousClass.school_id == bindparam("school_id"),
+    exists().where(Placement.class_id == PreviousClass.id, Placement.is_rolled_over),
+    build_successor_condition(),
+)
+
 
 def apply_completed_rollovers(session: Session, event: Event) -> None:
     """Invite next year's class for each class in the audience that the rollover job has already processed."""
-    is_rolled_over = exists().where(Placement.class_id == PreviousClass.id, Placement.is_rolled_over)
-    query = select(PreviousClass.id, SchoolClass.id).where(
-        PreviousClass.school_id == event.school_id, is_rolled_over, build_successor_condition()
-    )
-    if successor_ids := dict(session.execute(query).all()):
+    if successor_ids := dict(session.execute(_COMPLETED_ROLLOVER_QUERY, {"school_id": event.school_id}).all()):
         add_successor_classes(session, successor_ids, Event.id == event.id)
 
 

@@ -3,25 +3,41 @@ from collections.abc import Collection
 from uuid import UUID
 
 from sqlalchemy import select
-from sqlalchemy.orm import Session, joinedload, selectinload
+from sqlalchemy.orm import Session, joinedload
 
-from ransel.access.friend_groups import build_editable_round_condition, build_readable_round_condition, select_members
-from ransel.access.viewer import Viewer
+from ransel.access.friend_groups import (
+    IS_ROUND_EDITABLE,
+    IS_ROUND_READABLE,
+    select_members,
+)
+from ransel.access.viewer import Viewer, build_viewer_parameters
 from ransel.children.models import Child
 from ransel.classes.models import Placement, PlacementStatus
+from ransel.core.statements import match_any
 from ransel.friend_groups.models import FriendGroup, FriendGroupMember, FriendGroupRound
 from ransel.friend_groups.schemas import FriendGroupRoundEntity, PublishedFriendGroup
 from ransel.users.schemas import Person
 
+_ROUND_QUERY = (
+    select(FriendGroupRound, IS_ROUND_EDITABLE)
+    .where(match_any(FriendGroupRound.id, "round_ids"), IS_ROUND_READABLE)
+    .options(joinedload(FriendGroupRound.creator), joinedload(FriendGroupRound.groups))
+    .order_by(FriendGroupRound.created_at, FriendGroupRound.id)
+)
+_MEMBER_QUERY = (
+    select_members()
+    .where(
+        match_any(FriendGroupMember.round_id, "round_ids"),
+        Placement.status == PlacementStatus.ACTIVE,
+        ~Child.is_hidden | match_any(Child.id, "own_child_ids"),
+    )
+    .order_by(Child.is_hidden, FriendGroupMember.host_index, Child.id)
+)
+
 
 def serialize_rounds(session: Session, viewer: Viewer, round_ids: Collection[UUID]) -> list[FriendGroupRoundEntity]:
-    query = (
-        select(FriendGroupRound, build_editable_round_condition(viewer.user))
-        .where(FriendGroupRound.id.in_(round_ids), build_readable_round_condition(viewer))
-        .options(joinedload(FriendGroupRound.creator), selectinload(FriendGroupRound.groups))
-        .order_by(FriendGroupRound.created_at, FriendGroupRound.id)
-    )
-    child_ids = _load_child_ids(session, viewer, round_ids)
+    rounds = session.execute(_ROUND_QUERY, {"round_ids": round_ids, **build_viewer_parameters(viewer)}).unique().all()
+    child_ids = _load_child_ids(session, viewer, [group_round.id for group_round, _ in rounds])
     return [
         FriendGroupRoundEntity(
             type="friendGroupRound",
@@ -32,7 +48,7 @@ def serialize_rounds(session: Session, viewer: Viewer, round_ids: Collection[UUI
             can_edit=can_edit,
             created_at=group_round.created_at,
         )
-        for group_round, can_edit in session.execute(query)
+        for group_round, can_edit in rounds
     ]
 
 
@@ -43,16 +59,9 @@ def _serialize_group(viewer: Viewer, group: FriendGroup, child_ids: list[UUID]) 
 
 def _load_child_ids(session: Session, viewer: Viewer, round_ids: Collection[UUID]) -> defaultdict[UUID, list[UUID]]:
     """Return the current members by group id. A hidden child is included only for its own guardians, and last."""
-    query = (
-        select_members()
-        .where(
-            FriendGroupMember.round_id.in_(round_ids),
-            Placement.status == PlacementStatus.ACTIVE,
-            ~Child.is_hidden | Child.id.in_(viewer.child_ids),
-        )
-        .order_by(Child.is_hidden, FriendGroupMember.host_index, Child.id)
-    )
     child_ids_by_group_id = defaultdict(list)
-    for group_id, child_id in session.execute(query):
+    for group_id, child_id in session.execute(
+        _MEMBER_QUERY, {"round_ids": round_ids, **build_viewer_parameters(viewer)}
+    ):
         child_ids_by_group_id[group_id].append(child_id)
     return child_ids_by_group_id

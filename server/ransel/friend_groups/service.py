@@ -3,7 +3,7 @@ from uuid import UUID
 from sqlalchemy import bindparam, delete, select
 from sqlalchemy.orm import Session
 
-from ransel.access.class_invites import get_active_class
+from ransel.access.classes import get_active_class
 from ransel.access.friend_groups import IS_LISTED, get_editable_round
 from ransel.access.members import list_child_guardians
 from ransel.children.models import Child
@@ -105,10 +105,11 @@ def _assign_children(
         message = f"groups contains a child that class {group_round.class_id} does not list."
         raise BusinessRuleError("class_list_changed", message, "groups")
 
-    record_friend_group_events(session, group_round.groups)
-    with track_friend_groups(session, [group.id for group in group_round.groups]):
+    group_ids = [group.id for group in group_round.groups]
+    record_friend_group_events(session, group_ids)
+    with track_friend_groups(session, group_ids):
         moved_child_ids = _replace_members(session, group_round, child_ids_by_group, placement_ids)
-    record_friend_group_events(session, group_round.groups)
+    record_friend_group_events(session, group_ids)
     record_round(session, group_round)
 
     guardians = list_child_guardians(session, moved_child_ids)

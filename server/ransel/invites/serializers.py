@@ -4,19 +4,21 @@ from uuid import UUID
 from sqlalchemy import select
 from sqlalchemy.orm import Session, joinedload
 
-from ransel.access.invites import build_visible_invite_condition, is_code_required
-from ransel.access.viewer import Viewer
+from ransel.access.invites import IS_INVITE_VISIBLE, is_code_required
+from ransel.access.viewer import Viewer, build_viewer_parameters
+from ransel.core.statements import match_any
 from ransel.invites.models import Invite
 from ransel.invites.schemas import InviteEntity, SentInvite
 from ransel.users.schemas import Person
 
+_INVITE_QUERY = (
+    select(Invite)
+    .where(match_any(Invite.id, "invite_ids"), IS_INVITE_VISIBLE)
+    .options(joinedload(Invite.inviter), joinedload(Invite.invitee))
+)
+
 
 def serialize_invites(session: Session, viewer: Viewer, invite_ids: Collection[UUID]) -> list[InviteEntity]:
-    query = (
-        select(Invite)
-        .where(Invite.id.in_(invite_ids), build_visible_invite_condition(viewer))
-        .options(joinedload(Invite.inviter), joinedload(Invite.invitee))
-    )
     return [
         InviteEntity(
             type="invite",
@@ -27,7 +29,7 @@ def serialize_invites(session: Session, viewer: Viewer, invite_ids: Collection[U
             created_at=invite.created_at,
             expires_at=invite.expires_at,
         )
-        for invite in session.scalars(query)
+        for invite in session.scalars(_INVITE_QUERY, {"invite_ids": invite_ids, **build_viewer_parameters(viewer)})
     ]
 
 

@@ -26,8 +26,9 @@ def delete_photos(session: Session, photos: Collection[Photo]) -> None:
 
 
 def delete_user_photos(session: Session, user: User) -> None:
-    delete_photos(session, session.scalars(select(Photo).where(Photo.uploader_id == user.id)).all())
-    reset_name_readers(session, user)
+    if photos := session.scalars(select(Photo).where(Photo.uploader_id == user.id)).all():
+        delete_photos(session, photos)
+        reset_name_readers(session, user)
 
 
 def delete_unused_photos(session: Session) -> None:

@@ -1,7 +1,8 @@
 import pytest
 
 from tests.support.factories import build_child_body, join_class, run_concurrently
-from tests.support.guardian import get_error
+from tests.support.families import list_placements
+from tests.support.guardian import expect_success, get_error
 
 
 def test_first_family_in_a_class_is_active_at_once(outsider):
@@ -39,6 +40,28 @@ def test_requester_cannot_approve_their_own_request(guardian, outsider):
 
 def test_twin_needs_no_approval(classmate):
     assert join_class(classmate)["status"] == "active"
+
+
+def test_approval_admits_the_requesters_waiting_twin(guardian, outsider):
+    join_class(outsider)
+
+    join_class(outsider, approver=guardian)
+
+    assert list_placements(outsider) == [("3A", "active"), ("3A", "active")]
+    assert guardian.list_entities("placementRequest", status="pending") == []
+
+
+def test_undo_removes_the_twin_that_was_waiting(guardian, outsider):
+    join_class(outsider)
+    placement = join_class(outsider, approver=guardian)
+
+    expect_success(guardian.post(f"/placements/{placement['id']}/undo-approval"))
+
+    assert list_placements(outsider) == [("3A", "rejected"), ("3A", "rejected")]
+
+
+def test_class_without_a_letter_is_labelled_by_its_grade(outsider):
+    assert join_class(outsider, className="")["schoolClass"]["label"] == "3. trinn"
 
 
 def test_first_of_two_concurrent_decisions_wins(guardian, classmate, outsider):

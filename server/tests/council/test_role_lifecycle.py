@@ -1,8 +1,10 @@
+from functools import partial
+
 import pytest
 
 from tests.support.council import CLAIM_PATH, claim_seat, propose_matter, put_class_contact, put_matter_status
 from tests.support.database import OTHER_SCHOOL_ID
-from tests.support.factories import create_family, join_class, leave_class
+from tests.support.factories import create_family, join_class, leave_class, run_concurrently
 from tests.support.families import (
     add_co_guardian,
     change_class,
@@ -85,6 +87,17 @@ def test_roles_are_unlisted_while_the_child_is_hidden(role_holder, classmate):
 
     set_hidden(role_holder, is_hidden=False)
     assert list_roles(classmate) == ["board", "classContact"]
+
+
+def test_hiding_twins_concurrently_unlists_the_seat_in_other_classes(role_holder):
+    other_class_guardian = create_family(className="B")
+    join_class(role_holder)
+    child_paths = [f"/children/{child['id']}" for child in role_holder.list_entities("child", isOwn=True)]
+    other_class_guardian.sync()
+
+    run_concurrently([partial(role_holder.patch, path, {"hidden": True}) for path in child_paths])
+
+    assert list_roles(other_class_guardian) == []
 
 
 def test_hidden_board_member_cannot_change_a_status(role_holder):
