@@ -2,9 +2,13 @@ from datetime import timedelta
 
 import pytest
 import time_machine
+from alembic.migration import MigrationContext
+from alembic.operations import Operations
+from alembic.script import ScriptDirectory
 from sqlalchemy import delete, select
 
 from ransel.core.clock import get_now
+from ransel.core.migrations import build_alembic_config
 from ransel.notifications.models import NotificationRecipient
 from ransel.notifications.tasks import prune_notifications
 from tests.support.announcements import WHOLE_SCHOOL, create_announcement, create_comment, update_announcement
@@ -162,6 +166,21 @@ def test_deleting_a_target_deletes_the_recipients(guardian, classmate, session):
     expect_success(classmate.delete(f"/announcements/{create_announcement(classmate)['id']}"))
 
     assert session.scalars(select(NotificationRecipient)).all() == []
+
+
+def test_migration_keeps_the_recipients(guardian, classmate, session):
+    create_announcement(classmate, text="A")
+    table = "notification_recipients"
+    with Operations.context(MigrationContext.configure(session.connection())) as operations:
+        operations.create_foreign_key(f"fk_{table}_user_id", table, "users", ["user_id"], ["id"])
+        operations.create_foreign_key(
+            f"fk_{table}_notification_id", table, "notifications", ["notification_id"], ["id"]
+        )
+
+        ScriptDirectory.from_config(build_alembic_config()).get_revision("0002").module.upgrade()
+    session.commit()
+
+    assert list_subjects(guardian) == ["A"]
 
 
 def test_sync_query_count_does_not_grow_with_notifications(guardian, classmate, count_queries):
