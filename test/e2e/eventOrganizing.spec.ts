@@ -29,6 +29,29 @@ test("a co-organizer reminds a family of the deadline, and then cancels", async 
 	await expect(kariPage.getByRole("radio", { name: "Ja, Nora kommer" })).toBeHidden()
 })
 
+test("an organizer's draft is merged with another's later edit", async ({ openApp }) => {
+	const { kari, per, classId } = await createTwoFamilies()
+	const { id: eventId } = await createEvent(kari, classId, { coOrganizerIds: [per.id] })
+	const [kariPage, perPage] = await Promise.all([openApp(kari), openApp(per)])
+	await openScreen(kariPage, "EventEditor", { eventId })
+	await kariPage.getByLabel("Tittel").fill("Skidag")
+	await kariPage.getByRole("button", { name: "Lukk" }).click()
+	await openScreen(kariPage, "EventDetail", { eventId })
+
+	await openScreen(perPage, "EventEditor", { eventId })
+	await perPage.getByLabel("Tittel").fill("Skøytedag")
+	await perPage.getByLabel("Sted").fill("Gymsalen")
+	await perPage.getByRole("button", { name: "Lagre" }).click()
+	await expect(kariPage.getByRole("heading", { name: "Skøytedag" })).toBeVisible()
+
+	await openScreen(kariPage, "EventEditor", { eventId })
+	await kariPage.getByRole("button", { name: "Lagre" }).click()
+	await kariPage.getByRole("alertdialog").getByRole("button", { name: "Lagre" }).click()
+
+	await expect(kariPage.getByRole("heading", { name: "Skidag" })).toBeVisible()
+	await expect(kariPage.getByText("Gymsalen").filter({ visible: true })).toBeVisible()
+})
+
 test("an organizer adds a shift to a copy, and sees when it is filled", async ({ openApp }) => {
 	const { kari, classId } = await createTwoFamilies()
 	const { id: eventId } = await createEvent(kari, classId, {
