@@ -5,9 +5,12 @@ export function getButton(page: Page, name: string | RegExp) {
 	return page.getByRole("button", { name, exact: true })
 }
 
-/** The screens under the current one stay in the document. */
+/** The screens under the current one stay in the document, and the other tabs lie behind it. */
 export function getVisibleText(page: Page, text: string | RegExp) {
-	return page.getByText(text).filter({ visible: true })
+	return page
+		.getByText(text)
+		.filter({ visible: true })
+		.and(page.locator(":not([aria-hidden=true] *)"))
 }
 
 export function generatePhoneNumber() {
