@@ -26,6 +26,7 @@ const METHODS_MISSING_IN_HERMES = [
 	].map((property) => ({ property })),
 	{ property: "union", allowObjects: ["z"] },
 ]
+const REACT_LAYERS = ["components", "contexts", "hooks", "navigation", "screens"]
 const TEST_FILES = ["test/**", "**/*.test.*"]
 
 const TEXT_PROP_PATTERN =
@@ -120,9 +121,10 @@ module.exports = defineConfig(
 		},
 	},
 	restrictLayerImports(["{components,contexts,hooks}/**/*.{ts,tsx}"], ["screens"]),
+	restrictLayerImports(["{helpers,lib}/**/*.{ts,tsx}"], [...REACT_LAYERS, "services"]),
 	restrictLayerImports(
-		["{helpers,lib,services}/**/*.{ts,tsx}"],
-		["components", "contexts", "hooks", "screens"],
+		["services/**/*.{ts,tsx}"],
+		REACT_LAYERS,
 		// Assembles AppServices, which include the date picker component.
 		["services/device/deviceServices.ts"],
 	),

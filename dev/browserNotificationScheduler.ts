@@ -10,17 +10,17 @@ const PERMISSION_KEY = "notificationPermission"
 // setTimeout fires at once for a longer delay, which is about 25 days.
 const MAX_DELAY_MS = 2 ** 31 - 1
 
-const scheduled = new Map<string, { notification: LocalNotification; timerId: number }>()
-const shown = new Map<string, LocalNotification>()
+const scheduledEntries = new Map<string, { notification: LocalNotification; timerId: number }>()
+const shownNotifications = new Map<string, LocalNotification>()
 const taps = new Emitter<NotificationTarget>()
 
 export function listShownNotifications(): LocalNotification[] {
-	return [...shown.values()]
+	return [...shownNotifications.values()]
 }
 
 export function tapNotification(id: string): void {
-	const notification = shown.get(id)
-	shown.delete(id)
+	const notification = shownNotifications.get(id)
+	shownNotifications.delete(id)
 	if (notification) taps.emit(notification)
 }
 
@@ -31,7 +31,7 @@ async function getPermission(): Promise<NotificationPermission> {
 
 async function showNotification(notification: LocalNotification): Promise<void> {
 	const { id, title, body } = notification
-	shown.set(id, notification)
+	shownNotifications.set(id, notification)
 	void Notification.requestPermission().then((browserPermission) => {
 		if (browserPermission !== "granted") return
 		new Notification(title, { body, tag: id }).onclick = () => tapNotification(id)
@@ -39,8 +39,8 @@ async function showNotification(notification: LocalNotification): Promise<void> 
 }
 
 async function cancelNotification(id: string): Promise<void> {
-	window.clearTimeout(scheduled.get(id)?.timerId)
-	scheduled.delete(id)
+	window.clearTimeout(scheduledEntries.get(id)?.timerId)
+	scheduledEntries.delete(id)
 }
 
 /** Schedules with timers, and shows desktop notifications if the browser allows them. */
@@ -55,22 +55,22 @@ export const browserNotificationScheduler: NotificationScheduler = {
 		await cancelNotification(notification.id)
 		const delayMs = Math.min(date.getTime() - Date.now(), MAX_DELAY_MS)
 		const timerId = window.setTimeout(() => {
-			scheduled.delete(notification.id)
+			scheduledEntries.delete(notification.id)
 			void showNotification(notification)
 		}, delayMs)
-		scheduled.set(notification.id, { notification, timerId })
+		scheduledEntries.set(notification.id, { notification, timerId })
 	},
 	listScheduledNotifications: async () =>
-		[...scheduled.values()].map(({ notification }) => notification),
+		[...scheduledEntries.values()].map(({ notification }) => notification),
 	cancelNotification,
 	async dismissNotifications(targetId) {
-		for (const notification of shown.values()) {
-			if (notification.targetId === targetId) shown.delete(notification.id)
+		for (const notification of shownNotifications.values()) {
+			if (notification.targetId === targetId) shownNotifications.delete(notification.id)
 		}
 	},
 	async clearNotifications() {
-		await Promise.all([...scheduled.keys()].map(cancelNotification))
-		shown.clear()
+		await Promise.all([...scheduledEntries.keys()].map(cancelNotification))
+		shownNotifications.clear()
 	},
 	onTap: taps.subscribe,
 	openExactAlarmSettings: null,

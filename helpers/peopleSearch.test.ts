@@ -20,6 +20,6 @@ test("ignores case, diacritics, extra spaces and word order", () => {
 	expect(searchNames(["Bjørn Ås", "Bjørn Vik"], "  AS  bjorn ")).toEqual(["Bjørn Ås"])
 })
 
-test.each(["", " ", "%", "_", ".*"])("finds nobody for %j", (query) => {
+test.each(["", " ", "%", "_", ".*"])("finds no person for %j", (query) => {
 	expect(searchNames(["Kari Hansen"], query)).toEqual([])
 })

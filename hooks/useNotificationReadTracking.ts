@@ -2,8 +2,8 @@ import { noop } from "es-toolkit"
 import { useEffect } from "react"
 import { useServices } from "@/contexts/ServicesContext"
 import { useSession } from "@/contexts/SessionContext"
-import { visibleTargetId } from "@/navigation/visibleTarget"
 import { markTargetRead } from "@/services/notifications/markTargetRead"
+import { visibleTargetId } from "@/services/notifications/visibleTargetId"
 import { useStore } from "./useStore"
 
 /** Dismisses the notifications about the item on screen, and marks them as read. */

@@ -1,6 +1,6 @@
 import { act, waitFor } from "@testing-library/react-native"
 import { registerTaskAsync } from "expo-background-task"
-import { visibleTargetId } from "@/navigation/visibleTarget"
+import { visibleTargetId } from "@/services/notifications/visibleTargetId"
 import { buildConversation } from "@/test/factories/conversations"
 import { buildNotification } from "@/test/factories/notifications"
 import { expoNotifications, listShownTexts, shownRequests } from "@/test/support/expoNotifications"

@@ -1,5 +1,6 @@
 import { AppState } from "react-native"
 import { Store } from "@/helpers/observable"
+import { visibleTargetId } from "@/services/notifications/visibleTargetId"
 import { navigationRef } from "./stack"
 
 const TARGET_PARAM_BY_ROUTE: Record<string, string> = {
@@ -12,9 +13,6 @@ const TARGET_PARAM_BY_ROUTE: Record<string, string> = {
 }
 
 export const isNavigatorReady = new Store(false)
-
-/** The id of the item that is on screen. Null on other screens and in the background. */
-export const visibleTargetId = new Store<string | null>(null)
 
 function getVisibleTargetId(): string | null {
 	if (!navigationRef.isReady() || AppState.currentState === "background") return null

@@ -30,8 +30,8 @@ export function ZoomableView({ viewport, content, onZoomChange, children }: Zoom
 
 	const pinch = Gesture.Pinch()
 		.onChange(({ scaleChange, focalX, focalY }) => {
-			const next = scaleAroundPoint(zoom.get(), scaleChange, { x: focalX, y: focalY }, viewport)
-			zoom.set(clampZoom(next, content, viewport))
+			const nextZoom = scaleAroundPoint(zoom.get(), scaleChange, { x: focalX, y: focalY }, viewport)
+			zoom.set(clampZoom(nextZoom, content, viewport))
 		})
 		.onEnd(() => scheduleOnRN(handleScaleChange, zoom.get().scale))
 
@@ -49,9 +49,9 @@ export function ZoomableView({ viewport, content, onZoomChange, children }: Zoom
 		.maxDistance(24)
 		.onStart(({ x, y }) => {
 			const factor = zoom.get().scale > 1 ? 1 : DOUBLE_TAP_SCALE
-			const next = scaleAroundPoint(IDENTITY_ZOOM, factor, { x, y }, viewport)
-			zoom.set(withTiming(clampZoom(next, content, viewport)))
-			scheduleOnRN(handleScaleChange, next.scale)
+			const nextZoom = scaleAroundPoint(IDENTITY_ZOOM, factor, { x, y }, viewport)
+			zoom.set(withTiming(clampZoom(nextZoom, content, viewport)))
+			scheduleOnRN(handleScaleChange, nextZoom.scale)
 		})
 
 	return (

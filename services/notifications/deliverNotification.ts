@@ -1,12 +1,12 @@
 import { addTitle } from "@/helpers/conversations"
 import { CATEGORY_BY_KIND, formatNotification, isKnownKind } from "@/helpers/notifications"
-import { visibleTargetId } from "@/navigation/visibleTarget"
 import type { Reader } from "@/services/database/database"
 import { getEntity, listEntities } from "@/services/database/entities"
 import { getValue, setValue } from "@/services/database/values"
 import type { Session } from "@/services/session/session"
 import type { NotificationEntity } from "@/types/api"
 import type { LocalNotification, NotificationScheduler } from "@/types/notifications"
+import { visibleTargetId } from "./visibleTargetId"
 
 const STATE_KEY = "shownNotificationIds"
 const MAX_SHOWN_ID_COUNT = 500

@@ -68,10 +68,12 @@ async function storeNotificationId(
 }
 
 function includesNotification(
-	scheduled: ScheduledNotification[],
+	scheduledNotifications: ScheduledNotification[],
 	{ id, title, body }: LocalNotification,
 ): boolean {
-	return scheduled.some((other) => other.id === id && other.title === title && other.body === body)
+	return scheduledNotifications.some(
+		(other) => other.id === id && other.title === title && other.body === body,
+	)
 }
 
 /**
@@ -99,8 +101,8 @@ export function reconcileReminders(
 
 		// A due reminder is not cancelled, because an inexact Android alarm can be an hour late.
 		const activeIds = [...dueEntries, ...soonestEntries].map(({ notification }) => notification.id)
-		const scheduled = await scheduler.listScheduledNotifications()
-		for (const { id } of scheduled) {
+		const scheduledNotifications = await scheduler.listScheduledNotifications()
+		for (const { id } of scheduledNotifications) {
 			if (!activeIds.includes(id)) await scheduler.cancelNotification(id)
 		}
 		if (activeIds.length === 0 || (await scheduler.getPermission()) !== "granted") return
@@ -113,7 +115,7 @@ export function reconcileReminders(
 		}
 		for (const { reminder, notification } of soonestEntries) {
 			const isCurrent =
-				!!reminder.localNotificationId && includesNotification(scheduled, notification)
+				!!reminder.localNotificationId && includesNotification(scheduledNotifications, notification)
 			if (isCurrent && !rescheduleAll) continue
 			await scheduler.scheduleNotification(notification, new Date(reminder.at))
 			await storeNotificationId(transaction, reminder, notification.id)
