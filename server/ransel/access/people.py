@@ -80,12 +80,12 @@ def _query_roster(session: Session, viewer: Viewer) -> list[RosterEntry]:
         roster += [
             RosterEntry(class_id, child_id, guardian_id, False)
             for class_id, child_id, guardian_id, joined_at, left_at in rows.all()
-            if any(_overlaps(membership, joined_at, left_at) for membership in memberships[class_id])
+            if any(_has_overlap(membership, joined_at, left_at) for membership in memberships[class_id])
         ]
     return roster
 
 
-def _overlaps(membership: Membership, joined_at: datetime, left_at: datetime | None) -> bool:
+def _has_overlap(membership: Membership, joined_at: datetime, left_at: datetime | None) -> bool:
     return membership.covers_time(joined_at) and (left_at is None or left_at >= membership.activated_at)
 
 
