@@ -44,7 +44,7 @@ function getGroupTitle(t: TFunction, event: EventEntity): string {
 	if (dayCount === 1) return t("dates.tomorrow")
 	if (dayCount <= daysUntilSunday) return t("events.list.thisWeek")
 	if (dayCount <= daysUntilSunday + 7) return t("events.list.nextWeek")
-	return now.isSame(start, "month") ? t("events.list.laterInMonth", { month }) : upperFirst(month)
+	return upperFirst(now.isSame(start, "month") ? t("events.list.laterInMonth", { month }) : month)
 }
 
 export function groupEventsByDate(t: TFunction, events: EventEntity[]): EventListEntry[] {

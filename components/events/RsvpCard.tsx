@@ -22,9 +22,9 @@ export function RsvpCard({ event: storedEvent }: RsvpCardProps) {
 			{!!event.rsvpDeadline && canAttend(event) && (
 				<RsvpDeadline deadline={event.rsvpDeadline} isUnanswered={isUnanswered(event)} />
 			)}
-			{event.ownRsvps.map((rsvp) => {
-				const child = children?.find(({ id }) => id === rsvp.childId)
-				return child && <RsvpRow key={child.id} event={event} rsvp={rsvp} child={child} />
+			{children?.map((child) => {
+				const rsvp = event.ownRsvps.find(({ childId }) => childId === child.id)
+				return rsvp && <RsvpRow key={child.id} event={event} rsvp={rsvp} child={child} />
 			})}
 			{event.counts && <InviteeSummary event={event} counts={event.counts} />}
 			{event.canEdit && isScheduled(event) && !!event.counts?.unanswered && (

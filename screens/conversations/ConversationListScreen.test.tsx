@@ -83,6 +83,12 @@ describe("the people picker", () => {
 		expect(screen.getAllByRole("checkbox")).toHaveLength(2)
 	})
 
+	test("offers the class invite when there is nobody to choose", async () => {
+		await renderScreen("NewConversation", { entities: family.entities })
+
+		expect(await screen.findByRole("button", { name: "Inviter klassen" })).toBeOnTheScreen()
+	})
+
 	test("opens an existing direct conversation offline", async () => {
 		const { session } = await renderScreen("NewConversation", { entities })
 		act(() => setApiReachable(false))

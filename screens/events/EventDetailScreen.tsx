@@ -82,6 +82,7 @@ export function EventDetailScreen({ navigation, route }: RootScreenProps<"EventD
 						</FirstLoadFallback>
 					)}
 				</ScrollContent>
+				{isTitleHidden && <View className="absolute inset-x-0 top-0 h-px bg-border" />}
 			</View>
 		</Screen>
 	)

@@ -20,7 +20,7 @@ async function selectLanguage(page: Page, { profile }: TestUser, locale: string)
 }
 
 // Chromium's own fallback can pick a Grantha font, which has only a few of the Tamil letters.
-const TAMIL_FONT_CSS = `[dir="auto"]:not([style*="ionicons"]), h1, input, textarea { font-family: sans-serif, "Noto Sans Tamil" !important }`
+const TAMIL_FONT_CSS = `[dir="auto"]:not([style*="ionicons"], .font-extrabold), h1, input, textarea { font-family: sans-serif, "Noto Sans Tamil" !important }`
 
 for (const code of ["se", "de", "ta", "ti", "ar"]) {
 	test(`main screens in ${code}`, async ({ openApp }) => {
@@ -59,6 +59,7 @@ for (const code of ["se", "de", "ta", "ti", "ar"]) {
 		await captureScreen("class-list", "Áilu")
 		// Offline, so that the demo conversation stays unread.
 		await goOffline(page)
+		await page.getByRole("status").last().waitFor()
 		await openScreen(page, "Conversation", { conversationId })
 		await captureScreen("thread", "blå vott")
 	})

@@ -11,6 +11,7 @@ import { matchesRecipient } from "@/helpers/recipients"
 import { useIsTextLarge } from "@/hooks/useIsTextLarge"
 import { useRecipients } from "@/hooks/useRecipients"
 import type { Person } from "@/types/api"
+import { NoRecipientsState } from "./NoRecipientsState"
 import { RecipientList } from "./RecipientList"
 import { SelectedPeople } from "./SelectedPeople"
 
@@ -99,11 +100,7 @@ export function PeoplePicker({
 								message={t("conversations.picker.noResultsMessage")}
 							/>
 						) : (
-							<EmptyState
-								illustration="people"
-								title={t("conversations.picker.emptyTitle")}
-								message={t("conversations.picker.emptyMessage")}
-							/>
+							<NoRecipientsState />
 						)}
 					</FirstLoadFallback>
 				</ScrollContent>
