@@ -36,19 +36,19 @@ export const InvitationItem = memo(function InvitationItem({ event, childId }: I
 				showChevron={false}
 				onPress={() => navigation.navigate("EventDetail", { eventId: event.id })}
 			/>
-			<View className="-mt-1 flex-row gap-2">
+			<View className="-mt-1 flex-row flex-wrap gap-2">
 				<Button
 					small
 					icon="checkmark"
 					label={t("events.rsvp.attending")}
-					className="flex-1"
+					className="min-w-[45%] grow"
 					onPress={() => submitRsvp("yes")}
 				/>
 				<Button
 					small
 					variant="secondary"
 					label={t("events.rsvp.notAttending")}
-					className="flex-1"
+					className="min-w-[45%] grow"
 					onPress={() => submitRsvp("no")}
 				/>
 			</View>

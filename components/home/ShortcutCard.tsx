@@ -14,14 +14,14 @@ export const ShortcutCard = memo(function ShortcutCard() {
 			{/* Long labels wrap the pairs into two rows. */}
 			<View className="max-w-full grow flex-row gap-2">
 				<TileButton
-					className="shrink grow"
+					className="min-w-[38%] shrink grow"
 					label={t("home.newEvent")}
 					icon="calendar"
 					tone="primary"
 					onPress={() => navigation.navigate("EventEditor")}
 				/>
 				<TileButton
-					className="shrink grow"
+					className="min-w-[38%] shrink grow"
 					label={t("home.newAnnouncement")}
 					icon="megaphone"
 					tone="warning"
@@ -30,14 +30,14 @@ export const ShortcutCard = memo(function ShortcutCard() {
 			</View>
 			<View className="max-w-full grow flex-row gap-2">
 				<TileButton
-					className="shrink grow"
+					className="min-w-[38%] shrink grow"
 					label={t("tabs.conversations")}
 					icon="chatbubbles"
 					tone="info"
 					onPress={() => navigation.navigate("Tabs", { screen: "ConversationList" })}
 				/>
 				<TileButton
-					className="shrink grow"
+					className="min-w-[38%] shrink grow"
 					label={t("home.classList")}
 					icon="people"
 					tone="success"

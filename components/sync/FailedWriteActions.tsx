@@ -42,7 +42,7 @@ export function FailedWriteActions({ label, writes }: FailedWriteActionsProps) {
 	return (
 		<View role="alert" className="flex-row flex-wrap items-center gap-x-1.5">
 			<Icon name="alert-circle" size={18} color="danger" />
-			<AppText variant="captionStrong" color="danger" className="max-w-[85%]">
+			<AppText variant="captionStrong" color="danger" className="max-w-full">
 				{label}
 			</AppText>
 			<View className="ms-auto max-w-full flex-row flex-wrap gap-x-4">

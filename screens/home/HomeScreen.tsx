@@ -74,7 +74,7 @@ export function HomeScreen({ navigation }: TabScreenProps<"Home">) {
 						<ShortcutCard />
 						<PermissionPrompt />
 						<AttentionSection invitations={content.invitations} familyItems={familyItems} />
-						<InviteClassPrompt classes={classes} />
+						{familyItems.length === 0 && <InviteClassPrompt classes={classes} />}
 						<HomeSection
 							title={t("home.events")}
 							isEmpty={content.events.length === 0}
