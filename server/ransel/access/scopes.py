@@ -95,15 +95,15 @@ _READABLE_SCOPE_QUERY = (
 
 _SCOPE_IDS = bindparam("scope_ids", type_=ARRAY(Integer))
 
+# An array is computed once. A join that is planned while the tables are nearly empty scans the groups for each member.
+_FRIEND_GROUP_IDS = func.array(select(FriendGroup.id).where(FriendGroup.scope_id == any_(_SCOPE_IDS)).scalar_subquery())
+
 _SCOPE_USER_QUERY = union(
     select(User.id).where(User.scope_id == any_(_SCOPE_IDS)),
     select_active_guardian_ids().where(SchoolClass.scope_id == any_(_SCOPE_IDS)),
     select_active_guardian_ids().join(School).where(School.scope_id == any_(_SCOPE_IDS)),
     select_active_guardian_ids().join(Conversation).where(Conversation.scope_id == any_(_SCOPE_IDS)),
-    select_active_guardian_ids()
-    .join(FriendGroupMember)
-    .join(FriendGroup)
-    .where(FriendGroup.scope_id == any_(_SCOPE_IDS)),
+    select_active_guardian_ids().join(FriendGroupMember).where(FriendGroupMember.group_id == any_(_FRIEND_GROUP_IDS)),
     select(ConversationMember.user_id)
     .join(Conversation)
     .where(Conversation.scope_id == any_(_SCOPE_IDS), ConversationMember.left_at.is_(None)),

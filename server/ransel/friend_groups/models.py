@@ -57,8 +57,8 @@ class FriendGroupMember(Base):
 
 # A column with the scope ids of the groups that the enclosing query's Placement is in.
 FRIEND_GROUP_SCOPE_IDS = func.array(
-    select(FriendGroup.scope_id)
-    .join(FriendGroupMember)
+    select(select(FriendGroup.scope_id).where(FriendGroup.id == FriendGroupMember.group_id).scalar_subquery())
+    .select_from(FriendGroupMember)
     .where(FriendGroupMember.placement_id == Placement.id)
     .correlate(Placement)
     .scalar_subquery()

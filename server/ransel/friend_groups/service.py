@@ -13,7 +13,7 @@ from ransel.core.clock import get_now, get_today
 from ransel.core.database import acquire_lock
 from ransel.core.errors import BusinessRuleError, InvalidInputError
 from ransel.core.statements import match_any
-from ransel.events.changes import record_friend_group_events
+from ransel.events.changes import track_friend_group_events
 from ransel.events.task_release import release_family_tasks
 from ransel.friend_groups.changes import record_round, track_friend_groups
 from ransel.friend_groups.conversations import AccessChange, GroupAccess, update_conversation_members
@@ -106,10 +106,8 @@ def _assign_children(
         raise BusinessRuleError("class_list_changed", message, "groups")
 
     group_ids = [group.id for group in group_round.groups]
-    record_friend_group_events(session, group_ids)
-    with track_friend_groups(session, group_ids):
+    with track_friend_group_events(session, group_ids), track_friend_groups(session, group_ids):
         moved_child_ids = _replace_members(session, group_round, child_ids_by_group, placement_ids)
-    record_friend_group_events(session, group_ids)
     record_round(session, group_round)
 
     guardians = list_child_guardians(session, moved_child_ids)
