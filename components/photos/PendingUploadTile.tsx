@@ -1,3 +1,4 @@
+import { clsx } from "clsx"
 import { Image } from "expo-image"
 import { useTranslation } from "react-i18next"
 import { Pressable, StyleSheet, View } from "react-native"
@@ -16,7 +17,13 @@ export function PendingUploadTile({ upload, onRetry }: PendingUploadTileProps) {
 	const percent = Math.round(upload.progress * 100)
 
 	return (
-		<View className="h-20 w-20 justify-end overflow-hidden rounded-field bg-border">
+		<View
+			className={clsx(
+				"h-20 justify-end overflow-hidden rounded-field bg-border",
+				// The remove button's touch area would cover the middle of a narrower retry button.
+				upload.errorMessage ? "w-28" : "w-20",
+			)}
+		>
 			<Image
 				accessibilityLabel=""
 				source={upload.uri}
