@@ -36,7 +36,7 @@ export function PendingUploadTile({ upload, onRetry }: PendingUploadTileProps) {
 					onPress={() => onRetry()}
 					className="flex-1 justify-end overflow-hidden rounded-field border-2 border-danger active:opacity-70"
 				>
-					<AppText variant="smallStrong" color="danger" className="bg-danger-tint p-2 text-center">
+					<AppText variant="smallStrong" color="danger" className="bg-danger-tint p-1 text-center">
 						{t("common.retry")}
 					</AppText>
 				</Pressable>

@@ -14,10 +14,10 @@ export function PhotoUploadList({ uploads }: PhotoUploadListProps) {
 
 	return (
 		<View className="gap-2">
-			<View className="flex-row flex-wrap gap-2">
+			<View className="flex-row flex-wrap gap-1.5">
 				{photos.map((photo, index) => (
 					<View key={photo.id}>
-						<PhotoImage photo={photo} className="h-24 w-24 rounded-field" />
+						<PhotoImage photo={photo} className="h-20 w-20 rounded-field" />
 						<RemovePhotoButton index={index} onPress={() => uploads.removePhoto(photo.id)} />
 					</View>
 				))}
