@@ -7,6 +7,7 @@ from ransel.core.jobs import celery_app
 create_app().app_context().push()
 celery_app.autodiscover_tasks(
     [
+        "ransel.auth",
         "ransel.classes",
         "ransel.events",
         "ransel.invites",

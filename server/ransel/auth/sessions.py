@@ -3,7 +3,7 @@ from datetime import timedelta
 from http import HTTPStatus
 from uuid import UUID
 
-from sqlalchemy import bindparam, select
+from sqlalchemy import bindparam, delete, select
 from sqlalchemy.orm import Session
 
 from ransel.auth.models import AuthSession
@@ -42,3 +42,7 @@ def revoke_auth_session(session: Session, auth_session: AuthSession) -> None:
     """Invalidate the device's tokens and close its socket."""
     session.delete(auth_session)
     publish_revocation(session, auth_session.user_id, auth_session.id)
+
+
+def delete_expired_auth_sessions(session: Session) -> None:
+    session.execute(delete(AuthSession).where(AuthSession.expires_at <= get_now()))

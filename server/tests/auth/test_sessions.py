@@ -6,8 +6,9 @@ from sqlalchemy import select, update
 
 from dev.logins import build_login
 from ransel.auth.identities import delete_user_credentials, hash_subject
-from ransel.auth.models import Identity
+from ransel.auth.models import AuthSession, Identity
 from ransel.auth.settings import get_auth_settings
+from ransel.auth.tasks import delete_expired_auth_sessions
 from ransel.auth.tokens import TokenPurpose, verify_token
 from ransel.core.clock import get_now
 from ransel.core.errors import UnauthorizedError
@@ -106,6 +107,16 @@ def test_session_lasts_180_days(client, age_days, expected_status):
 
     with time_machine.travel(get_now() + timedelta(days=age_days)):
         assert user.get("/me").status_code == expected_status
+
+
+@pytest.mark.parametrize(("age_days", "expected_count"), [(179, 1), (181, 0)])
+def test_daily_job_deletes_only_expired_sessions(client, session, age_days, expected_count):
+    sign_in(client)
+
+    with time_machine.travel(get_now() + timedelta(days=age_days)):
+        delete_expired_auth_sessions()
+
+    assert len(session.scalars(select(AuthSession)).all()) == expected_count
 
 
 def test_socket_token_expires_after_it_was_verified(app, session, outsider):
