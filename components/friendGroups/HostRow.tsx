@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next"
 import { PersonAvatar } from "@/components/classes/PersonAvatar"
 import { ListItem } from "@/components/ui/ListItem"
 import { Tag } from "@/components/ui/Tag"
-import { compareNames, formatNames, getFirstName, getFullName } from "@/helpers/names"
+import { formatNames, getFirstName, getFullName, sortByName } from "@/helpers/names"
 import { useEntities } from "@/hooks/useEntities"
 import type { ChildEntity } from "@/types/api"
 
@@ -18,7 +18,7 @@ export function HostRow({ child, hostNumber }: HostRowProps) {
 	return (
 		<ListItem
 			title={getFullName(child)}
-			subtitle={guardians && formatNames(guardians.map(getFirstName).sort(compareNames))}
+			subtitle={guardians && formatNames(sortByName(guardians, getFullName).map(getFirstName))}
 			leading={<PersonAvatar person={child} />}
 		>
 			{child.hidden ? (
