@@ -7,6 +7,7 @@ import { createDeviceServices } from "@/services/device/deviceServices"
 import { defineBackgroundTask } from "@/services/notifications/backgroundTask"
 import { getDevApiUrl } from "./apiUrl"
 import "./browser.css"
+import { preserveCoveredScreenLayout } from "./browserScreenLayout"
 import { browserServices } from "./browserServices"
 import { createScriptedPushGateway } from "./scriptedPushGateway"
 import { exposeTestControls } from "./testControls"
@@ -16,6 +17,8 @@ const isBrowser = Platform.OS === "web"
 // Safari lacks these, and React Native has them.
 globalThis.requestIdleCallback ??= (callback) => window.setTimeout(callback)
 globalThis.cancelIdleCallback ??= clearTimeout
+
+if (isBrowser) preserveCoveredScreenLayout()
 
 const services = {
 	// The register then comes from the dev server.
