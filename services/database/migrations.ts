@@ -49,6 +49,19 @@ const MIGRATIONS: string[][] = [
 			ON entities (generation, type, json ->> 'audience', json ->> 'isReadOnly', id)
 			WHERE type = 'announcement'`,
 	],
+	// An event draft's base has only the ids of its tasks here, so every other value counts as edited.
+	[
+		`UPDATE drafts SET json = json_set(
+			json_remove(json, '$.initialTaskIds'),
+			'$.baseValues.tasks',
+			json((
+				SELECT json_group_array(json_object('taskId', value))
+				FROM json_each(drafts.json, '$.initialTaskIds')
+			))
+		) WHERE json_type(json, '$.initialTaskIds') = 'array'`,
+	],
+	// Stored events lack `revision` and their photos' `isOwn`, so the next sync takes a new snapshot.
+	["UPDATE sync_state SET cursor = ''"],
 ]
 
 export async function runMigrations(transaction: Transaction): Promise<void> {
