@@ -1,3 +1,4 @@
+import { partition } from "es-toolkit"
 import type { ClassSummary, PlacementEntity } from "@/types/api"
 
 type PlacementState = PlacementEntity["status"] | "needsNewSchool" | "removed" | "rollover"
@@ -17,6 +18,22 @@ export function getRolloverYear(placements: PlacementEntity[]): number | null {
 		if (state === "needsNewSchool") return placement.schoolClass.schoolYear + 1
 	}
 	return null
+}
+
+/** Whether the child is in a class, and the user's other children give the same access to each. */
+export function hasRedundantClassAccess(childId: string, placements: PlacementEntity[]): boolean {
+	const [childMemberships, otherMemberships] = partition(
+		placements.filter(({ status }) => status === "active" || status === "past"),
+		(placement) => placement.childId === childId,
+	)
+	return (
+		childMemberships.length > 0 &&
+		childMemberships.every(({ classId, status }) =>
+			otherMemberships.some(
+				(other) => other.classId === classId && (other.status === "active" || status === "past"),
+			),
+		)
+	)
 }
 
 /** "3A · Solbakken skole" */

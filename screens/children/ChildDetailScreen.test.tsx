@@ -81,6 +81,28 @@ test("the only guardian can delete the child", async () => {
 	expect(requests).toMatchObject([{ params: { child_id: child.id } }])
 })
 
+test.each([
+	["active", /Du beholder tilgangen til klassen/],
+	["past", /Du mister oppslagene/],
+	["pending", /Du mister oppslagene/],
+] as const)(
+	"with a duplicate that is %s in the class, deleting says %s",
+	async (status, expectedText) => {
+		const duplicate = buildOwnChild()
+		const placement = buildPlacement({ childId: child.id })
+		const { schoolClass } = placement
+		await renderChild({}, [
+			duplicate,
+			placement,
+			buildPlacement({ childId: duplicate.id, schoolClass, status }),
+		])
+
+		await pressByRole("button", "Slett Emma fra Ransel")
+
+		expect(await screen.findByText(expectedText)).toBeOnTheScreen()
+	},
+)
+
 test("one of two guardians ends only their own guardianship", async () => {
 	const coGuardian = buildGuardian()
 	const requests = mockRoute("delete", "/children/{child_id}/guardians/me", () => {})

@@ -83,8 +83,8 @@ def assert_limit_named(response, field, limit):
     assert f" {limit}" in response.json["fields"][field]
 
 
-def assert_rate_limited(response, limit):
-    assert get_error(response) == (429, "rate_limited")
+def assert_rate_limited(response, code, limit):
+    assert get_error(response) == (429, code)
     assert limit in response.json["message"]
 
 
@@ -136,7 +136,7 @@ def test_write_rate_limit_stops_only_that_users_writes(guardian, outsider):
         consume_write_limit(UUID(outsider.id))
 
     expect_success(outsider.patch("/me", {}))
-    assert_rate_limited(outsider.patch("/me", {}), "600/minute")
+    assert_rate_limited(outsider.patch("/me", {}), "rate_limited", "600/minute")
     expect_success(outsider.get("/sync"))
     expect_success(guardian.patch("/me", {}))
 
@@ -160,7 +160,7 @@ def test_daily_rate_limit(guardian, action):
     for _ in range(30):
         expect_success(action(guardian))
 
-    assert_rate_limited(action(guardian), "30/day")
+    assert_rate_limited(action(guardian), "daily_limit_exceeded", "30/day")
 
 
 def test_placement_request_rate_limit(outsider):
@@ -168,7 +168,7 @@ def test_placement_request_rate_limit(outsider):
         consume_daily_limit("placement requests", UUID(outsider.id))
 
     join_class(outsider)
-    assert_rate_limited(outsider.post("/children", build_child_body()), "30/day")
+    assert_rate_limited(outsider.post("/children", build_child_body()), "daily_limit_exceeded", "30/day")
 
 
 def test_code_attempt_rate_limit_also_refuses_the_correct_code(guardian, outsider):
@@ -177,4 +177,4 @@ def test_code_attempt_rate_limit_also_refuses_the_correct_code(guardian, outside
     for _ in range(30):
         assert get_error(accept_invite(outsider, invite, code="0")) == (422, "invite_code_incorrect")
 
-    assert_rate_limited(accept_invite(outsider, invite, code=invite["sent"]["code"]), "30/day")
+    assert_rate_limited(accept_invite(outsider, invite, code=invite["sent"]["code"]), "daily_limit_exceeded", "30/day")

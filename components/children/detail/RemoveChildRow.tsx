@@ -1,8 +1,10 @@
 import { useNavigation } from "@react-navigation/native"
 import { useTranslation } from "react-i18next"
 import { formatNames, getFullName } from "@/helpers/names"
+import { hasRedundantClassAccess } from "@/helpers/placements"
 import { useCoGuardians } from "@/hooks/useCoGuardians"
 import { useConfirmedMutation } from "@/hooks/useConfirmedMutation"
+import { useEntities } from "@/hooks/useEntities"
 import type { ChildEntity } from "@/types/api"
 import { ActionRow } from "./ActionRow"
 
@@ -23,11 +25,15 @@ export function RemoveChildRow({ child }: RemoveChildRowProps) {
 	const childName = child.firstName
 	const action = child.guardianIds.length > 1 ? "removeSelf" : "delete"
 	const { path, icon } = ACTIONS[action]
+	const placements = useEntities("placement") ?? []
+	const keepsClass = action === "delete" && hasRedundantClassAccess(child.id, placements)
 
 	const { mutate, isMutating } = useConfirmedMutation(
 		{
 			title: t(`children.detail.${action}Title`, { childName }),
-			message: t(`children.detail.${action}Message`, { childName, names }),
+			message: keepsClass
+				? t("children.detail.deleteKeepsClassMessage")
+				: t(`children.detail.${action}Message`, { childName, names }),
 			confirmLabel: t(`children.detail.${action}Confirm`),
 		},
 		(api) => api.DELETE(path, { params: { path: { child_id: child.id } } }),

@@ -19,15 +19,14 @@ def _get_limiter() -> FixedWindowRateLimiter:
     return FixedWindowRateLimiter(RedisStorage(get_settings().redis_url, get_redis().connection_pool))
 
 
-def _consume_limit(limit: str, action: str, user_id: UUID) -> None:
-    if not _get_limiter().hit(parse(limit), action, str(user_id)):
-        raise ApiError(HTTPStatus.TOO_MANY_REQUESTS, "rate_limited", f"The limit of {limit} for {action} is exceeded.")
-
-
 def consume_write_limit(user_id: UUID) -> None:
-    _consume_limit(WRITE_RATE_LIMIT, "writes", user_id)
+    if not _get_limiter().hit(parse(WRITE_RATE_LIMIT), "writes", str(user_id)):
+        message = f"The limit of {WRITE_RATE_LIMIT} for writes is exceeded."
+        raise ApiError(HTTPStatus.TOO_MANY_REQUESTS, "rate_limited", message)
 
 
 def consume_daily_limit(action: str, user_id: UUID) -> None:
     """Count one attempt at an action that can be abused, such as "invites". A rollback does not undo the count."""
-    _consume_limit(SENSITIVE_ACTION_RATE_LIMIT, action, user_id)
+    if not _get_limiter().hit(parse(SENSITIVE_ACTION_RATE_LIMIT), action, str(user_id)):
+        message = f"The limit of {SENSITIVE_ACTION_RATE_LIMIT} for {action} is exceeded."
+        raise ApiError(HTTPStatus.TOO_MANY_REQUESTS, "daily_limit_exceeded", message)

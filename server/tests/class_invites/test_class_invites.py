@@ -58,7 +58,7 @@ def test_code_attempts_are_rate_limited(invite):
     for _ in range(30):
         assert get_error(submit_code(guardian, "AAAA AAAA")) == (422, "class_code_invalid")
 
-    assert get_error(submit_code(guardian, invite["code"])) == (429, "rate_limited")
+    assert get_error(submit_code(guardian, invite["code"])) == (429, "daily_limit_exceeded")
 
 
 def test_concurrent_requests_create_one_invite(inviter, classmate, class_id):

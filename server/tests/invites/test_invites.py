@@ -108,7 +108,7 @@ def test_code_attempts_are_limited(invite):
     for _ in range(30):
         accept_invite(invitee, invite, code="1")
 
-    assert get_error(accept_invite(invitee, invite, code=invite["sent"]["code"])) == (429, "rate_limited")
+    assert get_error(accept_invite(invitee, invite, code=invite["sent"]["code"])) == (429, "daily_limit_exceeded")
 
 
 def test_invites_are_limited(guardian):
