@@ -20,8 +20,9 @@ export interface ConversationListRow {
 }
 
 function getSection({ kind, isReadOnly }: ConversationSummary): Section {
-	if (kind !== "class") return "others"
-	return isReadOnly ? "pastClasses" : "classes"
+	// A read-only group is a friend group of a past class.
+	if (isReadOnly && kind !== "direct") return "pastClasses"
+	return kind === "class" ? "classes" : "others"
 }
 
 function sortByActivity(conversations: ConversationSummary[]): ConversationSummary[] {

@@ -43,6 +43,28 @@ test("lists current classes, then the others by latest message, then past classe
 	expect(listTitles()).toEqual(["3A Eksempel skole", "Dugnad", "Marte Haugen", "2A Eksempel skole"])
 })
 
+describe("a read-only friend group", () => {
+	const name = "Vennegruppe 2 · 2A · 01.2026"
+	const friendGroup = buildConversation({ name, isReadOnly: true })
+
+	beforeEach(() =>
+		renderScreen("ConversationList", { entities: [...family.entities, friendGroup] }),
+	)
+
+	test("is listed under past classes", async () => {
+		await screen.findByText(name)
+
+		expect(screen.getByText("Tidligere klasser")).toBeOnTheScreen()
+		expect(screen.queryByText("Samtaler")).not.toBeOnTheScreen()
+	})
+
+	test("says that it is from a past class", async () => {
+		fireEvent.press(await screen.findByText(name))
+
+		expect(await screen.findByText(/^Dette er fra en tidligere klasse/)).toBeOnTheScreen()
+	})
+})
+
 test("finds a conversation by the name of a member's child", async () => {
 	await renderList()
 

@@ -30,7 +30,7 @@ export function ConversationListItem({ conversation, onPress }: ConversationList
 				<View className="flex-row items-center gap-2">
 					<AppText
 						variant="bodyStrong"
-						numberOfLines={Math.round(fontScale)}
+						numberOfLines={Math.round(fontScale) + 1}
 						className="min-w-0 flex-1"
 					>
 						{title}

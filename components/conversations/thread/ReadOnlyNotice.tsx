@@ -3,6 +3,12 @@ import { Notice } from "@/components/ui/Notice"
 import { useCopyDraftAction } from "@/hooks/useCopyDraftAction"
 import type { ConversationEntity } from "@/types/api"
 
+const MESSAGE_KEYS = {
+	class: "conversations.thread.pastClass",
+	direct: "conversations.thread.deletedAccount",
+	group: "comments.readOnly",
+} as const
+
 interface ReadOnlyNoticeProps {
 	conversation: ConversationEntity
 }
@@ -11,11 +17,5 @@ export function ReadOnlyNotice({ conversation: { id, kind } }: ReadOnlyNoticePro
 	const { t } = useTranslation()
 	const copyAction = useCopyDraftAction(id)
 
-	return (
-		<Notice
-			icon="lock-closed"
-			message={t(`conversations.thread.${kind === "direct" ? "deletedAccount" : "pastClass"}`)}
-			action={copyAction}
-		/>
-	)
+	return <Notice icon="lock-closed" message={t(MESSAGE_KEYS[kind])} action={copyAction} />
 }
