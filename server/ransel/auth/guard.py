@@ -2,6 +2,7 @@
 
 from collections.abc import Callable
 from typing import TypeVar
+from uuid import UUID
 
 from flask import current_app, g, request
 
@@ -32,6 +33,12 @@ def get_current_auth_session() -> AuthSession:
         g.auth_session = _verify_request_token()
     auth_session: AuthSession = g.auth_session
     return auth_session
+
+
+def release_current_auth_session() -> tuple[UUID, UUID]:
+    """Return the user's id and the auth session's, and free their models, which an open socket would keep in memory."""
+    auth_session: AuthSession = g.pop("auth_session")
+    return auth_session.user_id, auth_session.id
 
 
 def get_current_user() -> User:

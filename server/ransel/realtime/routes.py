@@ -3,7 +3,7 @@ from flask import request
 from flask_sock import Sock
 from simple_websocket import Server
 
-from ransel.auth.guard import get_current_auth_session
+from ransel.auth.guard import get_current_auth_session, release_current_auth_session
 from ransel.auth.tokens import TokenPurpose, create_token
 from ransel.core.limits import MAX_JSON_BODY_BYTES
 from ransel.core.request import close_session, get_session
@@ -46,8 +46,7 @@ def prepare_upgrade() -> None:
 
 
 def serve_socket(websocket: Server) -> None:
-    auth_session = get_current_auth_session()
-    connection = Connection(websocket, auth_session.user_id, auth_session.id)
+    connection = Connection(websocket, *release_current_auth_session())
     get_subscriber().add_connection(connection)
     try:
         verify_connection(connection)
